@@ -1,0 +1,53 @@
+// Packages that ship ES modules, Flow or JSX, which Jest must compile.
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  '@dr.pogodin',
+  '@exodus/bytes',
+  'react-redux',
+  'immer',
+  'uuid',
+  'p-limit',
+  'yocto-queue',
+  'qr',
+  'htmlparser2',
+  'entities',
+  'dom(elementtype|handler|utils|-serializer)',
+];
+
+const sharedConfig = {
+  setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.js'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+};
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testMatch: [
+        '<rootDir>/test/{assets,contract,domain,scripts,services,sources,storage}/**/*.test.js',
+      ],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      haste: {
+        defaultPlatform: 'android',
+        platforms: ['android', 'ios', 'native'],
+      },
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      fakeTimers: {enableGlobally: true},
+      testMatch: [
+        '<rootDir>/test/{acceptance,components,native,screens}/**/*.test.js',
+      ],
+    },
+  ],
+};
