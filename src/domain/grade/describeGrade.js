@@ -1,0 +1,45 @@
+const LETTER_VERDICTS = {
+  A: 'Looking safe',
+  B: 'Mostly safe',
+  C: 'Room to improve',
+  D: 'Needs attention',
+  F: 'At risk',
+};
+
+const REASSURING_LETTERS = ['A', 'B'];
+
+const OTHER_NETWORK_CHECK = {
+  name: 'This network',
+  obstacle: {
+    code: 'other_network',
+    icon: 'swap-horizontal',
+    title: 'You joined another network',
+    message:
+      'This grade was taken before you joined. Run it again to check this one.',
+    fix: null,
+  },
+};
+
+/**
+ * Words `grade` for a phone that is now on `currentNetworkId` (null if on none).
+ * A partial grade never gets a reassuring verdict.
+ */
+export const describeGrade = (grade, currentNetworkId) => {
+  const isFromOtherNetwork =
+    currentNetworkId !== null && currentNetworkId !== grade.networkId;
+  const skippedChecks = isFromOtherNetwork
+    ? [OTHER_NETWORK_CHECK, ...grade.skippedChecks]
+    : grade.skippedChecks;
+  const isPartial = skippedChecks.length > 0;
+  const isInconclusive = isPartial && REASSURING_LETTERS.includes(grade.letter);
+
+  return {
+    ...grade,
+    skippedChecks,
+    isPartial,
+    isInconclusive,
+    verdict: isInconclusive
+      ? 'Not fully checked'
+      : LETTER_VERDICTS[grade.letter],
+  };
+};

@@ -1,0 +1,3 @@
+export const createAuditServices = () => ({
+  audit: {runAudit: () => Promise.reject(new Error('Not implemented'))},
+});

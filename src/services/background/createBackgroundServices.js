@@ -1,0 +1,3 @@
+export const createBackgroundServices = () => ({
+  background: {syncRuntime: async () => {}},
+});

@@ -1,0 +1,19 @@
+import {createAlertService} from './createAlertService';
+import {createFindingService} from './createFindingService';
+import {createLibraryService} from './createLibraryService';
+import {createScanService} from './createScanService';
+import {createSettingsService} from './createSettingsService';
+import {createSystemService} from './createSystemService';
+
+/** Builds the services that every feature depends on. */
+export const createCoreServices = context => {
+  const settings = createSettingsService(context);
+  return {
+    settings,
+    alerts: createAlertService({...context, settings}),
+    findings: createFindingService(context),
+    library: createLibraryService({...context, settings}),
+    scans: createScanService(context),
+    system: createSystemService(context),
+  };
+};

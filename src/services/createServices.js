@@ -1,0 +1,65 @@
+import {describeError} from '../domain/system/describeError';
+import {createDatabase} from '../storage/createDatabase';
+import {createAuditServices} from './audit/createAuditServices';
+import {createBackgroundServices} from './background/createBackgroundServices';
+import {createCoreServices} from './core/createCoreServices';
+import {createLifecycleService} from './createLifecycleService';
+import {createEvilTwinServices} from './evilTwin/createEvilTwinServices';
+import {createGradeServices} from './grade/createGradeServices';
+import {createSweepServices} from './sweep/createSweepServices';
+import {createWifiServices} from './wifi/createWifiServices';
+
+// In dependency order: a factory receives the services of all earlier ones.
+const SERVICE_FACTORIES = [
+  createCoreServices,
+  createEvilTwinServices,
+  createWifiServices,
+  createSweepServices,
+  createAuditServices,
+  createGradeServices,
+  createBackgroundServices,
+];
+
+/**
+ * Builds every service over one `platform` (see docs/architecture.md).
+ * @param {object} options
+ * @param {object} options.platform
+ * @param {(recordTypes: string[]) => void} options.onRecordsChanged Called after a write.
+ * @param {(topic: string, state: ?object) => void} options.onProgress
+ *   Receives live state, such as a sweep's progress. The store freezes `state`.
+ */
+export const createServices = ({platform, onRecordsChanged, onProgress}) => {
+  const database = createDatabase(platform.database);
+  const services = {};
+  services.lifecycle = createLifecycleService({
+    database,
+    getServices: () => Object.values(services),
+  });
+
+  /** Handles the rejection of work that an event started and no caller awaits. */
+  const reportError = error => {
+    console.error(error);
+    if (platform.appState.isActive()) {
+      onProgress('banner', {
+        category: 'error',
+        title: 'A check couldn’t finish',
+        body: describeError(error),
+      });
+    }
+  };
+
+  const context = {
+    platform,
+    database,
+    clock: platform.clock,
+    onRecordsChanged,
+    onProgress,
+    reportError,
+    // The background service is built last, so earlier ones reach it by callback.
+    onWatchersChanged: () => services.background.syncRuntime(),
+  };
+  for (const createFeatureServices of SERVICE_FACTORIES) {
+    Object.assign(services, createFeatureServices({...context, ...services}));
+  }
+  return services;
+};

@@ -1,0 +1,103 @@
+import {v4 as createUuid} from 'uuid';
+
+import {calculateGrade} from '../../domain/grade/calculateGrade';
+import {describeGrade} from '../../domain/grade/describeGrade';
+import {getOpenFindingSeverities} from '../../storage/findingRepository';
+import * as gradeRepository from '../../storage/gradeRepository';
+import {runGradeChecks} from './runGradeChecks';
+
+/** Runs the one-tap grade and serves its history. */
+export const createGradeServices = context => {
+  const {database, clock, connection, onRecordsChanged, onProgress} = context;
+  let activeRun = null;
+
+  const storeGrade = async (outcomes, {networkId, link}) => {
+    const grade = await database.runTransaction(async transaction => {
+      const now = clock.now();
+      const newGrade = {
+        ...calculateGrade(await getOpenFindingSeverities(transaction)),
+        id: createUuid(),
+        at: now,
+        checkedAt: now,
+        cause: 'run',
+        networkId,
+        ssid: link?.ssid ?? null,
+        completedChecks: outcomes
+          .filter(outcome => outcome.status === 'done')
+          .map(({checkId, summary}) => ({checkId, summary})),
+        skippedChecks: outcomes.flatMap(outcome => outcome.skippedChecks),
+      };
+      await gradeRepository.insertGrade(transaction, newGrade);
+      return newGrade;
+    });
+    onRecordsChanged(['Grade']);
+    return grade;
+  };
+
+  const executeRun = async signal => {
+    // Read first: if the phone moves mid-run, the grade shows as another network's.
+    const gradedConnection = await connection.getConnection();
+    const outcomes = await runGradeChecks(context, signal);
+    const isCancelled =
+      signal.aborted ||
+      outcomes.some(outcome => outcome.status === 'cancelled');
+    return isCancelled ? null : storeGrade(outcomes, gradedConnection);
+  };
+
+  /** Resolves with the new grade, or null if cancelled. A second call joins the first. */
+  const runGrade = () => {
+    if (activeRun === null) {
+      const controller = new AbortController();
+      const completion = executeRun(controller.signal).finally(() => {
+        activeRun = null;
+        onProgress('grade', null);
+      });
+      activeRun = {controller, completion};
+    }
+    return activeRun.completion;
+  };
+
+  const cancelGrade = async () => {
+    activeRun?.controller.abort();
+    await Promise.allSettled([activeRun?.completion]);
+  };
+
+  /** Resolves with the latest grade as it applies to the current network, or null. */
+  const getCurrentGrade = async () => {
+    const grade = await gradeRepository.getLatestGrade(database);
+    if (grade === null) {
+      return null;
+    }
+    const {networkId} = await connection.getConnection();
+    return describeGrade(grade, networkId);
+  };
+
+  const deleteGrade = async id => {
+    await gradeRepository.deleteGrade(database, id);
+    onRecordsChanged(['Grade']);
+  };
+
+  const deleteAllGrades = async () => {
+    await gradeRepository.deleteAllGrades(database);
+    onRecordsChanged(['Grade']);
+  };
+
+  const purgeRecordsBefore = async cutoffTime => {
+    await gradeRepository.deleteGradesBefore(database, cutoffTime);
+    onRecordsChanged(['Grade']);
+  };
+
+  return {
+    grades: {
+      runGrade,
+      cancelGrade,
+      getCurrentGrade,
+      getRecentGrades: limit =>
+        gradeRepository.getRecentGrades(database, limit),
+      deleteGrade,
+      deleteAllGrades,
+      purgeRecordsBefore,
+      stop: cancelGrade,
+    },
+  };
+};

@@ -1,0 +1,3 @@
+export const createSweepServices = () => ({
+  sweep: {runSweep: () => Promise.reject(new Error('Not implemented'))},
+});

@@ -1,0 +1,26 @@
+export const FINDING_SCHEMA = [
+  `CREATE TABLE findings (
+    id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL,
+    subject TEXT NOT NULL,
+    severity TEXT NOT NULL,
+    penalty INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    resolutionReason TEXT,
+    title TEXT NOT NULL,
+    summary TEXT NOT NULL,
+    sourceId TEXT,
+    networkId TEXT,
+    articleId TEXT NOT NULL,
+    createdAt INTEGER NOT NULL,
+    lastSeenAt INTEGER NOT NULL,
+    statusChangedAt INTEGER NOT NULL,
+    detail TEXT NOT NULL,
+    evidence TEXT NOT NULL,
+    evidenceKeys TEXT NOT NULL,
+    UNIQUE (kind, subject)
+  )`,
+  'CREATE INDEX findingsByPriority ON findings (status, penalty, statusChangedAt)',
+  'CREATE INDEX findingsBySeverity ON findings (status, severity, statusChangedAt)',
+  'CREATE INDEX findingsByNetwork ON findings (networkId)',
+];

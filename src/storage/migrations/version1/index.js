@@ -1,0 +1,17 @@
+import {AUDIT_SCHEMA} from './auditSchema';
+import {EVIL_TWIN_SCHEMA} from './evilTwinSchema';
+import {FINDING_SCHEMA} from './findingSchema';
+import {GRADE_SCHEMA} from './gradeSchema';
+import {HOST_SCHEMA} from './hostSchema';
+import {SCAN_SCHEMA} from './scanSchema';
+import {WIFI_SCHEMA} from './wifiSchema';
+
+export const VERSION_1_STATEMENTS = [
+  ...SCAN_SCHEMA,
+  ...FINDING_SCHEMA,
+  ...GRADE_SCHEMA,
+  ...WIFI_SCHEMA,
+  ...EVIL_TWIN_SCHEMA,
+  ...HOST_SCHEMA,
+  ...AUDIT_SCHEMA,
+];

@@ -1,0 +1,19 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {useSelector} from 'react-redux';
+
+/** In-memory state by topic, as services report it through `onProgress`. */
+export const liveSlice = createSlice({
+  name: 'live',
+  initialState: {},
+  reducers: {
+    setLiveState: (state, {payload}) => {
+      state[payload.topic] = payload.state;
+    },
+  },
+});
+
+export const {setLiveState} = liveSlice.actions;
+
+/** Returns the latest state of `topic`, or null. */
+export const useLiveState = topic =>
+  useSelector(state => state.live[topic] ?? null);

@@ -1,0 +1,54 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {describeError} from '../domain/system/describeError';
+import {setLiveState} from './liveSlice';
+import {useServices} from './RuntimeProvider';
+
+/**
+ * Wraps `command(services, ...args)` for use in an event handler or an effect.
+ * A rejection shows an error banner, and a call made while an earlier one is
+ * pending is dropped, which absorbs double taps. Put follow-up steps, such as
+ * closing a sheet, inside `command`, so that they run only after success.
+ *
+ * Commands are not RTK Query mutations: a pending mutation postpones every tag
+ * invalidation, and its arguments (a password, for one) would enter the store.
+ *
+ * @returns {[(...args: any[]) => Promise<void>, boolean]} A stable function, and whether it is pending.
+ */
+export const useCommand = command => {
+  const services = useServices();
+  const dispatch = useDispatch();
+  const [isPending, setIsPending] = useState(false);
+  const isPendingRef = useRef(false);
+  const commandRef = useRef(command);
+  useEffect(() => {
+    commandRef.current = command;
+  });
+
+  const runCommand = useCallback(
+    async (...args) => {
+      if (isPendingRef.current) {
+        return;
+      }
+      isPendingRef.current = true;
+      setIsPending(true);
+      try {
+        await commandRef.current(services, ...args);
+      } catch (error) {
+        const banner = {
+          category: 'error',
+          title: 'That didn’t work',
+          body: describeError(error),
+        };
+        dispatch(setLiveState({topic: 'banner', state: banner}));
+      } finally {
+        isPendingRef.current = false;
+        setIsPending(false);
+      }
+    },
+    [services, dispatch],
+  );
+
+  return [runCommand, isPending];
+};
