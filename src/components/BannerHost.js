@@ -1,0 +1,80 @@
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {Notifier, NotifierRoot} from 'react-native-notifier';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDispatch} from 'react-redux';
+
+import {setLiveState, useLiveState} from '../store/liveSlice';
+import {createThemedStyles} from '../theme/createThemedStyles';
+import {RADIUS, SPACING} from '../theme/metrics';
+import Notice from './Notice';
+
+const CATEGORY_STYLES = {
+  evilTwin: {tone: 'high', icon: 'alert', durationMs: 8000},
+  guardian: {tone: 'medium', icon: 'shield-alert-outline', durationMs: 6000},
+  honeypot: {tone: 'medium', icon: 'beehive-outline', durationMs: 6000},
+  error: {tone: 'medium', icon: 'alert-circle-outline', durationMs: 6000},
+  confirmation: {tone: 'pass', icon: 'check', durationMs: 1500},
+};
+
+const Banner = ({title, description, category, onPress}) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {tone, icon} = CATEGORY_STYLES[category];
+
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, {marginTop: insets.top + SPACING.xs}]}>
+      <Notice
+        tone={tone}
+        icon={icon}
+        title={title}
+        message={description}
+        onPress={onPress}
+      />
+    </View>
+  );
+};
+
+/** Shows each value of the live topic "banner": `{category, title, body?, route?}`. */
+const BannerHost = ({onOpenRoute}) => {
+  const dispatch = useDispatch();
+  const banner = useLiveState('banner');
+
+  useEffect(() => {
+    if (banner === null) {
+      return;
+    }
+    const {category, title, body, route} = banner;
+    const openRoute = () => {
+      Notifier.hideNotification();
+      onOpenRoute(route);
+    };
+    Notifier.showNotification({
+      title,
+      description: body,
+      duration: CATEGORY_STYLES[category].durationMs,
+      Component: Banner,
+      componentProps: {category, onPress: route && openRoute},
+      // The library's gesture handler takes a touch before the Notice does;
+      // screen readers and keyboards activate the Notice.
+      onPress: route && openRoute,
+    });
+    dispatch(setLiveState({topic: 'banner', state: null}));
+  }, [banner, dispatch, onOpenRoute]);
+
+  return <NotifierRoot />;
+};
+
+const useStyles = createThemedStyles(palette => ({
+  banner: {
+    marginHorizontal: SPACING.md,
+    marginBottom: SPACING.xl,
+    borderRadius: RADIUS.card,
+    boxShadow: `0 4px 16px -4px ${palette.scrim}`,
+  },
+}));
+
+export default BannerHost;

@@ -1,0 +1,21 @@
+import {Children} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../theme/metrics';
+
+/** Lays buttons out side by side, and wraps them when their labels do not fit. */
+const ButtonRow = ({children}) => (
+  <View style={styles.row}>
+    {Children.map(
+      children,
+      button => button && <View style={styles.cell}>{button}</View>,
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  cell: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
+});
+
+export default ButtonRow;

@@ -1,0 +1,3 @@
+const AuditToolCard = () => null;
+
+export default AuditToolCard;

@@ -1,0 +1,3 @@
+const AlarmNotices = () => null;
+
+export default AlarmNotices;

@@ -1,0 +1,3 @@
+const AlarmStatusCard = () => null;
+
+export default AlarmStatusCard;

@@ -1,0 +1,3 @@
+const TrustNetworkAction = () => null;
+
+export default TrustNetworkAction;

@@ -1,0 +1,3 @@
+const TrustedTab = () => null;
+
+export default TrustedTab;

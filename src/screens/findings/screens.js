@@ -1,0 +1,3 @@
+import FindingDetailScreen from './FindingDetailScreen';
+
+export const FINDING_SCREENS = {FindingDetail: FindingDetailScreen};

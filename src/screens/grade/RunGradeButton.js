@@ -1,0 +1,24 @@
+import Button from '../../components/Button';
+import {useLiveState} from '../../store/liveSlice';
+import {useRunGrade} from './useRunGrade';
+
+/** Starts a grade. While one runs, `GradeProgress` offers to cancel it. */
+const RunGradeButton = ({label, onGraded}) => {
+  const isRunning = useLiveState('grade') !== null;
+  const [dialogs, runGrade] = useRunGrade(onGraded);
+
+  return (
+    <>
+      <Button
+        variant="header"
+        icon="radar"
+        label={isRunning ? 'Checking…' : label}
+        isLoading={isRunning}
+        onPress={runGrade}
+      />
+      {dialogs}
+    </>
+  );
+};
+
+export default RunGradeButton;

@@ -1,0 +1,3 @@
+const SweepScreen = () => null;
+
+export default SweepScreen;

@@ -1,0 +1,3 @@
+const WifiScreen = () => null;
+
+export default WifiScreen;
