@@ -1,0 +1,1 @@
+export const EVIL_TWIN_EVENTS = [];

@@ -1,0 +1,2 @@
+/** Stand-ins for the platform's native components. */
+export const createFakeViews = () => ({});

@@ -1,0 +1,3 @@
+export default [
+  {name: 'first-run', query: {scenario: 'cafe'}, expectedText: 'No grade yet'},
+];
