@@ -3,6 +3,7 @@ import {EVIL_TWIN_SCREENS} from '../screens/evilTwin/screens';
 import {FINDING_SCREENS} from '../screens/findings/screens';
 import {GRADE_SCREENS} from '../screens/grade/screens';
 import {LIBRARY_SCREENS} from '../screens/library/screens';
+import {MONITOR_SCREENS} from '../screens/monitors/screens';
 import {SWEEP_SCREENS} from '../screens/sweep/screens';
 import {WIFI_SCREENS} from '../screens/wifi/screens';
 
@@ -15,4 +16,5 @@ export const STACK_SCREENS = {
   ...LIBRARY_SCREENS,
   ...SWEEP_SCREENS,
   ...WIFI_SCREENS,
+  ...MONITOR_SCREENS,
 };

@@ -4,8 +4,10 @@ import {createAuditServices} from './audit/createAuditServices';
 import {createBackgroundServices} from './background/createBackgroundServices';
 import {createCoreServices} from './core/createCoreServices';
 import {createLifecycleService} from './createLifecycleService';
+import {createDataServices} from './data/createDataServices';
 import {createEvilTwinServices} from './evilTwin/createEvilTwinServices';
 import {createGradeServices} from './grade/createGradeServices';
+import {createHoneypotServices} from './honeypot/createHoneypotServices';
 import {createSweepServices} from './sweep/createSweepServices';
 import {createWifiServices} from './wifi/createWifiServices';
 
@@ -17,6 +19,8 @@ const SERVICE_FACTORIES = [
   createSweepServices,
   createAuditServices,
   createGradeServices,
+  createHoneypotServices,
+  createDataServices,
   createBackgroundServices,
 ];
 

@@ -2,6 +2,7 @@ import {AUDIT_ARTICLES} from './auditArticles';
 import {EVIL_TWIN_ARTICLES} from './evilTwinArticles';
 import {GRADE_ARTICLES} from './gradeArticles';
 import {HOST_ARTICLES} from './hostArticles';
+import {MONITOR_ARTICLES} from './monitorArticles';
 import {WIFI_ARTICLES} from './wifiArticles';
 
 const DEFAULT_ICON = 'book-open-page-variant-outline';
@@ -12,6 +13,7 @@ export const BUNDLED_ARTICLES = [
   ...WIFI_ARTICLES,
   ...HOST_ARTICLES,
   ...AUDIT_ARTICLES,
+  ...MONITOR_ARTICLES,
   ...GRADE_ARTICLES,
 ];
 

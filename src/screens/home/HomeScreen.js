@@ -14,6 +14,7 @@ import GradeProgress from '../grade/GradeProgress';
 import GradeSummary from '../grade/GradeSummary';
 import RunGradeButton from '../grade/RunGradeButton';
 import TopFindings from '../grade/TopFindings';
+import WatchStatusCard from '../monitors/WatchStatusCard';
 import GradeIntroduction from './GradeIntroduction';
 import HardwareChips from './HardwareChips';
 import ToolShortcuts from './ToolShortcuts';
@@ -59,6 +60,7 @@ const HomeScreen = ({navigation}) => {
             <TopFindings grade={grade} />
             {!progress && !grade && <GradeIntroduction />}
             <AlarmStatusCard />
+            <WatchStatusCard />
             {!grade && (
               <Footnote icon="lock-outline" isCentered>
                 No account. Your scans stay on this phone.

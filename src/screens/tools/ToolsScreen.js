@@ -7,6 +7,7 @@ import SectionHeader from '../../components/SectionHeader';
 import {SPACING} from '../../theme/metrics';
 import AuditToolCard from '../audit/AuditToolCard';
 import LibraryToolCard from '../library/LibraryToolCard';
+import MonitorsToolCard from '../monitors/MonitorsToolCard';
 
 const ToolSection = ({title, children}) => (
   <>
@@ -19,6 +20,9 @@ const ToolsScreen = () => (
   <Screen>
     <AppHeader title="Tools" />
     <ScrollContent>
+      <ToolSection title="Keep watch">
+        <MonitorsToolCard />
+      </ToolSection>
       <ToolSection title="This phone">
         <AuditToolCard />
         <LibraryToolCard />

@@ -2,6 +2,7 @@ import {AUDIT_SCHEMA} from './auditSchema';
 import {EVIL_TWIN_SCHEMA} from './evilTwinSchema';
 import {FINDING_SCHEMA} from './findingSchema';
 import {GRADE_SCHEMA} from './gradeSchema';
+import {GUARDIAN_SCHEMA} from './guardianSchema';
 import {HOST_SCHEMA} from './hostSchema';
 import {SCAN_SCHEMA} from './scanSchema';
 import {WIFI_SCHEMA} from './wifiSchema';
@@ -14,4 +15,5 @@ export const VERSION_1_STATEMENTS = [
   ...EVIL_TWIN_SCHEMA,
   ...HOST_SCHEMA,
   ...AUDIT_SCHEMA,
+  ...GUARDIAN_SCHEMA,
 ];

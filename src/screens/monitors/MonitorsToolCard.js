@@ -1,0 +1,3 @@
+const MonitorsToolCard = () => null;
+
+export default MonitorsToolCard;

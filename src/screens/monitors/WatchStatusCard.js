@@ -1,0 +1,3 @@
+const WatchStatusCard = () => null;
+
+export default WatchStatusCard;

@@ -1,0 +1,3 @@
+export const createDataServices = () => ({
+  retention: {purgeIfDue: async () => {}},
+});
