@@ -1,0 +1,41 @@
+import {
+  loadScreenStates,
+  showScreenState,
+} from '../../scripts/screenshots/screenStates';
+import {setUpBrowser} from './setUpBrowser';
+
+const SERIOUS_IMPACTS = ['serious', 'critical'];
+
+const session = setUpBrowser();
+
+const findSeriousViolations = async (page, colorScheme) => {
+  await page.emulateMedia({colorScheme});
+  const {violations} = await page.evaluate(async () => {
+    // The first frame delivers the media change, and the second shows its render.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+    return window.axe.run({resultTypes: ['violations'], preload: false});
+  });
+  return violations
+    .filter(({impact}) => SERIOUS_IMPACTS.includes(impact))
+    .map(
+      ({id, nodes: [node]}) =>
+        `${colorScheme}, ${id}: ${node.failureSummary} ${node.html}`,
+    );
+};
+
+it.each(loadScreenStates())(
+  '$name has no serious accessibility violation',
+  async state => {
+    const {page} = session;
+    await showScreenState(page, state);
+    await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
+
+    const violations = [
+      ...(await findSeriousViolations(page, 'light')),
+      ...(await findSeriousViolations(page, 'dark')),
+    ];
+
+    expect(violations).toEqual([]);
+  },
+);
