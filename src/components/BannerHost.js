@@ -45,8 +45,9 @@ const BannerHost = ({onOpenRoute}) => {
 
   useEffect(() => {
     if (banner === null) {
-      return;
+      return undefined;
     }
+    let isReplaced = false;
     const {category, title, body, route} = banner;
     const openRoute = () => {
       Notifier.hideNotification();
@@ -61,11 +62,19 @@ const BannerHost = ({onOpenRoute}) => {
       // The library's gesture handler takes a touch before the Notice does;
       // screen readers and keyboards activate the Notice.
       onPress: route && openRoute,
+      onHidden: () => {
+        if (!isReplaced) {
+          dispatch(setLiveState({topic: 'banner', state: null}));
+        }
+      },
     });
-    dispatch(setLiveState({topic: 'banner', state: null}));
+    return () => {
+      isReplaced = true;
+    };
   }, [banner, dispatch, onOpenRoute]);
 
-  return <NotifierRoot />;
+  // An idle NotifierRoot leaves an off-screen button that screen readers reach.
+  return banner && <NotifierRoot />;
 };
 
 const useStyles = createThemedStyles(palette => ({
