@@ -18,7 +18,7 @@ export default [
     prepare: async phone => {
       await openLibrary(phone);
       await phone.typeText('Search the library', 'your grade');
-      await phone.pressButton('How your grade works');
+      await phone.pressButton(/^How your grade works/);
     },
     expectedText: 'What to do',
   },

@@ -21,7 +21,6 @@ const LibraryScreen = ({navigation}) => {
     <ListRow
       icon={getArticleIcon(article.id)}
       title={article.title}
-      aria-label={article.title}
       hasChevron
       onPress={() => navigation.navigate('Article', {articleId: article.id})}>
       <AppText variant="secondary" color="textMuted" numberOfLines={2}>

@@ -29,7 +29,7 @@ it('says when no article matches', async () => {
 it('shows the fix steps of an article', async () => {
   await searchLibrary('grade works');
 
-  await pressButton('How your grade works');
+  await pressButton(/^How your grade works/);
 
   expect(
     screen.getByText('Follow the steps in each finding.'),

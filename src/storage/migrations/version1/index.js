@@ -1,5 +1,4 @@
 import {AUDIT_SCHEMA} from './auditSchema';
-import {EVIL_TWIN_SCHEMA} from './evilTwinSchema';
 import {FINDING_SCHEMA} from './findingSchema';
 import {GRADE_SCHEMA} from './gradeSchema';
 import {GUARDIAN_SCHEMA} from './guardianSchema';
@@ -12,7 +11,6 @@ export const VERSION_1_STATEMENTS = [
   ...FINDING_SCHEMA,
   ...GRADE_SCHEMA,
   ...WIFI_SCHEMA,
-  ...EVIL_TWIN_SCHEMA,
   ...HOST_SCHEMA,
   ...AUDIT_SCHEMA,
   ...GUARDIAN_SCHEMA,

@@ -1,1 +1,0 @@
-export const EVIL_TWIN_SCHEMA = [];
