@@ -1,1 +1,5 @@
-export const createBackgroundFakes = () => ({});
+import {createFakeMonitorRuntime} from './createFakeMonitorRuntime';
+
+export const createBackgroundFakes = context => ({
+  monitorRuntime: createFakeMonitorRuntime(context),
+});

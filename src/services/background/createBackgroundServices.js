@@ -1,3 +1,13 @@
-export const createBackgroundServices = () => ({
-  background: {syncRuntime: async () => {}},
-});
+import {createMonitorService} from '../monitors/createMonitorService';
+import {createBackgroundService} from './createBackgroundService';
+import {createTaskGroup} from './createTaskGroup';
+
+/** Builds the services that work without a screen. They depend on all others. */
+export const createBackgroundServices = baseContext => {
+  const context = {...baseContext, backgroundTasks: createTaskGroup()};
+  const monitors = createMonitorService(context);
+  return {
+    monitors,
+    background: createBackgroundService({...context, monitors}),
+  };
+};

@@ -1,0 +1,78 @@
+import {isGuardianEnabled} from '../../domain/monitors/monitorTypes';
+
+/** Returns the handler of each event type. Every handler takes an `AbortSignal`. */
+export const createEventHandlers = (context, {runtime, syncRuntime}) => {
+  const {platform, clock, connection, honeypot, monitors, retention, wifi} =
+    context;
+
+  /** Builds a handler that runs `steps` in order. A failed step does not stop the later ones. */
+  const chainSteps =
+    (...steps) =>
+    async signal => {
+      for (const step of steps) {
+        if (!signal.aborted) {
+          await step(signal).catch(context.reportError);
+        }
+      }
+    };
+
+  const isWifiWatched = async () => {
+    const watchers = await runtime.getWatchers();
+    return watchers.alarmCount > 0 || isGuardianEnabled(watchers.monitors);
+  };
+
+  const runDueMonitors = async (signal, options) => {
+    const {isPaused, bootTime} = await platform.monitorRuntime.getStatus();
+    if (!isPaused) {
+      const runnableSince = bootTime ?? 0;
+      await monitors.runDueMonitors({signal, runnableSince, ...options});
+    }
+  };
+
+  const checkAlarms = async signal => {
+    const {isPaused} = await platform.monitorRuntime.getStatus();
+    const {alarmCount} = await runtime.getWatchers();
+    return !isPaused && alarmCount > 0 ? wifi.runWifiCheck({signal}) : null;
+  };
+
+  const runScheduledChecks = async signal => {
+    const wifiOutcome = await checkAlarms(signal).catch(context.reportError);
+    await runDueMonitors(signal, {wifiOutcome});
+  };
+
+  const processScanResults = async () => {
+    if ((await isWifiWatched()) && (await wifi.getScanObstacle()) === null) {
+      await wifi.processWifiScan(await platform.wifi.getScanResults());
+    }
+  };
+
+  const refreshStatus = async () =>
+    context.onRecordsChanged(['BackgroundStatus']);
+  const refreshConnection = () => connection.refreshConnection();
+  const syncListeners = () => honeypot.syncListeners();
+
+  return {
+    boot: chainSteps(
+      syncRuntime,
+      runtime.recordBootTime,
+      syncListeners,
+      runScheduledChecks,
+    ),
+    periodic: chainSteps(syncRuntime, runScheduledChecks, () =>
+      retention.purgeIfDue(),
+    ),
+    link_changed: chainSteps(refreshConnection),
+    scan_results: chainSteps(processScanResults),
+    status_changed: chainSteps(refreshStatus, syncListeners),
+    honeypot_connection: chainSteps(() => honeypot.drainConnections()),
+    // iOS reports nothing to a suspended app, so it checks the alarms on each return.
+    foreground: chainSteps(
+      syncRuntime,
+      platform.os === 'ios' ? runScheduledChecks : runDueMonitors,
+    ),
+    timer: chainSteps(runDueMonitors),
+    resume: chainSteps(syncListeners, signal =>
+      runDueMonitors(signal, {runnableSince: clock.now()}),
+    ),
+  };
+};

@@ -1,0 +1,80 @@
+import {MONITOR_OBSTACLES} from '../../domain/monitors/monitorObstacles';
+import {MONITOR_TYPES} from '../../domain/monitors/monitorTypes';
+import {getLocationObstacle, OBSTACLES} from '../../domain/system/obstacles';
+
+const buildSkippedOutcome = (type, obstacle) => ({
+  status: 'skipped',
+  summary: null,
+  skippedChecks: [{name: MONITOR_TYPES[type].name, obstacle}],
+});
+
+/**
+ * Returns the check of each monitor type for one batch of runs. The batch
+ * shares one Wi-Fi scan, which Android would throttle, and one sweep.
+ * `wifiOutcome` is the result of a Wi-Fi check that has just run, if any.
+ */
+export const createMonitorChecks = (context, {signal, wifiOutcome}) => {
+  const {platform, audit, connection, honeypot, sweep, trustedNetworks, wifi} =
+    context;
+  let sharedWifiOutcome = wifiOutcome;
+  let sharedSweepOutcome;
+
+  const checkWifi = async type => {
+    sharedWifiOutcome ??= await wifi.runWifiCheck({signal});
+    const isStale =
+      sharedWifiOutcome.status === 'done' &&
+      platform.wifi.canListNetworks &&
+      sharedWifiOutcome.newRowCount === 0;
+    return isStale
+      ? buildSkippedOutcome(type, MONITOR_OBSTACLES.noFreshScan)
+      : sharedWifiOutcome;
+  };
+
+  const getSweepObstacle = async () => {
+    const {link, isTrusted, isLocationEnabled} =
+      await connection.getConnection();
+    if (isTrusted) {
+      return null;
+    }
+    if (link === null) {
+      return MONITOR_OBSTACLES.notOnWifi;
+    }
+    if (link.bssid !== null) {
+      return MONITOR_OBSTACLES.untrustedNetwork;
+    }
+    if (!isLocationEnabled) {
+      return OBSTACLES.locationOff;
+    }
+    const status = await platform.permissions.checkPermission('location');
+    return getLocationObstacle(status) ?? MONITOR_OBSTACLES.networkHidden;
+  };
+
+  const sweepTrustedNetwork = async type => {
+    const obstacle = await getSweepObstacle();
+    if (obstacle !== null) {
+      return buildSkippedOutcome(type, obstacle);
+    }
+    sharedSweepOutcome ??= await sweep.runSweep({signal});
+    return sharedSweepOutcome;
+  };
+
+  const checkEvilTwins = async () =>
+    (await trustedNetworks.getTrustedNetworks()).length === 0
+      ? buildSkippedOutcome('evil_twin', MONITOR_OBSTACLES.noTrustedNetwork)
+      : checkWifi('evil_twin');
+
+  // The Wi-Fi check comes first, because a conflict that it finds withdraws trust.
+  const checkForChanges = async () => {
+    await checkWifi('guardian');
+    return sweepTrustedNetwork('guardian');
+  };
+
+  return {
+    wifi: () => checkWifi('wifi'),
+    evil_twin: checkEvilTwins,
+    guardian: checkForChanges,
+    sweep: () => sweepTrustedNetwork('sweep'),
+    honeypot: () => honeypot.syncListeners(),
+    audit: () => audit.runAudit({signal}),
+  };
+};
