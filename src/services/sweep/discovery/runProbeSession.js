@@ -1,0 +1,56 @@
+import {MDNS_SERVICE_TYPES} from '../../../domain/sweep/mdnsServiceTypes';
+import {PROBED_PORTS} from '../../../domain/sweep/probedPorts';
+import {createProbeError} from '../../../domain/sweep/probeErrors';
+import {createTaskGroup} from './createTaskGroup';
+import {handleDatagram, recordMdnsHost} from './replyHandlers';
+import {runDiscovery} from './runDiscovery';
+import {scanPorts} from './tcpProbes';
+
+/** Resolves with the network state, or rejects if the phone has left `link`. */
+export const verifyLink = async ({localNetwork}, link) => {
+  const state = await localNetwork.getNetworkState();
+  if (state.link?.linkId !== link.linkId || state.link.ip !== link.ip) {
+    throw createProbeError('network_changed');
+  }
+  return state;
+};
+
+/**
+ * Fills `context.hostTable` through one probe session. Resolves when all work is
+ * done or `signal` aborts; rejects when a probe fails or the link changes.
+ */
+export const runProbeSession = async ({platform, signal, ...context}) => {
+  const {link, hostTable, progress} = context;
+  const {completion, addTask, interrupt, fail} = createTaskGroup();
+  const session = platform.probes.createSession({localIp: link.ip});
+  const sweep = {...context, session, addTask};
+
+  const unsubscribeFromHosts = hostTable.subscribeToNewHosts(ip =>
+    addTask(progress.trackProbes(PROBED_PORTS.length, scanPorts(sweep, ip))),
+  );
+  const unsubscribeFromLink = platform.localNetwork.subscribeToLinkChanges(() =>
+    verifyLink(platform, link).catch(fail),
+  );
+  signal?.addEventListener('abort', interrupt);
+
+  const openAndDiscover = async () => {
+    await verifyLink(platform, link);
+    await session.open({
+      serviceTypes: MDNS_SERVICE_TYPES,
+      onDatagram: datagram => handleDatagram(sweep, datagram),
+      onBonjourHost: host => recordMdnsHost(sweep, host),
+      onError: fail,
+    });
+    await runDiscovery(sweep);
+  };
+
+  try {
+    addTask(openAndDiscover());
+    await completion;
+  } finally {
+    signal?.removeEventListener('abort', interrupt);
+    unsubscribeFromLink();
+    unsubscribeFromHosts();
+    await session.close();
+  }
+};
