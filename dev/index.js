@@ -6,6 +6,7 @@ import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import App from '../App';
+import {registerBackgroundTask} from '../src/services/background/registerBackgroundTask';
 import {createRuntime} from '../src/store/createRuntime';
 import {EVENT_GROUPS} from './events/index';
 import {createFakePlatform} from './fakes/createFakePlatform';
@@ -31,6 +32,7 @@ if (options.hasDamagedDatabase) {
 }
 
 const runtime = createRuntime({...platform, views: createFakeViews(platform)});
+registerBackgroundTask(platform, runtime.services);
 const persistence = persistDisk(options.scenarioId, platform, runtime.store);
 
 // The panel and the browser tests control the simulation through this object.

@@ -1,7 +1,15 @@
 import {createAuditFakes} from './audit/createAuditFakes';
 import {createBackgroundFakes} from './background/createBackgroundFakes';
+import {createBluetoothFakes} from './bluetooth/createBluetoothFakes';
 import {createCoreFakes} from './core/createCoreFakes';
+import {createExposureFakes} from './exposure/createExposureFakes';
+import {createHoneypotFakes} from './honeypot/createHoneypotFakes';
+import {createLibraryFakes} from './library/createLibraryFakes';
+import {createNfcFakes} from './nfc/createNfcFakes';
+import {createPortalFakes} from './portal/createPortalFakes';
 import {createProbeFakes} from './probes/createProbeFakes';
+import {createQrFakes} from './qr/createQrFakes';
+import {createTrafficFakes} from './traffic/createTrafficFakes';
 import {createWifiFakes} from './wifi/createWifiFakes';
 
 // In dependency order: a factory receives the fakes of all earlier ones.
@@ -11,6 +19,14 @@ const FAKE_FACTORIES = [
   createProbeFakes,
   createAuditFakes,
   createBackgroundFakes,
+  createHoneypotFakes,
+  createTrafficFakes,
+  createQrFakes,
+  createNfcFakes,
+  createBluetoothFakes,
+  createPortalFakes,
+  createExposureFakes,
+  createLibraryFakes,
 ];
 
 /**

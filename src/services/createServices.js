@@ -2,13 +2,20 @@ import {describeError} from '../domain/system/describeError';
 import {createDatabase} from '../storage/createDatabase';
 import {createAuditServices} from './audit/createAuditServices';
 import {createBackgroundServices} from './background/createBackgroundServices';
+import {createBluetoothServices} from './bluetooth/createBluetoothServices';
 import {createCoreServices} from './core/createCoreServices';
 import {createLifecycleService} from './createLifecycleService';
 import {createDataServices} from './data/createDataServices';
 import {createEvilTwinServices} from './evilTwin/createEvilTwinServices';
+import {createExposureServices} from './exposure/createExposureServices';
 import {createGradeServices} from './grade/createGradeServices';
 import {createHoneypotServices} from './honeypot/createHoneypotServices';
+import {createNfcServices} from './nfc/createNfcServices';
+import {createPortalServices} from './portal/createPortalServices';
+import {createQrServices} from './qr/createQrServices';
+import {createReportServices} from './reports/createReportServices';
 import {createSweepServices} from './sweep/createSweepServices';
+import {createTrafficServices} from './traffic/createTrafficServices';
 import {createWifiServices} from './wifi/createWifiServices';
 
 // In dependency order: a factory receives the services of all earlier ones.
@@ -20,6 +27,13 @@ const SERVICE_FACTORIES = [
   createAuditServices,
   createGradeServices,
   createHoneypotServices,
+  createTrafficServices,
+  createQrServices,
+  createNfcServices,
+  createBluetoothServices,
+  createPortalServices,
+  createExposureServices,
+  createReportServices,
   createDataServices,
   createBackgroundServices,
 ];
@@ -35,10 +49,8 @@ const SERVICE_FACTORIES = [
 export const createServices = ({platform, onRecordsChanged, onProgress}) => {
   const database = createDatabase(platform.database);
   const services = {};
-  services.lifecycle = createLifecycleService({
-    database,
-    getServices: () => Object.values(services),
-  });
+  const getServices = () => Object.values(services);
+  services.lifecycle = createLifecycleService({database, getServices});
 
   /** Handles the rejection of work that an event started and no caller awaits. */
   const reportError = error => {
@@ -59,6 +71,7 @@ export const createServices = ({platform, onRecordsChanged, onProgress}) => {
     onRecordsChanged,
     onProgress,
     reportError,
+    getServices,
     // The background service is built last, so earlier ones reach it by callback.
     onWatchersChanged: () => services.background.syncRuntime(),
   };

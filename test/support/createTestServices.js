@@ -2,6 +2,7 @@ import initSqlJs from 'sql.js';
 
 import {createFakePlatform} from '../../dev/fakes/createFakePlatform';
 import {answerPermissions, SCENARIOS} from '../../dev/scenarios';
+import {registerBackgroundTask} from '../../src/services/background/registerBackgroundTask';
 import {createServices} from '../../src/services/createServices';
 
 /**
@@ -40,6 +41,7 @@ export const startServices = async platform => {
       liveState[topic] = state;
     },
   });
+  registerBackgroundTask(platform, services);
   await services.lifecycle.startApp();
   return {platform, services, liveState};
 };

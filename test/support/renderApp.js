@@ -3,6 +3,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import App from '../../App';
 import {createFakeViews} from '../../dev/fakes/fakeViews';
 import SimulatedScreen from '../../dev/preview/SimulatedScreen';
+import {registerBackgroundTask} from '../../src/services/background/registerBackgroundTask';
 import {createRuntime} from '../../src/store/createRuntime';
 import {createTestPlatform} from './createTestServices';
 
@@ -35,6 +36,7 @@ export const renderAppOnPlatform = async platform => {
     ...platform,
     views: createFakeViews(platform),
   });
+  registerBackgroundTask(platform, runtime.services);
   render(
     <SimulatedScreen>
       <App runtime={runtime} />

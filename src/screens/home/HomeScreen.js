@@ -35,7 +35,16 @@ const HomeScreen = ({navigation}) => {
 
   return (
     <Screen>
-      <AppHeader title="Picket" />
+      <AppHeader
+        title="Picket"
+        actions={[
+          {
+            icon: 'cog-outline',
+            label: 'Settings',
+            onPress: () => navigation.navigate('Settings'),
+          },
+        ]}
+      />
       <QueryView query={gradeQuery}>
         {grade => (
           <ScrollContent>

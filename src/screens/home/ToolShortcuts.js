@@ -9,12 +9,11 @@ import Touchable from '../../components/Touchable';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/metrics';
 
 const SHORTCUTS = [
-  {label: 'Audit', icon: 'cellphone-lock', routeName: 'DeviceAudit'},
-  {
-    label: 'Library',
-    icon: 'book-open-page-variant-outline',
-    routeName: 'Library',
-  },
+  {label: 'QR', icon: 'qrcode-scan', routeName: 'QrScanner'},
+  {label: 'Traffic', icon: 'swap-vertical', routeName: 'Traffic'},
+  {label: 'Honeypot', icon: 'beehive-outline', routeName: 'Honeypot'},
+  {label: 'Exposure', icon: 'email-search-outline', routeName: 'Exposure'},
+  {label: 'Reports', icon: 'file-chart-outline', routeName: 'Reports'},
 ];
 
 const ToolShortcuts = () => {

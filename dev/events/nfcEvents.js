@@ -1,0 +1,1 @@
+export const NFC_EVENTS = [];

@@ -1,0 +1,3 @@
+const FakeDatePicker = () => null;
+
+export default FakeDatePicker;

@@ -1,0 +1,3 @@
+const BluetoothToolCard = () => null;
+
+export default BluetoothToolCard;

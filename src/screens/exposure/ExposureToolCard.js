@@ -1,0 +1,3 @@
+const ExposureToolCard = () => null;
+
+export default ExposureToolCard;

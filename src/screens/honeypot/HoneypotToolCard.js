@@ -1,0 +1,3 @@
+const HoneypotToolCard = () => null;
+
+export default HoneypotToolCard;

@@ -1,0 +1,3 @@
+const NfcToolCard = () => null;
+
+export default NfcToolCard;

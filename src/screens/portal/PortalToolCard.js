@@ -1,0 +1,3 @@
+const PortalToolCard = () => null;
+
+export default PortalToolCard;

@@ -1,0 +1,3 @@
+const QrToolCard = () => null;
+
+export default QrToolCard;

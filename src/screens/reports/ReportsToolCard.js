@@ -1,0 +1,3 @@
+const ReportsToolCard = () => null;
+
+export default ReportsToolCard;

@@ -1,0 +1,3 @@
+const TrafficToolCard = () => null;
+
+export default TrafficToolCard;
