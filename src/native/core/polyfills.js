@@ -1,0 +1,9 @@
+// Installs the globals that Hermes lacks and libraries expect.
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {install as installCrypto} from 'react-native-quick-crypto';
+
+// fontkit decodes UTF-16 and single-byte encodings.
+globalThis.TextDecoder = TextDecoder;
+
+// uuid reads the global crypto.
+installCrypto();

@@ -1,0 +1,12 @@
+import {createCoreAdapters} from './core/createCoreAdapters';
+import {createWifiAdapters} from './wifi/createWifiAdapters';
+
+/**
+ * Builds the `platform` of a phone: the one object through which services reach
+ * the device. `views` holds the native components that screens render.
+ */
+export const createNativePlatform = () => ({
+  ...createCoreAdapters(),
+  ...createWifiAdapters(),
+  views: {},
+});
