@@ -1,3 +1,81 @@
-export const createAuditServices = () => ({
-  audit: {runAudit: () => Promise.reject(new Error('Not implemented'))},
-});
+import {v4 as createUuid} from 'uuid';
+
+import {buildAuditFindings} from '../../domain/audit/auditFindings';
+import {buildAuditOutcome} from '../../domain/audit/buildAuditOutcome';
+import {evaluateAudit} from '../../domain/audit/evaluateAudit';
+import * as auditRepository from '../../storage/auditRepository';
+import {readAuditFacts} from './readAuditFacts';
+
+const CANCELLED_OUTCOME = {
+  status: 'cancelled',
+  summary: null,
+  skippedChecks: [],
+};
+
+const waitForAbort = signal =>
+  new Promise(resolve => {
+    if (signal.aborted) {
+      resolve();
+    }
+    signal.addEventListener('abort', resolve);
+  });
+
+/** Audits this phone's settings and apps, and serves the stored audits. */
+export const createAuditServices = ({
+  platform,
+  database,
+  clock,
+  scans,
+  findings,
+  onRecordsChanged,
+}) => {
+  const changeAudits = async operation => {
+    await database.runTransaction(operation);
+    onRecordsChanged(['Audit']);
+  };
+
+  const auditDevice = async ({scanId, signal}) => {
+    // The native read cannot be interrupted, so an abort discards its result.
+    const reading = await Promise.race([
+      readAuditFacts(platform),
+      waitForAbort(signal),
+    ]);
+    if (signal.aborted) {
+      return CANCELLED_OUTCOME;
+    }
+    const now = clock.now();
+    const {device, results} = evaluateAudit({...reading, os: platform.os, now});
+    await findings.recordFindings(buildAuditFindings(results, scanId));
+    const audit = {id: createUuid(), checkedAt: now, device, results};
+    await changeAudits(transaction =>
+      auditRepository.saveAudit(transaction, audit),
+    );
+    return buildAuditOutcome(results);
+  };
+
+  /** @returns {Promise<import('../../domain/grade/gradeChecks').CheckOutcome>} */
+  const runAudit = ({signal} = {}) =>
+    scans.runScan({kind: 'audit', signal}, auditDevice);
+
+  return {
+    audit: {
+      runAudit,
+      getLatestAudit: () => auditRepository.getLatestAudit(database),
+      getAudit: id => auditRepository.getAudit(database, id),
+      getRecentAudits: limit =>
+        auditRepository.getRecentAudits(database, limit),
+      getAuditResult: key => auditRepository.getAuditResult(database, key),
+      openAppSettings: packageName =>
+        platform.deviceAudit.openAppSettings(packageName),
+      deleteAudit: id =>
+        changeAudits(transaction =>
+          auditRepository.deleteAudit(transaction, id),
+        ),
+      deleteAllAudits: () => changeAudits(auditRepository.deleteAllAudits),
+      purgeRecordsBefore: cutoffTime =>
+        changeAudits(transaction =>
+          auditRepository.deleteAuditsBefore(transaction, cutoffTime),
+        ),
+    },
+  };
+};

@@ -1,0 +1,27 @@
+import {api, callService} from './api';
+
+export const {
+  useGetLatestAuditQuery,
+  useGetAuditQuery,
+  useGetRecentAuditsQuery,
+  useGetAuditResultQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getLatestAudit: build.query({
+      queryFn: callService(({audit}) => audit.getLatestAudit()),
+      providesTags: ['Audit'],
+    }),
+    getAudit: build.query({
+      queryFn: callService(({audit}, id) => audit.getAudit(id)),
+      providesTags: ['Audit'],
+    }),
+    getRecentAudits: build.query({
+      queryFn: callService(({audit}, limit) => audit.getRecentAudits(limit)),
+      providesTags: ['Audit'],
+    }),
+    getAuditResult: build.query({
+      queryFn: callService(({audit}, key) => audit.getAuditResult(key)),
+      providesTags: ['Audit'],
+    }),
+  }),
+});
