@@ -1,6 +1,8 @@
 import {NativeModules, Platform} from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 
+const {DeviceAudit} = NativeModules;
+
 const readIosFacts = async () => {
   const facts = {
     model: DeviceInfo.getModel(),
@@ -21,11 +23,8 @@ export const createAuditAdapters = () => ({
      * from `facts` and has its error message in `readErrors`.
      */
     readFacts: () =>
-      Platform.OS === 'ios'
-        ? readIosFacts()
-        : NativeModules.DeviceAudit.readFacts(),
+      Platform.OS === 'ios' ? readIosFacts() : DeviceAudit.readFacts(),
     /** Android only: iOS lists no other apps. */
-    openAppSettings: packageName =>
-      NativeModules.DeviceAudit.openAppSettings(packageName),
+    openAppSettings: packageName => DeviceAudit.openAppSettings(packageName),
   },
 });

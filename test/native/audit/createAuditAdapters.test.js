@@ -3,6 +3,15 @@ import DeviceInfo from 'react-native-device-info';
 
 import {createAuditAdapters} from '../../../src/native/audit/createAuditAdapters';
 
+jest.mock('react-native', () => {
+  const reactNative = jest.requireActual('react-native');
+  reactNative.NativeModules.DeviceAudit = {
+    readFacts: jest.fn(),
+    openAppSettings: jest.fn(),
+  };
+  return reactNative;
+});
+
 jest.mock('react-native-device-info', () => ({
   getModel: () => 'iPhone 15',
   getSystemVersion: () => '18.2',
@@ -14,10 +23,6 @@ const {deviceAudit} = createAuditAdapters();
 describe('on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
-    NativeModules.DeviceAudit = {
-      readFacts: jest.fn(),
-      openAppSettings: jest.fn(),
-    };
   });
 
   it('returns the facts and read errors of the native module', async () => {
