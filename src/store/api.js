@@ -5,6 +5,7 @@ import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
  * `DeviceStatus` stands for permissions, radios and other system settings.
  */
 const RECORD_TYPES = [
+  'AlarmCheck',
   'Article',
   'Audit',
   'BackgroundStatus',

@@ -32,11 +32,19 @@ const CHECK_FAILED_OBSTACLE = {
   fix: null,
 };
 
-/** The outcome of the check `checkId` after it rejected. */
-export const buildFailedOutcome = checkId => ({
+export const CANCELLED_OUTCOME = {
+  status: 'cancelled',
+  summary: null,
+  skippedChecks: [],
+};
+
+/** The outcome of a check called `name` that `obstacle` prevented. */
+export const buildSkippedOutcome = (name, obstacle) => ({
   status: 'skipped',
   summary: null,
-  skippedChecks: [
-    {name: GRADE_CHECKS[checkId].name, obstacle: CHECK_FAILED_OBSTACLE},
-  ],
+  skippedChecks: [{name, obstacle}],
 });
+
+/** The outcome of the check `checkId` after it rejected. */
+export const buildFailedOutcome = checkId =>
+  buildSkippedOutcome(GRADE_CHECKS[checkId].name, CHECK_FAILED_OBSTACLE);

@@ -1,10 +1,7 @@
-import {buildFailedOutcome} from '../../domain/grade/gradeChecks';
-
-const CANCELLED_OUTCOME = {
-  status: 'cancelled',
-  summary: null,
-  skippedChecks: [],
-};
+import {
+  buildFailedOutcome,
+  CANCELLED_OUTCOME,
+} from '../../domain/grade/gradeChecks';
 
 /**
  * Runs the grade's three checks and resolves with their outcomes. The live topic
