@@ -1,0 +1,85 @@
+import {GRADE_CHECKS} from '../grade/gradeChecks';
+import {formatCount} from '../text/numberFormat';
+import {formatAge} from '../time/timeFormat';
+import {MINUTE_MS} from '../time/units';
+import {getLatestSeenAt} from './accessPoints';
+import {formatSecurity} from './wifiLabels';
+import {WIFI_OBSTACLES} from './wifiObstacles';
+
+/** Android's throttling window: within it, a newer scan may be unobtainable. */
+export const MAX_RECENT_SCAN_AGE_MS = 2 * MINUTE_MS;
+
+const ENCRYPTION_CHECK_NAME = 'Wi-Fi encryption';
+
+/** Returns why a requested scan delivered no new rows, or null if it delivered some. */
+export const getScanResultObstacle = ({
+  accessPoints,
+  newRowCount,
+  isThrottled,
+}) => {
+  if (newRowCount > 0) {
+    return null;
+  }
+  if (isThrottled) {
+    return WIFI_OBSTACLES.scanThrottled;
+  }
+  return accessPoints.length === 0
+    ? WIFI_OBSTACLES.scanEmpty
+    : WIFI_OBSTACLES.scanStale;
+};
+
+export const hasRecentRows = (accessPoints, now) =>
+  accessPoints.some(({seenAt}) => now - seenAt <= MAX_RECENT_SCAN_AGE_MS);
+
+export const buildSkippedOutcome = obstacle => ({
+  status: 'skipped',
+  summary: null,
+  skippedChecks: [{name: GRADE_CHECKS.wifi.name, obstacle}],
+});
+
+const getEncryptionObstacle = profile => {
+  if (profile === null) {
+    return WIFI_OBSTACLES.notConnected;
+  }
+  return profile.strongestMode === 'unknown' || profile.wps === null
+    ? WIFI_OBSTACLES.securityUnknown
+    : null;
+};
+
+/** The outcome of a usable scan. `profile` is the connected network's, or null. */
+export const buildScanOutcome = (
+  {accessPoints, newRowCount, isThrottled},
+  profile,
+  now,
+) => {
+  const obstacle = getEncryptionObstacle(profile);
+  const isEarlierScan = isThrottled || newRowCount === 0;
+  const summaryParts = [
+    !obstacle && formatSecurity(profile),
+    `${formatCount(accessPoints.length, 'network')} in range`,
+    isEarlierScan && `scanned ${formatAge(getLatestSeenAt(accessPoints), now)}`,
+  ];
+  return {
+    status: 'done',
+    summary: summaryParts.filter(Boolean).join(' · '),
+    skippedChecks: obstacle ? [{name: ENCRYPTION_CHECK_NAME, obstacle}] : [],
+  };
+};
+
+/**
+ * The outcome on iOS, which reports only the link. What it never exposes is
+ * named in the summary, because no rerun could complete a partial grade.
+ */
+export const buildLinkOnlyOutcome = profile => {
+  if (profile === null) {
+    return buildSkippedOutcome(WIFI_OBSTACLES.notConnected);
+  }
+  if (profile.authentication === 'unknown') {
+    return buildSkippedOutcome(WIFI_OBSTACLES.securityUnknown);
+  }
+  const summary =
+    profile.strongestMode === 'unknown'
+      ? 'Encrypted · iPhone hides the WPA version, WPS and nearby networks'
+      : `${formatSecurity(profile)} · iPhone hides WPS and nearby networks`;
+  return {status: 'done', summary, skippedChecks: []};
+};

@@ -1,0 +1,101 @@
+import {
+  assessLinkSecurity,
+  getConnectedProfile,
+} from '../../domain/wifi/assessLinkSecurity';
+import {
+  buildLinkOnlyOutcome,
+  buildScanOutcome,
+  buildSkippedOutcome,
+  getScanResultObstacle,
+  hasRecentRows,
+} from '../../domain/wifi/wifiCheckOutcome';
+import {getScanObstacle} from './getScanObstacle';
+
+const NO_SCAN = {isThrottled: false, newRowCount: 0, resultObstacle: null};
+const CANCELLED_OUTCOME = {
+  status: 'cancelled',
+  summary: null,
+  skippedChecks: [],
+};
+
+// The OS cannot cancel a scan, so an abort only stops the wait for it.
+const requestScan = (platform, signal) =>
+  new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => resolve('cancelled'));
+    platform.wifi.requestScan().then(resolve, reject);
+  });
+
+/** Records the connected network's findings. Resolves with its profile, or null without a link. */
+const recordLinkFindings = async ({connection, findings}, accessPoints) => {
+  const {link, networkId} = await connection.getConnection();
+  if (link === null) {
+    return null;
+  }
+  const profile = getConnectedProfile(link, accessPoints);
+  await findings.recordFindings(assessLinkSecurity({link, networkId}, profile));
+  return profile;
+};
+
+const checkLinkOnly = async context => {
+  const {link} = await context.connection.getConnection();
+  await context.evaluateObservation({accessPoints: [], link});
+  return buildLinkOnlyOutcome(await recordLinkFindings(context, []));
+};
+
+const checkWithScan = async (context, signal) => {
+  const {platform, clock, scanProcessor} = context;
+  // The system's scan event may deliver the requested rows before the request resolves.
+  const initialRowCount = scanProcessor.getTotalNewRowCount();
+  const requestStatus = await requestScan(platform, signal);
+  if (signal.aborted) {
+    return CANCELLED_OUTCOME;
+  }
+  const {accessPoints} = await scanProcessor.processCachedResults();
+  const newRowCount = scanProcessor.getTotalNewRowCount() - initialRowCount;
+  const isThrottled = requestStatus === 'throttled';
+
+  const result = {accessPoints, newRowCount, isThrottled};
+  const resultObstacle = getScanResultObstacle(result);
+  const scanFields = {isThrottled, newRowCount, resultObstacle};
+  if (resultObstacle && !hasRecentRows(accessPoints, clock.now())) {
+    const obstacle = (await getScanObstacle(platform)) ?? resultObstacle;
+    return {...buildSkippedOutcome(obstacle), ...scanFields};
+  }
+  const profile = await recordLinkFindings(context, accessPoints);
+  return {...buildScanOutcome(result, profile, clock.now()), ...scanFields};
+};
+
+const runCheck = async (context, {signal, onRequest}) => {
+  const {platform} = context;
+  const obstacle = await getScanObstacle(platform);
+  if (signal.aborted) {
+    return CANCELLED_OUTCOME;
+  }
+  if (obstacle) {
+    return buildSkippedOutcome(obstacle);
+  }
+  onRequest();
+  try {
+    return platform.wifi.canListNetworks
+      ? await checkWithScan(context, signal)
+      : await checkLinkOnly(context);
+  } catch (error) {
+    // The adapter rejects if location access is withdrawn during the scan.
+    const newObstacle = await getScanObstacle(platform);
+    if (!newObstacle) {
+      throw error;
+    }
+    return buildSkippedOutcome(newObstacle);
+  }
+};
+
+/**
+ * Scans, runs the alarm and records the connected network's findings.
+ * `onRequest` is called once no obstacle prevents the scan.
+ * @returns A `CheckOutcome` with `isThrottled`, `newRowCount` and `resultObstacle`,
+ *   which says why no row was new. A recent scan's rows can make such a check "done".
+ */
+export const checkWifi = async (context, options) => ({
+  ...NO_SCAN,
+  ...(await runCheck(context, options)),
+});

@@ -1,0 +1,125 @@
+import pLimit from 'p-limit';
+
+import {parseLink} from '../../domain/wifi/parseLink';
+import {
+  getJoinedNetwork,
+  getJoinedNetworks,
+} from '../../storage/joinedNetworkRepository';
+import {createNetworkIdentifier} from './createNetworkIdentifier';
+import {createPendingTasks} from './createPendingTasks';
+
+const NO_NETWORK = {
+  link: null,
+  networkId: null,
+  trustedNetworkId: null,
+  isTrusted: false,
+};
+
+// The signal level differs on nearly every read, so it does not count as a change.
+const serializeState = state =>
+  JSON.stringify(state, (key, value) => (key === 'rssi' ? undefined : value));
+
+const hasChanged = (state, previousState) =>
+  serializeState(state) !== serializeState(previousState);
+
+/** Knows which Wi-Fi network the phone is on, and reports each join and roam to the alarm. */
+export const createConnectionService = context => {
+  const {
+    platform,
+    database,
+    evilTwin,
+    evaluateObservation,
+    onRecordsChanged,
+    reportError,
+  } = context;
+  const enqueue = pLimit(1);
+  const networkIdentifier = createNetworkIdentifier(context);
+  const listeners = new Set();
+  const listenerCalls = createPendingTasks();
+  let latestConnection = NO_NETWORK;
+  let unsubscribeFunctions = [];
+
+  const readConnection = async () => {
+    const state = await platform.localNetwork.getNetworkState();
+    const link = parseLink(state.link);
+    // The alarm runs first, because a conflict that it finds withdraws trust.
+    if (hasChanged(link, latestConnection.link)) {
+      await evaluateObservation({accessPoints: [], link}).catch(reportError);
+    }
+    if (link === null) {
+      return {...state, ...NO_NETWORK};
+    }
+    const {trustedNetworkId, isTrusted} = await evilTwin.getLinkTrust(link);
+    const networkId = await networkIdentifier.identifyNetwork(
+      link,
+      trustedNetworkId,
+    );
+    return {...state, link, networkId, trustedNetworkId, isTrusted};
+  };
+
+  // Listeners are not awaited here, so that they may call `getConnection`.
+  const notifyListeners = (connection, previousConnection) => {
+    const callListener = async listener =>
+      listener(connection, previousConnection);
+    for (const listener of [...listeners]) {
+      listenerCalls.trackTask(callListener(listener)).catch(reportError);
+    }
+  };
+
+  /**
+   * Resolves with `{isWifiEnabled, isLocationEnabled, isOnline, isVpnActive,
+   * link, networkId, trustedNetworkId, isTrusted}`.
+   */
+  const getConnection = () =>
+    enqueue(async () => {
+      const previousConnection = latestConnection;
+      const connection = await readConnection();
+      latestConnection = connection;
+      if (hasChanged(connection, previousConnection)) {
+        onRecordsChanged(['JoinedNetwork']);
+        notifyListeners(connection, previousConnection);
+      }
+      return connection;
+    });
+
+  /** Calls `listener(connection, previousConnection)` after each change, the first read included. */
+  const subscribeToConnection = listener => {
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+    };
+  };
+
+  /** Handles a link event. Resolves once the alarm and every listener have finished. */
+  const refreshConnection = async () => {
+    await getConnection().catch(reportError);
+    await listenerCalls.waitForTasks();
+  };
+
+  const start = () => {
+    unsubscribeFunctions = [
+      platform.localNetwork.subscribeToLinkChanges(refreshConnection),
+      // A suspended app receives no link events.
+      platform.appState.subscribe(isActive => isActive && refreshConnection()),
+    ];
+  };
+
+  const stop = async () => {
+    unsubscribeFunctions.splice(0).forEach(unsubscribe => unsubscribe());
+    await listenerCalls.waitForTasks();
+    await enqueue(() => {
+      latestConnection = NO_NETWORK;
+      networkIdentifier.clearCache();
+    });
+  };
+
+  return {
+    getConnection,
+    refreshConnection,
+    subscribeToConnection,
+    getJoinedNetworks: () => getJoinedNetworks(database),
+    getJoinedNetwork: id => getJoinedNetwork(database, id),
+    start,
+    stop,
+  };
+};

@@ -1,0 +1,21 @@
+import {getLocationObstacle, OBSTACLES} from '../../domain/system/obstacles';
+
+/** Resolves with what prevents reading Wi-Fi names and addresses, or null. */
+export const getScanObstacle = async platform => {
+  const [hardware, networkState, permissionStatus] = await Promise.all([
+    platform.system.getHardware(),
+    platform.localNetwork.getNetworkState(),
+    platform.permissions.checkPermission('location'),
+  ]);
+  if (!hardware.hasWifi) {
+    return OBSTACLES.wifiMissing;
+  }
+  // iOS reports null: it does not expose the Wi-Fi switch.
+  if (networkState.isWifiEnabled === false) {
+    return OBSTACLES.wifiOff;
+  }
+  // With location off, iOS also reports the permission as blocked.
+  return networkState.isLocationEnabled
+    ? getLocationObstacle(permissionStatus)
+    : OBSTACLES.locationOff;
+};

@@ -1,0 +1,80 @@
+const NETWORK_COLUMNS = 'id, ssid, firstSeenAt, lastSeenAt';
+
+/** Most recently joined first. */
+export const getJoinedNetworks = database =>
+  database.query(
+    `SELECT ${NETWORK_COLUMNS} FROM joinedNetworks
+     WHERE mergedIntoId IS NULL ORDER BY lastSeenAt DESC`,
+  );
+
+export const getJoinedNetwork = async (database, id) => {
+  const [network] = await database.query(
+    `SELECT ${NETWORK_COLUMNS} FROM joinedNetworks WHERE id = ?`,
+    [id],
+  );
+  return network ?? null;
+};
+
+export const getNetworkIdsByBssids = async (database, bssids) => {
+  const rows = await database.query(
+    `SELECT DISTINCT networkId FROM joinedNetworkBssids
+     WHERE bssid IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(bssids)],
+  );
+  return rows.map(row => row.networkId);
+};
+
+/**
+ * Returns the networks last joined as `linkId` or through one of `bssids`.
+ * The one with the most sweeps is first; on a tie, that of `linkId`.
+ */
+export const getMatchingNetworkIds = async (database, {linkId, bssids}) => {
+  const rows = await database.query(
+    `SELECT id FROM joinedNetworks
+     WHERE lastLinkId = ? OR id IN (
+       SELECT networkId FROM joinedNetworkBssids
+       WHERE bssid IN (SELECT value FROM json_each(?))
+     )
+     ORDER BY
+       (SELECT COUNT(*) FROM scans WHERE kind = 'sweep' AND networkId = joinedNetworks.id) DESC,
+       lastLinkId = ? DESC,
+       firstSeenAt`,
+    [linkId, JSON.stringify(bssids), linkId],
+  );
+  return rows.map(row => row.id);
+};
+
+/** Records that the network `id` was joined as `link`. A withheld SSID keeps the stored one. */
+export const saveJoinedNetwork = async (transaction, {id, link, seenAt}) => {
+  await transaction.execute(
+    `INSERT INTO joinedNetworks (id, ssid, lastLinkId, firstSeenAt, lastSeenAt)
+     VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET
+       ssid = COALESCE(excluded.ssid, ssid),
+       lastLinkId = excluded.lastLinkId,
+       lastSeenAt = excluded.lastSeenAt`,
+    [id, link.ssid, link.linkId, seenAt, seenAt],
+  );
+  if (link.bssid !== null) {
+    await transaction.execute(
+      'INSERT OR REPLACE INTO joinedNetworkBssids (bssid, networkId) VALUES (?, ?)',
+      [link.bssid, id],
+    );
+  }
+};
+
+/** Moves the BSSIDs and surveys of `sourceId` to `targetId`. Other records keep the source row. */
+export const mergeJoinedNetwork = async (transaction, {sourceId, targetId}) => {
+  await transaction.execute(
+    'UPDATE joinedNetworkBssids SET networkId = ? WHERE networkId = ?',
+    [targetId, sourceId],
+  );
+  await transaction.execute(
+    'UPDATE wifiSurveys SET networkId = ? WHERE networkId = ?',
+    [targetId, sourceId],
+  );
+  await transaction.execute(
+    'UPDATE joinedNetworks SET mergedIntoId = ?, lastLinkId = NULL WHERE id = ?',
+    [targetId, sourceId],
+  );
+};

@@ -1,0 +1,117 @@
+import {buildAccessPoints} from '../domain/wifi/accessPoints';
+
+// Bounds the cost of a query over a time range, however often the phone scanned.
+const MAX_SEARCHED_SURVEY_COUNT = 2000;
+
+const RECENT_SURVEYS = `(
+  SELECT surveyKey, scannedAt, elapsedRealtimeMs FROM wifiSurveys
+  WHERE scannedAt >= ? ORDER BY scannedAt DESC LIMIT ${MAX_SEARCHED_SURVEY_COUNT}
+)`;
+
+const SIGHTING_COLUMNS = `ssid, bssid, frequencyMhz, capabilities, rssi, isNew,
+  scannedAt - ageMs AS seenAt, elapsedRealtimeMs - ageMs AS timestampMs`;
+
+const parseSightingRows = rows =>
+  buildAccessPoints(
+    rows.map(row => ({
+      ssid: row.ssid || null,
+      bssid: row.bssid,
+      frequencyMhz: row.frequencyMhz,
+      capabilities: row.capabilities || null,
+      rssi: row.rssi,
+      isNew: row.isNew === 1,
+      seenAt: row.seenAt,
+      timestampMs: row.timestampMs,
+    })),
+  );
+
+/** Each element of `accessPoints` must have its own `getAccessPointKey`. */
+export const insertSightings = async (
+  transaction,
+  {scanId, scannedAt, accessPoints},
+) => {
+  const sightingsJson = JSON.stringify(
+    accessPoints.map(accessPoint => ({
+      bssid: accessPoint.bssid,
+      ssid: accessPoint.ssid ?? '',
+      frequencyMhz: accessPoint.frequencyMhz,
+      capabilities: accessPoint.capabilities ?? '',
+      rssi: accessPoint.rssi,
+      ageMs: scannedAt - accessPoint.seenAt,
+      isNew: accessPoint.isNew,
+    })),
+  );
+  // Without a WHERE clause, SQLite reads ON CONFLICT as a join constraint.
+  await transaction.execute(
+    `INSERT INTO wifiBeacons (bssid, ssid, frequencyMhz, capabilities, sightingCount)
+     SELECT value ->> 'bssid', value ->> 'ssid', value ->> 'frequencyMhz',
+       value ->> 'capabilities', 1
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET sightingCount = sightingCount + 1`,
+    [sightingsJson],
+  );
+  await transaction.execute(
+    `INSERT INTO wifiSightings (surveyKey, beaconKey, rssi, ageMs, isNew)
+     SELECT (SELECT surveyKey FROM wifiSurveys WHERE scanId = ?), beaconKey,
+       value ->> 'rssi', value ->> 'ageMs', value ->> 'isNew'
+     FROM json_each(?) CROSS JOIN wifiBeacons
+     WHERE bssid = value ->> 'bssid'
+       AND frequencyMhz = value ->> 'frequencyMhz'
+       AND ssid = value ->> 'ssid'
+       AND capabilities = value ->> 'capabilities'
+     ORDER BY beaconKey`,
+    [scanId, sightingsJson],
+  );
+};
+
+/** Strongest first. */
+export const getSurveyAccessPoints = async (database, scanId) =>
+  parseSightingRows(
+    await database.query(
+      `SELECT ${SIGHTING_COLUMNS} FROM wifiSurveys
+       JOIN wifiSightings USING (surveyKey)
+       JOIN wifiBeacons USING (beaconKey)
+       WHERE scanId = ? ORDER BY rssi DESC, bssid`,
+      [scanId],
+    ),
+  );
+
+/** The latest sighting since `since` of each BSSID and name, or of only `ssid`. Strongest first. */
+export const getRecentAccessPoints = async (database, {ssid = null, since}) =>
+  parseSightingRows(
+    // With MAX, SQLite takes the other columns from the row that has the maximum.
+    await database.query(
+      `SELECT ${SIGHTING_COLUMNS}, MAX(surveyKey) FROM ${RECENT_SURVEYS}
+       CROSS JOIN wifiSightings USING (surveyKey)
+       CROSS JOIN wifiBeacons USING (beaconKey)
+       WHERE ssid = COALESCE(?, ssid) AND seenAt >= ?
+       GROUP BY bssid, ssid ORDER BY rssi DESC, bssid`,
+      [since, ssid, since],
+    ),
+  );
+
+const SIGHTINGS_OF_BSSID = `${RECENT_SURVEYS} AS surveys
+  CROSS JOIN wifiBeacons
+  CROSS JOIN wifiSightings
+    ON wifiSightings.surveyKey = surveys.surveyKey
+    AND wifiSightings.beaconKey = wifiBeacons.beaconKey
+  WHERE bssid = ?`;
+
+/** Returns `{seenAt, rssi}` for each reading of `bssid` since `since`, oldest first. */
+export const getSignalHistory = (database, {bssid, since}) =>
+  database.query(
+    `SELECT scannedAt - ageMs AS seenAt, MAX(rssi) AS rssi
+     FROM ${SIGHTINGS_OF_BSSID} AND isNew AND seenAt >= ?
+     GROUP BY surveys.surveyKey ORDER BY seenAt, surveys.surveyKey`,
+    [since, bssid, since],
+  );
+
+/** The latest sighting of `bssid` in the recent surveys, or null. */
+export const getLatestAccessPoint = async (database, bssid) => {
+  const rows = await database.query(
+    `SELECT ${SIGHTING_COLUMNS} FROM ${SIGHTINGS_OF_BSSID}
+     ORDER BY surveys.surveyKey DESC, ssid = '', ageMs LIMIT 1`,
+    [0, bssid],
+  );
+  return parseSightingRows(rows)[0] ?? null;
+};

@@ -1,0 +1,50 @@
+import {api, callService} from './api';
+
+export const {
+  useGetConnectionQuery,
+  useGetScanObstacleQuery,
+  useGetLatestSurveyQuery,
+  useGetSurveyQuery,
+  useGetSurveySummariesQuery,
+  useGetLatestAccessPointQuery,
+  useGetRecentSignalHistoriesQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getConnection: build.query({
+      queryFn: callService(({connection}) => connection.getConnection()),
+      // An evil-twin finding can withdraw the link's trust.
+      providesTags: [
+        'JoinedNetwork',
+        'TrustedNetwork',
+        'DeviceStatus',
+        'Finding',
+      ],
+    }),
+    getScanObstacle: build.query({
+      queryFn: callService(({wifi}) => wifi.getScanObstacle()),
+      providesTags: ['JoinedNetwork', 'DeviceStatus'],
+    }),
+    getLatestSurvey: build.query({
+      queryFn: callService(({wifi}) => wifi.getLatestSurvey()),
+      providesTags: ['WifiScan'],
+    }),
+    getSurvey: build.query({
+      queryFn: callService(({wifi}, id) => wifi.getSurvey(id)),
+      providesTags: ['WifiScan'],
+    }),
+    getSurveySummaries: build.query({
+      queryFn: callService(({wifi}, limit) => wifi.getSurveySummaries(limit)),
+      providesTags: ['WifiScan'],
+    }),
+    getLatestAccessPoint: build.query({
+      queryFn: callService(({wifi}, bssid) => wifi.getLatestAccessPoint(bssid)),
+      providesTags: ['WifiScan'],
+    }),
+    getRecentSignalHistories: build.query({
+      queryFn: callService(({wifi}, filter) =>
+        wifi.getRecentSignalHistories(filter),
+      ),
+      providesTags: ['WifiScan'],
+    }),
+  }),
+});
