@@ -5,17 +5,20 @@ import {useConfirmation} from '../hooks/useConfirmation';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
+import FilterChips from './FilterChips';
 import TextField from './TextField';
 
 /**
  * Edits one text value. Mount it to open it. `onSave(text)` may resolve with
  * `{error}`, a message for the user; that, or a rejection, keeps the sheet and
- * its text. Other props go to `TextField`.
+ * its text. `suggestions` are texts to pick with one tap.
+ * Other props go to `TextField`.
  */
 const TextEditorSheet = ({
   title,
   initialText = '',
   saveLabel = 'Save',
+  suggestions,
   onSave,
   onClose,
   children,
@@ -75,6 +78,14 @@ const TextEditorSheet = ({
           fieldProps.multiline || isSaving ? undefined : saveText
         }
       />
+      {suggestions && (
+        <FilterChips
+          label="Suggestions"
+          options={suggestions.map(value => ({value, label: value}))}
+          value={text}
+          onChange={setText}
+        />
+      )}
       {children}
       {discardDialog}
     </BottomSheet>

@@ -38,7 +38,7 @@ export const formatTimeWithSeconds = time => format(time, 'H:mm:ss');
 export const formatDate = (time, now) =>
   format(time, isSameYear(time, now) ? 'd MMMM' : 'd MMMM yyyy');
 
-const formatDay = (time, now) => {
+export const formatDay = (time, now) => {
   const dayCount = differenceInCalendarDays(now, time);
   if (dayCount === 0) {
     return 'Today';
