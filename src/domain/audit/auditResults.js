@@ -46,7 +46,7 @@ export const countResults = results => ({
   uncheckedCount: selectResults(results, UNCHECKED_STATUSES).length,
 });
 
-/** The `{status, headline}` of a whole audit. Manual rows do not affect it. */
+/** The `{status, headline}` of a whole audit. */
 export const getAuditVerdict = results => {
   const problems = selectResults(results, PROBLEM_STATUSES);
   if (problems.length > 0) {
@@ -60,6 +60,14 @@ export const getAuditVerdict = results => {
     return {
       status: 'unreadable',
       headline: `${formatCount(unreadableCount, 'check')} didn’t run`,
+    };
+  }
+  // On iOS most rows are manual, and "no problems" would overstate what was read.
+  const manualCount = selectResults(results, ['manual']).length;
+  if (manualCount > results.length / 2) {
+    return {
+      status: 'manual',
+      headline: `${formatCount(manualCount, 'setting')} to check yourself`,
     };
   }
   return {status: 'pass', headline: 'No problems found'};
