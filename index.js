@@ -9,6 +9,7 @@ import {
 import App from './App';
 import {name as appName} from './app.json';
 import {createNativePlatform} from './src/native/createNativePlatform';
+import {registerBackgroundTask} from './src/services/background/registerBackgroundTask';
 import {createRuntime} from './src/store/createRuntime';
 
 // The screens and the background task share one runtime.
@@ -22,3 +23,4 @@ const Root = () => (
 );
 
 AppRegistry.registerComponent(appName, () => Root);
+registerBackgroundTask(platform, runtime.services);

@@ -1,3 +1,5 @@
+import {createAuditAdapters} from './audit/createAuditAdapters';
+import {createBackgroundAdapters} from './background/createBackgroundAdapters';
 import {createCoreAdapters} from './core/createCoreAdapters';
 import {createWifiAdapters} from './wifi/createWifiAdapters';
 
@@ -8,5 +10,7 @@ import {createWifiAdapters} from './wifi/createWifiAdapters';
 export const createNativePlatform = () => ({
   ...createCoreAdapters(),
   ...createWifiAdapters(),
+  ...createAuditAdapters(),
+  ...createBackgroundAdapters(),
   views: {},
 });
