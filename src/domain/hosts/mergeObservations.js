@@ -1,0 +1,110 @@
+import {assessHostRisk} from './hostRisk';
+import {matchHosts} from './matchHosts';
+
+/**
+ * @typedef {object} Host One device on one network. It has every field of an
+ *   ObservedHost (null where unknown), and these:
+ * @property {string} id
+ * @property {string} networkId
+ * @property {string} scanId The last scan that saw it.
+ * @property {?string} matchedBy The field that linked its last sighting to this record.
+ * @property {boolean} isPresent False once a completed check has missed it.
+ * @property {boolean} isNew
+ * @property {number} riskScore
+ * @property {boolean} isRisky
+ * @property {?{ip: string, openPorts: number[], isRisky: boolean, isPresent: boolean}} checkpoint
+ *   Its state at the network's last completed sweep. Null if first seen since.
+ * @property {boolean} known
+ * @property {?string} label
+ * @property {?string} notes
+ * @property {number} firstSeen
+ * @property {number} lastSeen
+ */
+
+// A lost datagram must not erase these, so each keeps its last observed value.
+const RETAINED_FIELDS = [
+  'mac',
+  'vendor',
+  'model',
+  'hostname',
+  'friendlyName',
+  'mdnsName',
+  'netbiosName',
+  'ssdpUuid',
+  'deviceType',
+  'deviceTypeBasis',
+];
+
+const getUnion = (first, second) => [...new Set([...first, ...second])];
+
+const createHost = (ip, {networkId, hasBaseline, seenAt, createHostId}) => ({
+  id: createHostId(ip),
+  networkId,
+  openPorts: [],
+  services: [],
+  isNew: hasBaseline,
+  checkpoint: null,
+  known: false,
+  label: null,
+  notes: null,
+  firstSeen: seenAt,
+});
+
+// An incomplete port scan proves that ports are open, never that they closed.
+const mergePorts = (host, {openPorts, services, isPortScanComplete}) => {
+  const retainedPorts = isPortScanComplete ? [] : host.openPorts;
+  const retainedServices = isPortScanComplete ? [] : host.services;
+  return {
+    isPortScanComplete,
+    openPorts: getUnion(retainedPorts, openPorts).sort(
+      (first, second) => first - second,
+    ),
+    services: getUnion(retainedServices, services),
+  };
+};
+
+const mergeRetainedFields = (host, observedHost) =>
+  Object.fromEntries(
+    RETAINED_FIELDS.map(field => [
+      field,
+      observedHost[field] ?? host[field] ?? null,
+    ]),
+  );
+
+/**
+ * Returns one Host per observed host: its updated record, or a new one.
+ * @param {object[]} observedHosts
+ * @param {Host[]} storedHosts Every host of the network.
+ * @param {{scanId: string, networkId: string, seenAt: number, hasBaseline: boolean, createHostId: (ip: string) => string}} scan
+ */
+export const mergeObservations = (observedHosts, storedHosts, scan) => {
+  const matches = matchHosts(observedHosts, storedHosts);
+
+  return observedHosts.map(observedHost => {
+    const match = matches.get(observedHost.ip);
+    const previousHost = match?.storedHost ?? createHost(observedHost.ip, scan);
+    const host = {
+      ...previousHost,
+      ...mergeRetainedFields(previousHost, observedHost),
+      ...mergePorts(previousHost, observedHost),
+      ip: observedHost.ip,
+      methods: [...observedHost.methods],
+      matchedBy: match?.matchedBy ?? null,
+      isPresent: true,
+      scanId: scan.scanId,
+      lastSeen: scan.seenAt,
+    };
+    return {...host, ...assessHostRisk(host)};
+  });
+};
+
+/** Returns the stored hosts whose address one of `seenHosts` took, marked as absent. */
+export const getDisplacedHosts = (seenHosts, storedHosts) => {
+  const seenIds = new Set(seenHosts.map(host => host.id));
+  const seenIps = new Set(seenHosts.map(host => host.ip));
+  return storedHosts
+    .filter(
+      host => host.isPresent && !seenIds.has(host.id) && seenIps.has(host.ip),
+    )
+    .map(host => ({...host, isPresent: false}));
+};
