@@ -27,6 +27,25 @@ export const saveHosts = (database, hosts) =>
     [JSON.stringify(hosts.map(buildHostRow))],
   );
 
+/** Copies the current state of each host of `networkId` into its `checkpoint`. */
+export const advanceCheckpoints = (database, networkId) =>
+  database.execute(
+    `UPDATE hosts SET profile = json_set(profile, '$.checkpoint', json_object(
+       'ip', ip,
+       'openPorts', profile -> 'openPorts',
+       'isRisky', profile -> 'isRisky',
+       'isPresent', profile -> 'isPresent'
+     )) WHERE networkId = ?`,
+    [networkId],
+  );
+
+export const markHostAbsent = (database, id) =>
+  database.execute(
+    `UPDATE hosts SET profile = json_set(profile, '$.isPresent', json('false'))
+     WHERE id = ?`,
+    [id],
+  );
+
 export const getHost = async (database, id) => {
   const [row] = await database.query('SELECT * FROM hosts WHERE id = ?', [id]);
   return row ? parseHostRow(row) : null;

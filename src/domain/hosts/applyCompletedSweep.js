@@ -1,55 +1,40 @@
 import {detectHostChanges, getHostDifference} from './hostChanges';
 import {assessHostRisk} from './hostRisk';
 import {hasIdentifier} from './matchHosts';
-
-const hasUserData = host => Boolean(host.known || host.label || host.notes);
+import {getDisplacedHosts} from './mergeObservations';
 
 // A cancelled sweep can record a bare address before its host is identified.
 // If another record turns out to own the address, the bare one is a duplicate.
-const findDuplicateHosts = (hosts, scanId) => {
-  const seenIps = new Set(
-    hosts.filter(host => host.scanId === scanId).map(host => host.ip),
-  );
-  return hosts.filter(
-    host =>
-      host.scanId !== scanId &&
-      host.checkpoint === null &&
-      seenIps.has(host.ip) &&
-      !hasIdentifier(host) &&
-      !hasUserData(host),
-  );
-};
-
-const updateStatus = (host, {scanId, isBaseline}) => {
-  const updatedHost = {
-    ...host,
-    isPresent: host.scanId === scanId,
-    isNew: !isBaseline && host.checkpoint === null,
-  };
-  return {...updatedHost, ...assessHostRisk(updatedHost)};
-};
-
-const advanceCheckpoint = host => {
-  const {ip, openPorts, isRisky, isPresent} = host;
-  return {...host, checkpoint: {ip, openPorts, isRisky, isPresent}};
-};
+const isBareAddress = host =>
+  host.checkpoint === null &&
+  !hasIdentifier(host) &&
+  !(host.known || host.label || host.notes);
 
 /**
  * Derives what only a completed sweep can tell: which hosts are absent, which
  * are no longer new, and what changed since the previous completed sweep.
- * @param {import('./mergeObservations').Host[]} networkHosts Every host of the
- *   network, with the observations of the scan `scanId` already merged.
+ * `missedHosts` are the network's stored hosts that the sweep did not see.
  */
-export const applyCompletedSweep = (networkHosts, {scanId, isBaseline}) => {
-  const duplicateHosts = new Set(findDuplicateHosts(networkHosts, scanId));
-  const hosts = networkHosts
-    .filter(host => !duplicateHosts.has(host))
-    .map(host => updateStatus(host, {scanId, isBaseline}));
+export const applyCompletedSweep = ({seenHosts, missedHosts, isBaseline}) => {
+  const updateStatus = (host, isPresent) => {
+    const isNew = !isBaseline && host.checkpoint === null;
+    return {...host, isPresent, isNew, ...assessHostRisk({...host, isNew})};
+  };
+
+  const duplicateHostIds = getDisplacedHosts(seenHosts, missedHosts)
+    .filter(isBareAddress)
+    .map(host => host.id);
+  const hosts = [
+    ...seenHosts.map(host => updateStatus(host, true)),
+    ...missedHosts
+      .filter(host => !duplicateHostIds.includes(host.id))
+      .map(host => updateStatus(host, false)),
+  ];
   const comparedHosts = isBaseline ? [] : hosts;
 
   return {
-    hosts: hosts.map(advanceCheckpoint),
-    duplicateHostIds: [...duplicateHosts].map(host => host.id),
+    hosts,
+    duplicateHostIds,
     changes: comparedHosts.flatMap(detectHostChanges),
     differences: comparedHosts.map(getHostDifference).filter(Boolean),
   };

@@ -98,13 +98,8 @@ export const mergeObservations = (observedHosts, storedHosts, scan) => {
   });
 };
 
-/** Returns the stored hosts whose address one of `seenHosts` took, marked as absent. */
-export const getDisplacedHosts = (seenHosts, storedHosts) => {
-  const seenIds = new Set(seenHosts.map(host => host.id));
+/** Returns those of `missedHosts` whose address now belongs to one of `seenHosts`. */
+export const getDisplacedHosts = (seenHosts, missedHosts) => {
   const seenIps = new Set(seenHosts.map(host => host.ip));
-  return storedHosts
-    .filter(
-      host => host.isPresent && !seenIds.has(host.id) && seenIps.has(host.ip),
-    )
-    .map(host => ({...host, isPresent: false}));
+  return missedHosts.filter(host => seenIps.has(host.ip));
 };

@@ -1,0 +1,50 @@
+import {DEVICE_TYPES} from '../sweep/deviceTypes';
+import {escapeUntrustedText} from '../text/untrustedText';
+
+const METHOD_LABELS = {
+  mdns: 'mDNS',
+  ssdp: 'SSDP',
+  netbios: 'NetBIOS',
+  icmp: 'Ping',
+  arp: 'ARP',
+  tcp: 'TCP',
+};
+
+const UNKNOWN_DEVICE_TYPE = {label: 'Unknown', icon: 'help-network-outline'};
+
+export const getDeviceType = host =>
+  DEVICE_TYPES[host.deviceType] ?? UNKNOWN_DEVICE_TYPE;
+
+/** The best name that the network gives for `host`, without the user's label. */
+export const getDiscoveredName = host => {
+  const name = host.friendlyName ?? host.hostname ?? host.model;
+  if (name) {
+    return escapeUntrustedText(name);
+  }
+  if (host.deviceType) {
+    return getDeviceType(host).label;
+  }
+  return `${host.vendor ? escapeUntrustedText(host.vendor) : 'Unnamed'} device`;
+};
+
+export const getHostName = host => host.label ?? getDiscoveredName(host);
+
+export const describeVendor = host =>
+  host.vendor ? escapeUntrustedText(host.vendor) : 'Unknown maker';
+
+export const describeMethods = host =>
+  host.methods.map(method => METHOD_LABELS[method]).join(', ');
+
+export const describeServices = host =>
+  host.services.map(service => escapeUntrustedText(service)).join(', ');
+
+/** "port 23" or "ports 23, 80". */
+export const formatPorts = ports =>
+  `${ports.length === 1 ? 'port' : 'ports'} ${ports.join(', ')}`;
+
+export const describeOpenPorts = ({openPorts, isPortScanComplete}) => {
+  if (openPorts.length === 0) {
+    return isPortScanComplete ? 'no open ports' : 'ports not checked';
+  }
+  return formatPorts(openPorts) + (isPortScanComplete ? '' : ', maybe more');
+};

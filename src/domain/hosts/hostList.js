@@ -1,0 +1,75 @@
+import ipaddr from 'ipaddr.js';
+
+import {createSearchMatcher} from '../text/search';
+import {getDeviceType, getHostName} from './hostLabels';
+
+const collator = new Intl.Collator('en', {numeric: true, sensitivity: 'base'});
+
+export const HOST_FILTERS = {
+  all: {label: 'All', includesHost: host => host.isPresent},
+  risky: {label: 'Risky', includesHost: host => host.isPresent && host.isRisky},
+  new: {label: 'New', includesHost: host => host.isPresent && host.isNew},
+  known: {label: 'Known', includesHost: host => host.isPresent && host.known},
+  absent: {label: 'Away', includesHost: host => !host.isPresent},
+};
+
+/** Hosts that compare as equal are listed by address. */
+export const HOST_SORT_ORDERS = {
+  attention: {
+    label: 'Risky and new first',
+    icon: 'alert-outline',
+    compareHosts: (first, second) =>
+      second.isRisky - first.isRisky || second.isNew - first.isNew,
+  },
+  address: {label: 'IP address', icon: 'numeric', compareHosts: () => 0},
+  name: {
+    label: 'Name',
+    icon: 'sort-alphabetical-variant',
+    compareHosts: (first, second) =>
+      collator.compare(getHostName(first), getHostName(second)),
+  },
+  riskScore: {
+    label: 'Risk score',
+    icon: 'gauge',
+    compareHosts: (first, second) => second.riskScore - first.riskScore,
+  },
+  firstSeen: {
+    label: 'Newest first',
+    icon: 'clock-outline',
+    compareHosts: (first, second) => second.firstSeen - first.firstSeen,
+  },
+};
+
+const getAddressValue = ip =>
+  ipaddr.IPv4.parse(ip).octets.reduce((value, octet) => value * 256 + octet);
+
+/** `sortOrder` is a key of `HOST_SORT_ORDERS`. */
+export const sortHosts = (hosts, sortOrder) =>
+  hosts
+    .map(host => ({host, addressValue: getAddressValue(host.ip)}))
+    .sort((first, second) => first.addressValue - second.addressValue)
+    .map(({host}) => host)
+    .sort(HOST_SORT_ORDERS[sortOrder].compareHosts);
+
+export const searchHosts = (hosts, query) => {
+  const matchesQuery = createSearchMatcher(query);
+  return hosts.filter(host =>
+    matchesQuery([
+      host.label,
+      host.notes,
+      host.ip,
+      host.mac,
+      host.friendlyName,
+      host.hostname,
+      host.vendor,
+      host.model,
+      getDeviceType(host).label,
+      ...host.services,
+      ...host.openPorts,
+    ]),
+  );
+};
+
+/** `filter` is a key of `HOST_FILTERS`. */
+export const filterHosts = (hosts, filter) =>
+  hosts.filter(HOST_FILTERS[filter].includesHost);

@@ -1,0 +1,68 @@
+import {formatNumber} from '../text/numberFormat';
+import {escapeUntrustedText} from '../text/untrustedText';
+import {formatPorts} from './hostLabels';
+import {PROBLEM_OBSTACLES} from './sweepObstacles';
+
+export const DIFFERENCE_TYPES = {
+  appeared: {label: 'Appeared', icon: 'login', tone: 'medium'},
+  left: {label: 'Left', icon: 'logout', tone: 'neutral'},
+  changed: {label: 'Changed', icon: 'swap-horizontal', tone: 'low'},
+};
+
+const CANCELLED_OBSTACLE = {
+  code: 'sweep_cancelled',
+  icon: 'stop-circle-outline',
+  title: 'Sweep cancelled',
+  message: 'Picket kept what it found. Some devices and ports may be missing.',
+  fix: null,
+};
+
+const FAILED_OBSTACLE = {
+  code: 'sweep_failed',
+  icon: 'alert-circle-outline',
+  title: 'The sweep didn’t finish',
+  message: 'Picket was closed or hit an error. Sweep again for a full list.',
+  fix: null,
+};
+
+export const getNetworkName = ssid =>
+  ssid === null ? 'Unnamed Wi-Fi' : escapeUntrustedText(ssid);
+
+/** Returns the obstacle that kept a stored `sweep` from completing, or null. */
+export const getIncompleteSweepObstacle = ({isComplete, problem, status}) => {
+  if (isComplete) {
+    return null;
+  }
+  if (problem !== null) {
+    return PROBLEM_OBSTACLES[problem];
+  }
+  return status === 'cancelled' ? CANCELLED_OBSTACLE : FAILED_OBSTACLE;
+};
+
+/** For example "2 appeared, 1 left", "No changes" or "Sweep cancelled". */
+export const describeSweepResult = sweep => {
+  if (!sweep.isComplete) {
+    return getIncompleteSweepObstacle(sweep).title;
+  }
+  if (sweep.isBaseline) {
+    return 'First full sweep';
+  }
+  const phrases = Object.keys(DIFFERENCE_TYPES)
+    .filter(type => sweep.differenceCounts[type] > 0)
+    .map(type => `${formatNumber(sweep.differenceCounts[type])} ${type}`);
+  return phrases.length > 0 ? phrases.join(', ') : 'No changes';
+};
+
+/** For example "Moved from 192.168.1.7 · Opened port 22". */
+export const describeDifference = difference => {
+  const {type, isNew, previousIp, openedPorts, closedPorts} = difference;
+  return [
+    type === 'appeared' && (isNew ? 'Seen for the first time' : 'Came back'),
+    type === 'left' && 'Stopped answering',
+    previousIp && `Moved from ${previousIp}`,
+    openedPorts.length > 0 && `Opened ${formatPorts(openedPorts)}`,
+    closedPorts.length > 0 && `Closed ${formatPorts(closedPorts)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};

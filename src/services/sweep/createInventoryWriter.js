@@ -1,0 +1,117 @@
+import {v4 as createUuid} from 'uuid';
+
+import {applyCompletedSweep} from '../../domain/hosts/applyCompletedSweep';
+import {
+  evaluateHostFindings,
+  getHostFindingKeys,
+} from '../../domain/hosts/hostFindings';
+import {
+  getDisplacedHosts,
+  mergeObservations,
+} from '../../domain/hosts/mergeObservations';
+import {insertHostDifferences} from '../../storage/hostDifferenceRepository';
+import * as hostRepository from '../../storage/hostRepository';
+import {saveSightings} from '../../storage/hostSightingRepository';
+import {
+  hasSweepBaseline,
+  insertSweepBaseline,
+} from '../../storage/sweepBaselineRepository';
+import {markSweepComplete} from '../../storage/sweepRepository';
+
+/** Resolves with a network's stored hosts, and whether it has a baseline. */
+export const getInventory = async (database, networkId) => ({
+  storedHosts: await hostRepository.getNetworkHosts(database, networkId),
+  hasBaseline: await hasSweepBaseline(database, networkId),
+});
+
+/**
+ * Stores what a scan observed, with its findings. Each function takes
+ * `{scanId, networkId, observedHosts}`.
+ */
+export const createInventoryWriter = context => {
+  const {database, clock, findings, onRecordsChanged, enqueueHostWrite} =
+    context;
+
+  const mergeScan = async ({scanId, networkId, observedHosts}) => {
+    const {storedHosts, hasBaseline} = await getInventory(database, networkId);
+    const seenHosts = mergeObservations(observedHosts, storedHosts, {
+      scanId,
+      networkId,
+      hasBaseline,
+      seenAt: clock.now(),
+      createHostId: () => createUuid(),
+    });
+    const seenIds = new Set(seenHosts.map(host => host.id));
+    const missedHosts = storedHosts.filter(host => !seenIds.has(host.id));
+    return {seenHosts, missedHosts, isBaseline: !hasBaseline};
+  };
+
+  const writeHosts = async operation => {
+    await database.runTransaction(operation);
+    onRecordsChanged(['Host']);
+  };
+
+  /** For a rescan or an incomplete sweep. Resolves with the hosts that it saw. */
+  const storeObservations = async (scan, coverage) => {
+    const {seenHosts, missedHosts} = await mergeScan(scan);
+    const displacedHosts = getDisplacedHosts(seenHosts, missedHosts).map(
+      host => ({...host, isPresent: false}),
+    );
+    await writeHosts(async transaction => {
+      await hostRepository.saveHosts(transaction, [
+        ...seenHosts,
+        ...displacedHosts,
+      ]);
+      await saveSightings(transaction, seenHosts);
+    });
+    await findings.recordFindings(
+      evaluateHostFindings(seenHosts, {scanId: scan.scanId, coverage}),
+    );
+    return seenHosts;
+  };
+
+  /** Resolves with `{isBaseline, changes}`. */
+  const storeCompletedSweep = async scan => {
+    const {scanId, networkId} = scan;
+    const {seenHosts, missedHosts, isBaseline} = await mergeScan(scan);
+    const {hosts, duplicateHostIds, changes, differences} = applyCompletedSweep(
+      {seenHosts, missedHosts, isBaseline},
+    );
+    await writeHosts(async transaction => {
+      await hostRepository.saveHosts(transaction, hosts);
+      await saveSightings(
+        transaction,
+        hosts.filter(host => host.isPresent),
+      );
+    });
+
+    const {detected, passed} = evaluateHostFindings(hosts, {
+      scanId,
+      coverage: 'network',
+    });
+    await findings.recordFindings({
+      detected,
+      passed: [...passed, ...duplicateHostIds.flatMap(getHostFindingKeys)],
+    });
+
+    // Checkpoints advance last: after a failed write, the next sweep reports `changes`.
+    await writeHosts(async transaction => {
+      await hostRepository.deleteHosts(transaction, duplicateHostIds);
+      await hostRepository.advanceCheckpoints(transaction, networkId);
+      await insertHostDifferences(transaction, scanId, differences);
+      await insertSweepBaseline(transaction, {networkId, createdAt: clock.now()});
+      await markSweepComplete(transaction, {scanId, isBaseline});
+    });
+    return {isBaseline, changes};
+  };
+
+  const markHostAbsent = id =>
+    writeHosts(transaction => hostRepository.markHostAbsent(transaction, id));
+
+  return {
+    storeObservations: (scan, coverage) =>
+      enqueueHostWrite(storeObservations, scan, coverage),
+    storeCompletedSweep: scan => enqueueHostWrite(storeCompletedSweep, scan),
+    markHostAbsent,
+  };
+};

@@ -1,0 +1,33 @@
+import {PROBLEM_OBSTACLES} from '../../domain/hosts/sweepObstacles';
+import {observeHosts} from './observeHosts';
+
+// These describe a whole network. For one address they only mean silence.
+const SILENCE_PROBLEMS = ['no_replies', 'client_isolation'];
+
+/**
+ * Probes the last address of `host` under the running scan `scanId`.
+ * @returns {Promise<{status: 'updated' | 'silent' | 'replaced' | 'cancelled'} | {status: 'skipped', obstacle: object}>}
+ *   "replaced" means that a different device answered.
+ */
+export const executeRescan = async (context, {target, host}, {scanId, signal}) => {
+  const {inventoryWriter} = context;
+  const {hosts, problem} = await observeHosts(context, target, {
+    addresses: [host.ip],
+    signal,
+  });
+  if (signal.aborted) {
+    return {status: 'cancelled'};
+  }
+  if (problem !== null && !SILENCE_PROBLEMS.includes(problem)) {
+    return {status: 'skipped', obstacle: PROBLEM_OBSTACLES[problem]};
+  }
+  if (hosts.length === 0) {
+    await inventoryWriter.markHostAbsent(host.id);
+    return {status: 'silent'};
+  }
+  const [seenHost] = await inventoryWriter.storeObservations(
+    {scanId, networkId: host.networkId, observedHosts: hosts},
+    'host',
+  );
+  return {status: seenHost.id === host.id ? 'updated' : 'replaced'};
+};

@@ -1,0 +1,63 @@
+import {buildSweepOutcome} from '../../domain/hosts/sweepOutcome';
+import {insertSweep, updateSweepResult} from '../../storage/sweepRepository';
+import {getInventory} from './createInventoryWriter';
+import {createSweepProgress} from './createSweepProgress';
+import {observeHosts} from './observeHosts';
+
+const observeWithProgress = async (context, target, {scanId, signal}) => {
+  const {networkId, range} = target;
+  const progress = createSweepProgress(context, {
+    scanId,
+    networkId,
+    addressCount: range.hostCount,
+    ...(await getInventory(context.database, networkId)),
+  });
+  progress.publishProgress();
+  try {
+    return await observeHosts(context, target, {
+      signal,
+      onHost: progress.handleHost,
+      onProgress: progress.handleProgress,
+    });
+  } finally {
+    progress.cancelPublication();
+  }
+};
+
+/**
+ * Sweeps `target` under the running scan `scanId` and stores the result.
+ * `completion` is `{isBaseline, changes}`, or null if the sweep is incomplete.
+ */
+export const executeSweep = async (context, target, {scanId, signal}) => {
+  const {database, inventoryWriter} = context;
+  const {networkId, link, range} = target;
+  await insertSweep(database, {
+    scanId,
+    networkId,
+    ssid: link.ssid,
+    cidr: range.sweepCidr,
+    isClipped: range.isClipped,
+    gateway: link.gateway,
+    dnsServers: link.dnsServers,
+  });
+
+  const {hosts, problem} = await observeWithProgress(context, target, {
+    scanId,
+    signal,
+  });
+  const hostCount = hosts.length;
+  const outcome = {
+    ...buildSweepOutcome({range, hostCount, problem, isCancelled: signal.aborted}),
+    scanId,
+    networkId,
+    hostCount,
+  };
+  await updateSweepResult(database, {scanId, hostCount, problem});
+
+  const scan = {scanId, networkId, observedHosts: hosts};
+  if (outcome.status === 'done') {
+    return {outcome, completion: await inventoryWriter.storeCompletedSweep(scan)};
+  }
+  await inventoryWriter.storeObservations(scan, 'partial');
+  return {outcome, completion: null};
+};
