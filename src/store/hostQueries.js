@@ -15,7 +15,9 @@ export const {
       providesTags: ['JoinedNetwork', 'TrustedNetwork', 'DeviceStatus'],
     }),
     getNetworkHosts: build.query({
-      queryFn: callService(({hosts}, networkId) => hosts.getNetworkHosts(networkId)),
+      queryFn: callService(({hosts}, networkId) =>
+        hosts.getNetworkHosts(networkId),
+      ),
       providesTags: ['Host'],
     }),
     getHost: build.query({
@@ -23,19 +25,27 @@ export const {
       providesTags: ['Host'],
     }),
     getHostDifferences: build.query({
-      queryFn: callService(({sweepHistory}, filter) => sweepHistory.getHostDifferences(filter)),
+      queryFn: callService(({sweepHistory}, filter) =>
+        sweepHistory.getHostDifferences(filter),
+      ),
       providesTags: ['Scan'],
     }),
     getLatestSweep: build.query({
-      queryFn: callService(({sweepHistory}, networkId) => sweepHistory.getLatestSweep(networkId)),
+      queryFn: callService(({sweepHistory}, networkId) =>
+        sweepHistory.getLatestSweep(networkId),
+      ),
       providesTags: ['Scan', 'Host'],
     }),
     getRecentSweeps: build.query({
-      queryFn: callService(({sweepHistory}, limit) => sweepHistory.getRecentSweeps(limit)),
+      queryFn: callService(({sweepHistory}, limit) =>
+        sweepHistory.getRecentSweeps(limit),
+      ),
       providesTags: ['Scan', 'Host'],
     }),
     getSweepDetails: build.query({
-      queryFn: callService(({sweepHistory}, scanId) => sweepHistory.getSweepDetails(scanId)),
+      queryFn: callService(({sweepHistory}, scanId) =>
+        sweepHistory.getSweepDetails(scanId),
+      ),
       providesTags: ['Scan', 'Host'],
     }),
   }),

@@ -48,3 +48,9 @@ export const describeOpenPorts = ({openPorts, isPortScanComplete}) => {
   }
   return formatPorts(openPorts) + (isPortScanComplete ? '' : ', maybe more');
 };
+
+/** "Gateway", "DNS", "Gateway, DNS" or "", for a host on the network of `link`. */
+export const describeNetworkRoles = (host, {gateway, dnsServers}) =>
+  [host.ip === gateway && 'Gateway', dnsServers.includes(host.ip) && 'DNS']
+    .filter(Boolean)
+    .join(', ');

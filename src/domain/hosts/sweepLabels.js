@@ -66,3 +66,15 @@ export const describeDifference = difference => {
     .filter(Boolean)
     .join(' · ');
 };
+
+/** Returns `{label, value, isMonospace}` rows for a network's addresses. */
+export const buildAddressRows = ({gateway, dnsServers, cidr}) =>
+  [
+    ['Gateway', gateway],
+    ['DNS', dnsServers.join(', ')],
+    ['Sweep range', cidr],
+  ].map(([label, value]) => ({
+    label,
+    value: value || 'Unknown',
+    isMonospace: Boolean(value),
+  }));

@@ -1,14 +1,23 @@
 import {format} from 'date-fns/format';
 
-import {parseHostLabel, parseHostNotes} from '../../domain/hosts/hostAnnotations';
+import {
+  parseHostLabel,
+  parseHostNotes,
+} from '../../domain/hosts/hostAnnotations';
 import {formatHostCsv} from '../../domain/hosts/hostCsv';
 import {getHostFindingKeys} from '../../domain/hosts/hostFindings';
 import * as hostRepository from '../../storage/hostRepository';
 
 /** Serves stored hosts and applies the user's changes to them. */
 export const createHostService = context => {
-  const {platform, database, clock, findings, onRecordsChanged, enqueueHostWrite} =
-    context;
+  const {
+    platform,
+    database,
+    clock,
+    findings,
+    onRecordsChanged,
+    enqueueHostWrite,
+  } = context;
 
   const saveAnnotation = async (updateHost, id, {value, error}) => {
     if (!error) {
@@ -21,7 +30,10 @@ export const createHostService = context => {
   /** Marking a host as known resolves its "new device" finding. Its risk is unchanged. */
   const setHostKnown = async ({id, known}) => {
     await saveAnnotation(hostRepository.updateHostKnown, id, {value: known});
-    const finding = await findings.getFindingBySubject({kind: 'host_new', subject: id});
+    const finding = await findings.getFindingBySubject({
+      kind: 'host_new',
+      subject: id,
+    });
     if (known && finding?.status === 'open') {
       await findings.setFindingStatus({id: finding.id, status: 'resolved'});
     }
@@ -56,7 +68,8 @@ export const createHostService = context => {
 
   return {
     getHost: id => hostRepository.getHost(database, id),
-    getNetworkHosts: networkId => hostRepository.getNetworkHosts(database, networkId),
+    getNetworkHosts: networkId =>
+      hostRepository.getNetworkHosts(database, networkId),
     findHostByIp: address => hostRepository.findHostByIp(database, address),
     /** Resolves with `{error}`, which is set if `label` was refused. */
     renameHost: ({id, label}) =>
@@ -67,6 +80,7 @@ export const createHostService = context => {
     setHostKnown: change => enqueueHostWrite(setHostKnown, change),
     deleteHost: id => enqueueHostWrite(deleteHost, id),
     shareHostsAsCsv,
-    purgeRecordsBefore: cutoffTime => enqueueHostWrite(purgeRecordsBefore, cutoffTime),
+    purgeRecordsBefore: cutoffTime =>
+      enqueueHostWrite(purgeRecordsBefore, cutoffTime),
   };
 };

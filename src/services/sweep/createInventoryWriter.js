@@ -99,7 +99,10 @@ export const createInventoryWriter = context => {
       await hostRepository.deleteHosts(transaction, duplicateHostIds);
       await hostRepository.advanceCheckpoints(transaction, networkId);
       await insertHostDifferences(transaction, scanId, differences);
-      await insertSweepBaseline(transaction, {networkId, createdAt: clock.now()});
+      await insertSweepBaseline(transaction, {
+        networkId,
+        createdAt: clock.now(),
+      });
       await markSweepComplete(transaction, {scanId, isBaseline});
     });
     return {isBaseline, changes};

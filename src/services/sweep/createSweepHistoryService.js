@@ -1,4 +1,7 @@
-import {getDifferingHosts, getHostDifferences} from '../../storage/hostDifferenceRepository';
+import {
+  getDifferingHosts,
+  getHostDifferences,
+} from '../../storage/hostDifferenceRepository';
 import {getScanHosts} from '../../storage/hostSightingRepository';
 import {deleteScan} from '../../storage/scanRepository';
 import * as sweepRepository from '../../storage/sweepRepository';
@@ -29,7 +32,8 @@ export const createSweepHistoryService = ({database, onRecordsChanged}) => {
 
   return {
     getSweepDetails,
-    getLatestSweep: networkId => sweepRepository.getLatestSweep(database, networkId),
+    getLatestSweep: networkId =>
+      sweepRepository.getLatestSweep(database, networkId),
     getRecentSweeps: limit => sweepRepository.getRecentSweeps(database, limit),
     getHostDifferences: filter => getHostDifferences(database, filter),
     deleteSweep,

@@ -19,14 +19,23 @@ export const createSweepProgress = (
 
   const publishProgress = () => {
     timer = null;
-    const hosts = mergeObservations([...observedHostsByIp.values()], storedHosts, {
-      scanId,
+    const hosts = mergeObservations(
+      [...observedHostsByIp.values()],
+      storedHosts,
+      {
+        scanId,
+        networkId,
+        hasBaseline,
+        seenAt: clock.now(),
+        createHostId: () => null,
+      },
+    );
+    onProgress('sweep', {
+      ...progress,
       networkId,
-      hasBaseline,
-      seenAt: clock.now(),
-      createHostId: () => null,
+      hosts,
+      hostCount: hosts.length,
     });
-    onProgress('sweep', {...progress, networkId, hosts, hostCount: hosts.length});
   };
 
   const schedulePublication = () => {

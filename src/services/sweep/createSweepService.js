@@ -1,7 +1,13 @@
 import pLimit from 'p-limit';
 
-import {getSweepObstacle, SWEEP_OBSTACLES} from '../../domain/hosts/sweepObstacles';
-import {buildSkippedOutcome, CANCELLED_OUTCOME} from '../../domain/hosts/sweepOutcome';
+import {
+  getSweepObstacle,
+  SWEEP_OBSTACLES,
+} from '../../domain/hosts/sweepObstacles';
+import {
+  buildSkippedOutcome,
+  CANCELLED_OUTCOME,
+} from '../../domain/hosts/sweepOutcome';
 import {
   deleteSweepConsent,
   insertSweepConsent,
@@ -50,7 +56,11 @@ export const createSweepService = context => {
 
   const startSweep = (target, signal) => {
     const controller = new AbortController();
-    const completion = enqueueScan(recordSweep, target, controller.signal).finally(() => {
+    const completion = enqueueScan(
+      recordSweep,
+      target,
+      controller.signal,
+    ).finally(() => {
       if (activeSweep?.controller === controller) {
         activeSweep = null;
       }
@@ -89,7 +99,9 @@ export const createSweepService = context => {
     const canJoin =
       activeSweep?.linkId === target.link.linkId &&
       !activeSweep.controller.signal.aborted;
-    return canJoin ? joinSweep(activeSweep, signal) : startSweep(target, signal);
+    return canJoin
+      ? joinSweep(activeSweep, signal)
+      : startSweep(target, signal);
   };
 
   /** Resolves once the partial results are stored. */

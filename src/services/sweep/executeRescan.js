@@ -9,7 +9,11 @@ const SILENCE_PROBLEMS = ['no_replies', 'client_isolation'];
  * @returns {Promise<{status: 'updated' | 'silent' | 'replaced' | 'cancelled'} | {status: 'skipped', obstacle: object}>}
  *   "replaced" means that a different device answered.
  */
-export const executeRescan = async (context, {target, host}, {scanId, signal}) => {
+export const executeRescan = async (
+  context,
+  {target, host},
+  {scanId, signal},
+) => {
   const {inventoryWriter} = context;
   const {hosts, problem} = await observeHosts(context, target, {
     addresses: [host.ip],

@@ -47,7 +47,12 @@ export const executeSweep = async (context, target, {scanId, signal}) => {
   });
   const hostCount = hosts.length;
   const outcome = {
-    ...buildSweepOutcome({range, hostCount, problem, isCancelled: signal.aborted}),
+    ...buildSweepOutcome({
+      range,
+      hostCount,
+      problem,
+      isCancelled: signal.aborted,
+    }),
     scanId,
     networkId,
     hostCount,
@@ -56,7 +61,10 @@ export const executeSweep = async (context, target, {scanId, signal}) => {
 
   const scan = {scanId, networkId, observedHosts: hosts};
   if (outcome.status === 'done') {
-    return {outcome, completion: await inventoryWriter.storeCompletedSweep(scan)};
+    return {
+      outcome,
+      completion: await inventoryWriter.storeCompletedSweep(scan),
+    };
   }
   await inventoryWriter.storeObservations(scan, 'partial');
   return {outcome, completion: null};

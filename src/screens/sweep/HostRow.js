@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import ListRow from '../../components/ListRow';
+import Monospace from '../../components/Monospace';
+import {
+  describeMethods,
+  describeOpenPorts,
+  describeVendor,
+  getDeviceType,
+  getHostName,
+} from '../../domain/hosts/hostLabels';
+import {SPACING} from '../../theme/metrics';
+import LastSeenText from './LastSeenText';
+
+// Below this width, in unscaled points, a trailing badge would break the addresses.
+const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
+
+const getBadge = ({isRisky, isNew, known, riskScore}) => {
+  if (isRisky) {
+    return {tone: 'high', label: `Risky · ${riskScore}`};
+  }
+  if (known) {
+    return {
+      tone: 'pass',
+      label: riskScore > 0 ? `Known · ${riskScore}` : 'Known',
+    };
+  }
+  if (isNew) {
+    return {tone: 'medium', label: `New · ${riskScore}`};
+  }
+  return riskScore > 0 ? {tone: 'neutral', label: `Risk ${riskScore}`} : null;
+};
+
+/** `isLive` marks a host of the running sweep, and `isStale` one that the latest sweep missed. */
+const HostRow = ({host, roles, isLive = false, isStale = false}) => {
+  const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
+  const badge = getBadge(host);
+  const ports =
+    isLive && !host.isPortScanComplete
+      ? 'checking ports…'
+      : describeOpenPorts(host);
+
+  const openProfile = () =>
+    navigation.navigate('HostProfile', {
+      hostId: host.id,
+      networkId: host.networkId,
+      ip: host.ip,
+    });
+
+  return (
+    <ListRow
+      icon={getDeviceType(host).icon}
+      tone={host.isRisky ? 'high' : 'primary'}
+      title={getHostName(host)}
+      titleBadge={roles !== '' && <Badge tone="primary" label={roles} />}
+      subtitle={
+        <>
+          <Monospace>{host.ip}</Monospace> · {describeVendor(host)}
+        </>
+      }
+      trailing={badge && !isNarrow && <Badge {...badge} />}
+      onPress={openProfile}>
+      {host.mac !== null && (
+        <AppText variant="secondary" color="textMuted" isMonospace>
+          {host.mac}
+        </AppText>
+      )}
+      <AppText variant="secondary" color="textMuted">
+        {describeMethods(host)} · {ports}
+      </AppText>
+      {isStale && <LastSeenText time={host.lastSeen} />}
+      {badge && isNarrow && (
+        <View style={styles.inlineBadge}>
+          <Badge {...badge} />
+        </View>
+      )}
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  inlineBadge: {alignItems: 'flex-start', marginTop: SPACING.xs},
+});
+
+export default memo(HostRow);

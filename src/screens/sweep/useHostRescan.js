@@ -1,0 +1,45 @@
+import {useDispatch} from 'react-redux';
+
+import {SWEEP_OBSTACLES} from '../../domain/hosts/sweepObstacles';
+import {setLiveState} from '../../store/liveSlice';
+import {useCommand} from '../../store/useCommand';
+import {useSweepConsent} from './useSweepConsent';
+
+const RESULT_BANNERS = {
+  updated: {category: 'confirmation', title: 'Device rescanned'},
+  silent: {
+    category: 'error',
+    title: 'The device didn’t answer',
+    body: 'It may be asleep, or have a new address. A full sweep would find it there.',
+  },
+  replaced: {
+    category: 'error',
+    title: 'Another device has this address now',
+    body: 'Sweep the network to see where this one went.',
+  },
+  cancelled: null,
+};
+
+const getResultBanner = ({status, obstacle}) =>
+  status === 'skipped'
+    ? {category: 'error', title: obstacle.title, body: obstacle.message}
+    : RESULT_BANNERS[status];
+
+/** Rescans `host` and shows the result as a banner. */
+export const useHostRescan = host => {
+  const dispatch = useDispatch();
+  const [consentDialog, ensureSweepConsent] = useSweepConsent();
+
+  const [rescanHost, isRescanning] = useCommand(async ({sweep}) => {
+    let result = await sweep.rescanHost(host);
+    if (result.obstacle === SWEEP_OBSTACLES.consentNeeded) {
+      if (!(await ensureSweepConsent())) {
+        return;
+      }
+      result = await sweep.rescanHost(host);
+    }
+    dispatch(setLiveState({topic: 'banner', state: getResultBanner(result)}));
+  });
+
+  return {consentDialog, rescanHost, isRescanning};
+};
