@@ -12,7 +12,12 @@ export const {
   endpoints: build => ({
     getSweepTarget: build.query({
       queryFn: callService(({sweep}) => sweep.getSweepTarget()),
-      providesTags: ['JoinedNetwork', 'TrustedNetwork', 'DeviceStatus'],
+      providesTags: [
+        'JoinedNetwork',
+        'TrustedNetwork',
+        'DeviceStatus',
+        'Finding',
+      ],
     }),
     getNetworkHosts: build.query({
       queryFn: callService(({hosts}, networkId) =>

@@ -1,13 +1,9 @@
 import {formatISO} from 'date-fns/formatISO';
 import Papa from 'papaparse';
 
+import {getDeviceType} from '../sweep/deviceTypes';
 import {escapeUntrustedText} from '../text/untrustedText';
-import {
-  describeMethods,
-  describeServices,
-  getDeviceType,
-  getHostName,
-} from './hostLabels';
+import {describeMethods, describeServices, getHostName} from './hostLabels';
 import {sortHosts} from './hostList';
 
 // Without it, Excel decodes the file with the system's legacy code page.
@@ -26,7 +22,7 @@ const COLUMNS = {
   Maker: host => formatNetworkText(host.vendor),
   Model: host => formatNetworkText(host.model),
   'Host name': host => formatNetworkText(host.hostname),
-  Type: host => getDeviceType(host).label,
+  Type: host => getDeviceType(host.deviceType).label,
   'Open ports': host => host.openPorts.join(', '),
   'All ports checked': host => formatBoolean(host.isPortScanComplete),
   Services: describeServices,

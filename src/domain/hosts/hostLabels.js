@@ -1,4 +1,4 @@
-import {DEVICE_TYPES} from '../sweep/deviceTypes';
+import {getDeviceType} from '../sweep/deviceTypes';
 import {escapeUntrustedText} from '../text/untrustedText';
 
 const METHOD_LABELS = {
@@ -10,11 +10,6 @@ const METHOD_LABELS = {
   tcp: 'TCP',
 };
 
-const UNKNOWN_DEVICE_TYPE = {label: 'Unknown', icon: 'help-network-outline'};
-
-export const getDeviceType = host =>
-  DEVICE_TYPES[host.deviceType] ?? UNKNOWN_DEVICE_TYPE;
-
 /** The best name that the network gives for `host`, without the user's label. */
 export const getDiscoveredName = host => {
   const name = host.friendlyName ?? host.hostname ?? host.model;
@@ -22,7 +17,7 @@ export const getDiscoveredName = host => {
     return escapeUntrustedText(name);
   }
   if (host.deviceType) {
-    return getDeviceType(host).label;
+    return getDeviceType(host.deviceType).label;
   }
   return `${host.vendor ? escapeUntrustedText(host.vendor) : 'Unnamed'} device`;
 };

@@ -1,7 +1,8 @@
 import ipaddr from 'ipaddr.js';
 
+import {getDeviceType} from '../sweep/deviceTypes';
 import {createSearchMatcher} from '../text/search';
-import {getDeviceType, getHostName} from './hostLabels';
+import {getHostName} from './hostLabels';
 
 const collator = new Intl.Collator('en', {numeric: true, sensitivity: 'base'});
 
@@ -63,7 +64,7 @@ export const searchHosts = (hosts, query) => {
       host.hostname,
       host.vendor,
       host.model,
-      getDeviceType(host).label,
+      getDeviceType(host.deviceType).label,
       ...host.services,
       ...host.openPorts,
     ]),

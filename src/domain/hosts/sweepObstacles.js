@@ -108,7 +108,7 @@ export const getLinkObstacle = ({hasWifi, link, range}) => {
   if (link === null) {
     return SWEEP_OBSTACLES.notConnected;
   }
-  return range === null ? SWEEP_OBSTACLES.noAddress : null;
+  return range.error ? SWEEP_OBSTACLES.noAddress : null;
 };
 
 /** Returns what prevents a sweep of `target` (see `getSweepTarget`) right now, or null. */

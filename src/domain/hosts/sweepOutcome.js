@@ -1,18 +1,13 @@
-import {GRADE_CHECKS} from '../grade/gradeChecks';
+import {
+  buildSkippedOutcome,
+  CANCELLED_OUTCOME,
+  GRADE_CHECKS,
+} from '../grade/gradeChecks';
 import {formatCount} from '../text/numberFormat';
 import {buildClippedObstacle, PROBLEM_OBSTACLES} from './sweepObstacles';
 
-export const CANCELLED_OUTCOME = {
-  status: 'cancelled',
-  summary: null,
-  skippedChecks: [],
-};
-
-export const buildSkippedOutcome = obstacle => ({
-  status: 'skipped',
-  summary: null,
-  skippedChecks: [{name: GRADE_CHECKS.sweep.name, obstacle}],
-});
+export const buildSkippedSweepOutcome = obstacle =>
+  buildSkippedOutcome(GRADE_CHECKS.sweep.name, obstacle);
 
 /** @returns {import('../grade/gradeChecks').CheckOutcome} */
 export const buildSweepOutcome = ({range, hostCount, problem, isCancelled}) => {
@@ -20,7 +15,7 @@ export const buildSweepOutcome = ({range, hostCount, problem, isCancelled}) => {
     return CANCELLED_OUTCOME;
   }
   if (problem !== null) {
-    return buildSkippedOutcome(PROBLEM_OBSTACLES[problem]);
+    return buildSkippedSweepOutcome(PROBLEM_OBSTACLES[problem]);
   }
   const clippedCheck = {
     name: 'The rest of this network',

@@ -4,11 +4,12 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import Monospace from '../../components/Monospace';
-import {getDeviceType, getHostName} from '../../domain/hosts/hostLabels';
+import {getHostName} from '../../domain/hosts/hostLabels';
 import {
   describeDifference,
   DIFFERENCE_TYPES,
 } from '../../domain/hosts/sweepLabels';
+import {getDeviceType} from '../../domain/sweep/deviceTypes';
 
 /** A host with the `difference` that a past sweep recorded for it. */
 const HostDifferenceRow = ({host}) => {
@@ -17,7 +18,7 @@ const HostDifferenceRow = ({host}) => {
 
   return (
     <ListRow
-      icon={getDeviceType(host).icon}
+      icon={getDeviceType(host.deviceType).icon}
       tone={tone}
       title={getHostName(host)}
       titleBadge={<Badge tone={tone} label={label} />}

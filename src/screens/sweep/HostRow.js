@@ -10,9 +10,9 @@ import {
   describeMethods,
   describeOpenPorts,
   describeVendor,
-  getDeviceType,
   getHostName,
 } from '../../domain/hosts/hostLabels';
+import {getDeviceType} from '../../domain/sweep/deviceTypes';
 import {SPACING} from '../../theme/metrics';
 import LastSeenText from './LastSeenText';
 
@@ -55,7 +55,7 @@ const HostRow = ({host, roles, isLive = false, isStale = false}) => {
 
   return (
     <ListRow
-      icon={getDeviceType(host).icon}
+      icon={getDeviceType(host.deviceType).icon}
       tone={host.isRisky ? 'high' : 'primary'}
       title={getHostName(host)}
       titleBadge={roles !== '' && <Badge tone="primary" label={roles} />}

@@ -1,6 +1,6 @@
 import HeaderExtension from '../../components/HeaderExtension';
 import HeaderStats from '../../components/HeaderStats';
-import {getDeviceType} from '../../domain/hosts/hostLabels';
+import {getDeviceType} from '../../domain/sweep/deviceTypes';
 
 const formatOpenPortCount = ({openPorts, isPortScanComplete}) => {
   if (isPortScanComplete) {
@@ -22,7 +22,7 @@ const HostStats = ({host}) => (
           label: host.openPorts.length === 1 ? 'Open port' : 'Open ports',
         },
         {
-          value: getDeviceType(host).label,
+          value: getDeviceType(host.deviceType).label,
           label: host.deviceType ? 'Best guess' : 'Device type',
         },
       ]}

@@ -10,6 +10,7 @@ import SectionHeader from '../../components/SectionHeader';
 import {describeNetworkRoles} from '../../domain/hosts/hostLabels';
 import {sortHosts} from '../../domain/hosts/hostList';
 import {
+  buildAddressRows,
   describeSweepResult,
   getIncompleteSweepObstacle,
 } from '../../domain/hosts/sweepLabels';

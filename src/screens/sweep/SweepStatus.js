@@ -65,9 +65,8 @@ const SweepStatus = ({target, inventory, onStart}) => {
             fraction={progress.fraction}
           />
           <AppText variant="secondary" color="onHeaderMuted">
-            {progress.checkedCount < progress.addressCount
-              ? `${formatNumber(progress.checkedCount)} of ${formatNumber(progress.addressCount)} addresses checked`
-              : 'Finishing up…'}
+            {formatNumber(progress.checkedCount)} of{' '}
+            {formatNumber(progress.addressCount)} addresses checked
           </AppText>
         </>
       )}

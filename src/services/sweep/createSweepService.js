@@ -1,13 +1,11 @@
 import pLimit from 'p-limit';
 
+import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
 import {
   getSweepObstacle,
   SWEEP_OBSTACLES,
 } from '../../domain/hosts/sweepObstacles';
-import {
-  buildSkippedOutcome,
-  CANCELLED_OUTCOME,
-} from '../../domain/hosts/sweepOutcome';
+import {buildSkippedSweepOutcome} from '../../domain/hosts/sweepOutcome';
 import {
   deleteSweepConsent,
   insertSweepConsent,
@@ -94,7 +92,7 @@ export const createSweepService = context => {
     }
     const obstacle = getSweepObstacle(target, {trustedOnly});
     if (obstacle !== null) {
-      return buildSkippedOutcome(obstacle);
+      return buildSkippedSweepOutcome(obstacle);
     }
     const canJoin =
       activeSweep?.linkId === target.link.linkId &&

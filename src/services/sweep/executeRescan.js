@@ -1,9 +1,6 @@
 import {PROBLEM_OBSTACLES} from '../../domain/hosts/sweepObstacles';
 import {observeHosts} from './observeHosts';
 
-// These describe a whole network. For one address they only mean silence.
-const SILENCE_PROBLEMS = ['no_replies', 'client_isolation'];
-
 /**
  * Probes the last address of `host` under the running scan `scanId`.
  * @returns {Promise<{status: 'updated' | 'silent' | 'replaced' | 'cancelled'} | {status: 'skipped', obstacle: object}>}
@@ -22,7 +19,7 @@ export const executeRescan = async (
   if (signal.aborted) {
     return {status: 'cancelled'};
   }
-  if (problem !== null && !SILENCE_PROBLEMS.includes(problem)) {
+  if (problem !== null) {
     return {status: 'skipped', obstacle: PROBLEM_OBSTACLES[problem]};
   }
   if (hosts.length === 0) {

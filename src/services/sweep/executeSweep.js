@@ -6,16 +6,22 @@ import {observeHosts} from './observeHosts';
 
 const observeWithProgress = async (context, target, {scanId, signal}) => {
   const {networkId, range} = target;
+  const {storedHosts, hasBaseline} = await getInventory(
+    context.database,
+    networkId,
+  );
   const progress = createSweepProgress(context, {
     scanId,
     networkId,
     addressCount: range.hostCount,
-    ...(await getInventory(context.database, networkId)),
+    storedHosts,
+    hasBaseline,
   });
   progress.publishProgress();
   try {
     return await observeHosts(context, target, {
       signal,
+      previousIps: storedHosts.map(host => host.ip),
       onHost: progress.handleHost,
       onProgress: progress.handleProgress,
     });

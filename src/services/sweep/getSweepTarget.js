@@ -4,7 +4,7 @@ import {hasSweepConsent} from '../../storage/sweepConsentRepository';
 
 /**
  * Describes the network that a sweep would cover now. Unless `obstacle` is null,
- * `networkId`, `link` and `range` may be null.
+ * `networkId`, `link` and `range` are not usable.
  */
 export const getSweepTarget = async ({database, connection, system}) => {
   const {hasWifi} = await system.getHardware();
