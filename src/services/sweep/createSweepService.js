@@ -10,8 +10,8 @@ import {
   deleteSweepConsent,
   insertSweepConsent,
 } from '../../storage/sweepConsentRepository';
+import {createSweepRunner} from './createSweepRunner';
 import {executeRescan} from './executeRescan';
-import {executeSweep} from './executeSweep';
 import {getSweepTarget} from './getSweepTarget';
 
 /** Calls `onAbort` if the optional `signal` aborts before `completion` settles. */
@@ -26,54 +26,23 @@ const watchSignal = async (signal, completion, onAbort) => {
 
 /** Runs sweeps and rescans, one at a time, and keeps the user's consent to them. */
 export const createSweepService = context => {
-  const {database, clock, scans, onRecordsChanged, onProgress, reportError} =
-    context;
+  const {database, clock, scans, onRecordsChanged, reportError} = context;
   const enqueueScan = pLimit(1);
   const listeners = new Set();
-  let activeSweep = null;
-  let lifetime = new AbortController();
+  let stopController = new AbortController();
 
-  const notifyListeners = event =>
-    Promise.all([...listeners].map(async listener => listener(event))).catch(
-      reportError,
+  const onSweepCompleted = event => {
+    const callListener = async listener => listener(event);
+    return Promise.all(
+      [...listeners].map(listener => callListener(listener).catch(reportError)),
     );
-
-  const recordSweep = async (target, signal) => {
-    const {networkId, isTrusted} = target;
-    const {outcome, completion} = await scans
-      .runScan({kind: 'sweep', networkId, signal}, scan =>
-        executeSweep(context, target, scan),
-      )
-      .finally(() => onProgress('sweep', null));
-    if (completion !== null) {
-      const {scanId} = outcome;
-      await notifyListeners({...completion, scanId, networkId, isTrusted});
-    }
-    return outcome;
   };
 
-  const startSweep = (target, signal) => {
-    const controller = new AbortController();
-    const completion = enqueueScan(
-      recordSweep,
-      target,
-      controller.signal,
-    ).finally(() => {
-      if (activeSweep?.controller === controller) {
-        activeSweep = null;
-      }
-    });
-    activeSweep = {linkId: target.link.linkId, controller, completion};
-    return watchSignal(signal, completion, () => controller.abort());
-  };
-
-  const joinSweep = ({completion}, signal) =>
-    new Promise((resolve, reject) => {
-      watchSignal(signal, completion, () => resolve(CANCELLED_OUTCOME)).then(
-        resolve,
-        reject,
-      );
-    });
+  const {startOrJoinSweep, cancelSweep} = createSweepRunner({
+    ...context,
+    enqueueScan,
+    onSweepCompleted,
+  });
 
   /**
    * Sweeps the current network, or joins the sweep that is running on it.
@@ -87,31 +56,20 @@ export const createSweepService = context => {
    */
   const runSweep = async ({signal, trustedOnly} = {}) => {
     const target = await getSweepTarget(context);
-    if (signal?.aborted || lifetime.signal.aborted) {
+    if (signal?.aborted || stopController.signal.aborted) {
       return CANCELLED_OUTCOME;
     }
     const obstacle = getSweepObstacle(target, {trustedOnly});
     if (obstacle !== null) {
       return buildSkippedSweepOutcome(obstacle);
     }
-    const canJoin =
-      activeSweep?.linkId === target.link.linkId &&
-      !activeSweep.controller.signal.aborted;
-    return canJoin
-      ? joinSweep(activeSweep, signal)
-      : startSweep(target, signal);
-  };
-
-  /** Resolves once the partial results are stored. */
-  const cancelSweep = async () => {
-    activeSweep?.controller.abort();
-    await Promise.allSettled([activeSweep?.completion]);
+    return startOrJoinSweep(target, signal);
   };
 
   /** Probes one stored host again. For the result, see `executeRescan`. */
   const rescanHost = async host => {
     const target = await getSweepTarget(context);
-    const {signal} = lifetime;
+    const {signal} = stopController;
     if (signal.aborted) {
       return {status: 'cancelled'};
     }
@@ -148,11 +106,11 @@ export const createSweepService = context => {
   };
 
   const start = () => {
-    lifetime = new AbortController();
+    stopController = new AbortController();
   };
 
   const stop = async () => {
-    lifetime.abort();
+    stopController.abort();
     await cancelSweep();
     // The queue is in order, so an empty task waits for a running rescan.
     await enqueueScan(() => {});

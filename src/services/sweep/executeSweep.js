@@ -30,13 +30,10 @@ const observeWithProgress = async (context, target, {scanId, signal}) => {
   }
 };
 
-/**
- * Sweeps `target` under the running scan `scanId` and stores the result.
- * `completion` is `{isBaseline, changes}`, or null if the sweep is incomplete.
- */
+/** Sweeps `target` under the running scan `scanId`, stores the result and resolves with the outcome. */
 export const executeSweep = async (context, target, {scanId, signal}) => {
-  const {database, inventoryWriter} = context;
-  const {networkId, link, range} = target;
+  const {database, inventoryWriter, onSweepCompleted} = context;
+  const {networkId, link, range, isTrusted} = target;
   await insertSweep(database, {
     scanId,
     networkId,
@@ -67,11 +64,11 @@ export const executeSweep = async (context, target, {scanId, signal}) => {
 
   const scan = {scanId, networkId, observedHosts: hosts};
   if (outcome.status === 'done') {
-    return {
-      outcome,
-      completion: await inventoryWriter.storeCompletedSweep(scan),
-    };
+    const {isBaseline, changes} =
+      await inventoryWriter.storeCompletedSweep(scan);
+    await onSweepCompleted({scanId, networkId, isTrusted, isBaseline, changes});
+  } else {
+    await inventoryWriter.storeObservations(scan, 'partial');
   }
-  await inventoryWriter.storeObservations(scan, 'partial');
-  return {outcome, completion: null};
+  return outcome;
 };
