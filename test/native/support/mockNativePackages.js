@@ -1,0 +1,46 @@
+// Replaces native code, and nothing else, as on an Android phone in airplane mode.
+import './notifyKitModule';
+
+import {NativeModules} from 'react-native';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./fileSystemMock'));
+jest.mock('@op-engineering/op-sqlite', () => ({open: jest.fn()}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('react-native-device-info', () => ({
+  ...require('react-native-device-info/jest/react-native-device-info-mock'),
+  getSystemAvailableFeatures: async () => ['android.hardware.wifi'],
+}));
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+jest.mock('react-native-quick-crypto', () => ({install: jest.fn()}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-share', () => ({}));
+
+Object.assign(NativeModules, {
+  LocalNetwork: {
+    getNetworkState: async () => ({
+      isWifiEnabled: false,
+      isLocationEnabled: true,
+      isOnline: false,
+      isVpnActive: false,
+      link: null,
+    }),
+  },
+  MonitorRuntime: {
+    applyConfig: jest.fn(async () => {}),
+    getStatus: async () => ({
+      isServiceRunning: false,
+      canScanInBackground: false,
+      isBatteryRestricted: false,
+      isPaused: false,
+      bootTime: 0,
+    }),
+  },
+});
