@@ -1,0 +1,144 @@
+import {buildLinkSighting, classifySighting} from './classifySighting';
+import {isOpen} from './compareProfiles';
+import {removeExpiredHistories, trackFrequencies} from './frequencyHistory';
+import {findChangedIpSettings, readIpSettings} from './ipBaseline';
+import {buildSsidForms, classifyLookalike} from './lookalikeSsids';
+import {getBeaconKey} from './suspects';
+
+/**
+ * @typedef {object} Match One rule that a scan row or the connection matched.
+ * @property {object} network The trusted network.
+ * @property {object} sighting The row, or the result of `buildLinkSighting`.
+ * @property {string} evidenceType
+ * @property {object} [details] Further fields for the suspect.
+ */
+
+const groupBy = (items, getKey) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+};
+
+const matchLookalikeRules = (sighting, trustIndex) => {
+  const forms = buildSsidForms(sighting.ssid);
+  const isApproved = ({ssid, bssid}) =>
+    ssid === sighting.ssid && bssid === sighting.bssid;
+  const matches = [];
+  for (const {network, ssidForms, isProtected} of trustIndex.values()) {
+    const lacksProtection = isProtected && isOpen(sighting.profile);
+    const evidenceType = classifyLookalike(forms, ssidForms, lacksProtection);
+    if (evidenceType && !network.approvedLookalikes.some(isApproved)) {
+      matches.push({network, sighting, evidenceType});
+    }
+  }
+  return matches;
+};
+
+const matchSightingRules = (sighting, trustIndex) => {
+  const trustEntry = trustIndex.get(sighting.ssid);
+  if (!trustEntry) {
+    return matchLookalikeRules(sighting, trustIndex);
+  }
+  return classifySighting(sighting, trustEntry).map(evidenceType => ({
+    network: trustEntry.network,
+    sighting,
+    evidenceType,
+  }));
+};
+
+const matchIpRule = (linkSighting, trustIndex) => {
+  const network = trustIndex.get(linkSighting?.ssid)?.network;
+  if (!network) {
+    return [];
+  }
+  const ipSettings = readIpSettings(linkSighting);
+  if (findChangedIpSettings(ipSettings, network.ipBaseline).length === 0) {
+    return [];
+  }
+  return [
+    {
+      network,
+      sighting: linkSighting,
+      evidenceType: 'ip_changed',
+      details: {ipSettings},
+    },
+  ];
+};
+
+const matchFrequencyRules = ({accessPoints, link}, trustIndex, histories) => {
+  const approvedRows = accessPoints.filter(({ssid, bssid}) =>
+    trustIndex.get(ssid)?.approvedByBssid.has(bssid),
+  );
+  const updatedHistories = {...histories};
+  const matches = [];
+  for (const [key, rows] of groupBy(approvedRows, getBeaconKey)) {
+    const sighting = rows.find(row => row.isNew);
+    const {network, approvedByBssid} = trustIndex.get(rows[0].ssid);
+    if (!sighting || approvedByBssid.get(sighting.bssid).isMultiChannel) {
+      continue;
+    }
+    const linkFrequencyMhz =
+      link?.bssid === sighting.bssid ? link.frequencyMhz : null;
+    const {history, clonedFrequenciesMhz, isLinkMismatched} = trackFrequencies(
+      histories[key],
+      rows,
+      linkFrequencyMhz,
+    );
+    const addMatch = (evidenceType, frequenciesMhz) =>
+      matches.push({
+        network,
+        sighting,
+        evidenceType,
+        details: {frequenciesMhz},
+      });
+
+    updatedHistories[key] = history;
+    if (clonedFrequenciesMhz) {
+      addMatch('cloned_bssid', clonedFrequenciesMhz);
+    } else if (isLinkMismatched) {
+      addMatch('frequency_mismatch', [sighting.frequencyMhz, linkFrequencyMhz]);
+    }
+  }
+  return {matches, histories: updatedHistories};
+};
+
+/**
+ * Applies every rule to one scan and the connection.
+ * @param {object} options
+ * @param {{accessPoints: object[], link: ?object}} options.observation
+ * @param {Map} options.trustIndex From `buildTrustIndex`.
+ * @param {object} options.frequencyHistories As returned by the previous call; at first `{}`.
+ * @param {number} options.now
+ * @returns {{matchesByNetwork: Map<object, Match[]>, frequencyHistories: object}}
+ */
+export const detectSuspects = ({
+  observation,
+  trustIndex,
+  frequencyHistories,
+  now,
+}) => {
+  const linkSighting = buildLinkSighting(observation.link, now);
+  const sightings = observation.accessPoints
+    .filter(row => row.isNew && row.ssid !== null)
+    .concat(linkSighting ?? []);
+  const frequencyResult = matchFrequencyRules(
+    observation,
+    trustIndex,
+    removeExpiredHistories(frequencyHistories, now),
+  );
+  const matches = [
+    ...sightings.flatMap(sighting => matchSightingRules(sighting, trustIndex)),
+    ...frequencyResult.matches,
+    ...matchIpRule(linkSighting, trustIndex),
+  ];
+  return {
+    matchesByNetwork: groupBy(matches, match => match.network),
+    frequencyHistories: frequencyResult.histories,
+  };
+};

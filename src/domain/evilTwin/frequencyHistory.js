@@ -1,0 +1,103 @@
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time/units';
+
+// A cached row's timestamp jitters by up to this much between scans.
+const TIMESTAMP_JITTER_MS = SECOND_MS;
+const ALTERNATION_WINDOW_MS = 10 * MINUTE_MS;
+const ALTERNATION_LENGTH = 4;
+const MISMATCH_SCAN_COUNT = 2;
+// Android may leave 30 minutes or more between background scans.
+const HISTORY_LIFETIME_MS = 2 * HOUR_MS;
+
+/**
+ * @typedef {object} FrequencyHistory What earlier scans showed of one approved BSSID.
+ * @property {{frequencyMhz: number, seenAt: number}[]} sequence The latest frequencies
+ *   of each scan's freshest row, without consecutive repeats.
+ * @property {?{timestampsMs: Object<number, number>, seenAt: number}} overlap The latest
+ *   timestamp per frequency, once one scan has listed several frequencies.
+ * @property {number} mismatchCount Consecutive scans that disagreed with the connection.
+ */
+const EMPTY_HISTORY = {sequence: [], overlap: null, mismatchCount: 0};
+
+const findFreshestRow = rows =>
+  rows.reduce((freshest, row) =>
+    row.timestampMs > freshest.timestampMs ? row : freshest,
+  );
+
+const appendToSequence = (sequence, {frequencyMhz, seenAt}) => {
+  const isRepeat = sequence.at(-1)?.frequencyMhz === frequencyMhz;
+  return [
+    ...(isRepeat ? sequence.slice(0, -1) : sequence),
+    {frequencyMhz, seenAt},
+  ].slice(-ALTERNATION_LENGTH);
+};
+
+const findAlternatingFrequencies = sequence => {
+  const [first, second, third, fourth] = sequence;
+  const isAlternating =
+    sequence.length === ALTERNATION_LENGTH &&
+    first.frequencyMhz === third.frequencyMhz &&
+    second.frequencyMhz === fourth.frequencyMhz &&
+    fourth.seenAt - first.seenAt <= ALTERNATION_WINDOW_MS;
+  return isAlternating ? [first.frequencyMhz, second.frequencyMhz] : null;
+};
+
+const findConcurrentFrequencies = (overlap, rows) => {
+  const frequenciesMhz = new Set(
+    rows
+      .filter(row => {
+        const previousMs = overlap?.timestampsMs[row.frequencyMhz] ?? Infinity;
+        return row.timestampMs > previousMs + TIMESTAMP_JITTER_MS;
+      })
+      .map(row => row.frequencyMhz),
+  );
+  return frequenciesMhz.size > 1 ? [...frequenciesMhz] : null;
+};
+
+const updateOverlap = (overlap, rows, seenAt) => {
+  const timestampsMs = Object.fromEntries(
+    rows.map(row => [row.frequencyMhz, row.timestampMs]),
+  );
+  if (Object.keys(timestampsMs).length > 1) {
+    return {timestampsMs, seenAt};
+  }
+  // A channel change also lists two frequencies once. Forgetting it keeps a later
+  // change back from counting as the second sighting.
+  if (overlap === null || seenAt - overlap.seenAt > ALTERNATION_WINDOW_MS) {
+    return null;
+  }
+  return {...overlap, timestampsMs: {...overlap.timestampsMs, ...timestampsMs}};
+};
+
+/**
+ * Adds one scan to the history of an approved BSSID.
+ * @param {FrequencyHistory | undefined} previousHistory
+ * @param {object[]} rows The scan's rows for that BSSID. At least one is new.
+ * @param {?number} linkFrequencyMhz Set if the phone is connected to that BSSID.
+ * @returns {{history: FrequencyHistory, clonedFrequenciesMhz: ?number[], isLinkMismatched: boolean}}
+ */
+export const trackFrequencies = (previousHistory, rows, linkFrequencyMhz) => {
+  const previous = previousHistory ?? EMPTY_HISTORY;
+  const freshestRow = findFreshestRow(rows);
+  const disagreesWithLink =
+    linkFrequencyMhz !== null &&
+    rows.every(row => row.frequencyMhz !== linkFrequencyMhz);
+  const history = {
+    sequence: appendToSequence(previous.sequence, freshestRow),
+    overlap: updateOverlap(previous.overlap, rows, freshestRow.seenAt),
+    mismatchCount: disagreesWithLink ? previous.mismatchCount + 1 : 0,
+  };
+  return {
+    history,
+    clonedFrequenciesMhz:
+      findConcurrentFrequencies(previous.overlap, rows) ??
+      findAlternatingFrequencies(history.sequence),
+    isLinkMismatched: history.mismatchCount >= MISMATCH_SCAN_COUNT,
+  };
+};
+
+export const removeExpiredHistories = (histories, now) =>
+  Object.fromEntries(
+    Object.entries(histories).filter(
+      ([, {sequence}]) => now - sequence.at(-1).seenAt <= HISTORY_LIFETIME_MS,
+    ),
+  );

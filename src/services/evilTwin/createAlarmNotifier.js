@@ -1,0 +1,86 @@
+import {
+  buildAlarmAlert,
+  buildTestAlert,
+  getAlertId,
+} from '../../domain/evilTwin/alarmAlerts';
+import {listAlertObstacles} from '../../domain/evilTwin/alarmHealth';
+import {planNotification} from '../../domain/evilTwin/planNotification';
+import {isConflict} from '../../domain/evilTwin/suspects';
+import {isAlertCategoryEnabled} from '../../domain/settings/alertCategories';
+
+/** Posts and cancels each trusted network's one notification. */
+export const createAlarmNotifier = context => {
+  const {platform, clock, alerts, settings, stateStore} = context;
+  const postponedNetworkIds = new Set();
+
+  const isMuted = (network, {status, incident}) =>
+    !network.evilTwinAlarm ||
+    status !== 'open' ||
+    (postponedNetworkIds.has(network.id) && !isConflict(incident.suspects[0]));
+
+  /** Resolves with true if a notification was due and was posted. */
+  const notifyIfDue = async (network, alarm, link) => {
+    const {receiptsByNetworkId} = await stateStore.getState();
+    const plan = planNotification(
+      alarm.incident,
+      receiptsByNetworkId[network.id],
+      clock.now(),
+    );
+    if (plan === null || isMuted(network, alarm)) {
+      return false;
+    }
+    const wasSent = await alerts.sendAlert({
+      ...buildAlarmAlert(network, alarm, link),
+      isAudible: plan.isAudible,
+    });
+    if (wasSent) {
+      await stateStore.updateState({
+        receiptsByNetworkId: {
+          ...receiptsByNetworkId,
+          [network.id]: plan.receipt,
+        },
+      });
+    }
+    return wasSent;
+  };
+
+  /**
+   * Postpones notifications, except for a security conflict, while the user looks
+   * for the network's other access points. Returns the function that ends this.
+   */
+  const postponeNotifications = networkId => {
+    postponedNetworkIds.add(networkId);
+    return () => {
+      postponedNetworkIds.delete(networkId);
+    };
+  };
+
+  const getAlertObstacles = async () =>
+    listAlertObstacles({
+      notificationStatus:
+        await platform.permissions.checkPermission('notifications'),
+      isChannelBlocked:
+        await platform.notifications.isCategoryBlocked('evilTwin'),
+      isAlertEnabled: isAlertCategoryEnabled(
+        await settings.getSettings(),
+        'evilTwin',
+      ),
+    });
+
+  /** Takes the path of a real alarm but records nothing. Resolves with `{obstacle}`, null if sent. */
+  const sendTestAlarm = async network => {
+    const [obstacle = null] = await getAlertObstacles();
+    if (obstacle === null) {
+      await alerts.sendAlert(buildTestAlert(network));
+    }
+    return {obstacle};
+  };
+
+  return {
+    notifyIfDue,
+    postponeNotifications,
+    getAlertObstacles,
+    sendTestAlarm,
+    cancelNotification: networkId => alerts.cancelAlert(getAlertId(networkId)),
+  };
+};

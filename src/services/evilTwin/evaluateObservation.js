@@ -1,0 +1,106 @@
+import {v4 as createUuid} from 'uuid';
+
+import {listEvidenceLabels} from '../../domain/evilTwin/describeSuspect';
+import {detectSuspects} from '../../domain/evilTwin/detectSuspects';
+import {
+  EMPTY_INCIDENT,
+  updateIncident,
+} from '../../domain/evilTwin/updateIncident';
+
+const isSuccessfulCheck = ({accessPoints, link}, platform) =>
+  platform.wifi.canListNetworks
+    ? accessPoints.some(accessPoint => accessPoint.isNew)
+    : Boolean(link?.bssid);
+
+const updateAlarm = async (
+  {alarmStore, networkStore, onWriteError},
+  network,
+  matches,
+) => {
+  const previousAlarm = await alarmStore.getAlarm(network.id);
+  const isIgnored = previousAlarm?.status === 'ignored';
+  const observationId = createUuid();
+  const {incident, additions} = updateIncident(
+    previousAlarm?.incident ?? EMPTY_INCIDENT,
+    {matches, observationId, isIgnored},
+  );
+
+  const alarm = await alarmStore
+    .saveIncident(network, incident)
+    .catch(error => {
+      const unsavedAlarm = {
+        findingId: previousAlarm?.findingId ?? null,
+        status: isIgnored && additions.length === 0 ? 'ignored' : 'open',
+        incident,
+        isStored: false,
+      };
+      alarmStore.retainUnsavedAlarm(network.id, unsavedAlarm);
+      onWriteError(error);
+      return unsavedAlarm;
+    });
+  if (incident.escalationId === observationId && additions.length > 0) {
+    const [label] = listEvidenceLabels(additions[0].suspect);
+    await networkStore
+      .saveNetwork(network, {type: 'suspect_found', label})
+      .catch(onWriteError);
+  }
+  return {alarm, additions};
+};
+
+/**
+ * Compares one observation with the trusted networks, stores the findings and
+ * notifies. A failed write never prevents a notification: it is returned in
+ * `writeErrors`, and retried with the next observation.
+ * @param {Map} trustIndex The trusted networks to compare with.
+ * @returns {Promise<{suspectEvents: object[], writeErrors: Error[]}>}
+ */
+export const evaluateObservation = async (context, observation, trustIndex) => {
+  const {platform, clock, alarmStore, stateStore, notifier} = context;
+  const suspectEvents = [];
+  const writeErrors = [];
+  const onWriteError = error => writeErrors.push(error);
+  if (trustIndex.size === 0) {
+    return {suspectEvents, writeErrors};
+  }
+
+  const now = clock.now();
+  const {matchesByNetwork, frequencyHistories} = detectSuspects({
+    observation,
+    trustIndex,
+    frequencyHistories: (await stateStore.getState()).frequencyHistories,
+    now,
+  });
+  await stateStore.updateState({
+    frequencyHistories,
+    ...(isSuccessfulCheck(observation, platform) && {lastCheckAt: now}),
+  });
+
+  for (const {network} of trustIndex.values()) {
+    const matches = matchesByNetwork.get(network) ?? [];
+    if (matches.length === 0 && !alarmStore.hasUnsavedAlarm(network.id)) {
+      continue;
+    }
+    const {alarm, additions} = await updateAlarm(
+      {...context, onWriteError},
+      network,
+      matches,
+    );
+    const wasNotified = await notifier.notifyIfDue(
+      network,
+      alarm,
+      observation.link,
+    );
+    for (const addition of additions) {
+      suspectEvents.push({
+        trustedNetworkId: network.id,
+        ssid: network.ssid,
+        findingId: alarm.findingId,
+        ...addition,
+        wasNotified,
+      });
+    }
+  }
+
+  await stateStore.persistState().catch(onWriteError);
+  return {suspectEvents, writeErrors};
+};
