@@ -1,0 +1,136 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+
+import ActionBar from '../../components/ActionBar';
+import AppHeader from '../../components/AppHeader';
+import Button from '../../components/Button';
+import CardList from '../../components/CardList';
+import SectionHeader from '../../components/SectionHeader';
+import {buildEvidenceText} from '../../domain/evilTwin/buildTwinDetection';
+import {
+  findConnectedSuspect,
+  getBeaconKey,
+} from '../../domain/evilTwin/suspects';
+import {formatCount} from '../../domain/text/numberFormat';
+import {useGetTrustedNetworkQuery} from '../../store/evilTwinQueries';
+import {useCommand} from '../../store/useCommand';
+import {useGetConnectionQuery} from '../../store/wifiQueries';
+import AlarmVerdict from './AlarmVerdict';
+import SuspectEvidence from './SuspectEvidence';
+import SuspectRow from './SuspectRow';
+import {useAlarmMenu} from './useAlarmMenu';
+import {useSuspectApproval} from './useSuspectApproval';
+
+/**
+ * Shows the suspect `suspectKey`. Without one, it shows the connected or else the
+ * strongest suspect, and lists the others.
+ */
+const AlarmContent = ({title, finding, suspectKey}) => {
+  const navigation = useNavigation();
+  const link = useGetConnectionQuery().data?.link;
+  const isTrusted = Boolean(useGetTrustedNetworkQuery(finding.subject).data);
+  const {status, severity, evidence} = finding;
+  const {suspects} = evidence.incident;
+  const suspect =
+    suspects.find(other => getBeaconKey(other) === suspectKey) ??
+    findConnectedSuspect(suspects, link) ??
+    suspects[0];
+  const otherSuspects = suspectKey
+    ? []
+    : suspects.filter(other => other !== suspect);
+
+  const menu = useAlarmMenu(finding, isTrusted);
+  const [approvalModals, startApproval] = useSuspectApproval({
+    finding,
+    suspect,
+    onApproved: suspectKey ? navigation.goBack : undefined,
+  });
+  const [shareEvidence] = useCommand(({system}) =>
+    system.shareText(buildEvidenceText(evidence, suspect)),
+  );
+  const [openWifiSettings] = useCommand(({system}) =>
+    system.openSettingsPage('wifi'),
+  );
+  const [cancelNotification] = useCommand(({evilTwin}) =>
+    evilTwin.cancelNotification(finding.subject),
+  );
+  useEffect(() => {
+    if (status !== 'open') {
+      cancelNotification();
+    }
+  }, [status, cancelNotification]);
+
+  const openSuspect = other =>
+    navigation.navigate('EvilTwinAlarm', {
+      findingId: finding.id,
+      suspectKey: getBeaconKey(other),
+    });
+  const color =
+    status === 'open' && severity === 'high' ? 'alarmHeader' : 'header';
+  const actions = [
+    {
+      icon: 'share-variant-outline',
+      label: 'Share the evidence',
+      onPress: shareEvidence,
+    },
+    !suspectKey && {
+      icon: 'dots-vertical',
+      label: 'More actions',
+      onPress: menu.showMenu,
+    },
+  ].filter(Boolean);
+
+  return (
+    <>
+      <AppHeader title={title} color={color} actions={actions} />
+      <CardList
+        items={otherSuspects}
+        getKey={getBeaconKey}
+        renderRow={other => (
+          <SuspectRow suspect={other} onPress={() => openSuspect(other)} />
+        )}
+        header={
+          <>
+            <AlarmVerdict
+              finding={finding}
+              suspect={suspect}
+              link={link}
+              color={color}
+            />
+            <SuspectEvidence baseline={evidence.baseline} suspect={suspect} />
+            {otherSuspects.length > 0 && (
+              <SectionHeader
+                title={formatCount(otherSuspects.length, 'other suspect')}
+              />
+            )}
+          </>
+        }
+      />
+      {isTrusted && (
+        <ActionBar>
+          {status !== 'resolved' && (
+            <Button
+              variant="secondary"
+              label="It’s mine"
+              onPress={startApproval}
+            />
+          )}
+          {status === 'open' ? (
+            <Button label="Wi-Fi settings" onPress={openWifiSettings} />
+          ) : (
+            <Button
+              variant="secondary"
+              icon="restore"
+              label="Reopen"
+              onPress={menu.reopenFinding}
+            />
+          )}
+        </ActionBar>
+      )}
+      {menu.modals}
+      {approvalModals}
+    </>
+  );
+};
+
+export default AlarmContent;

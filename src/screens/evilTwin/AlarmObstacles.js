@@ -1,0 +1,38 @@
+import Notice from '../../components/Notice';
+import ObstacleNotice from '../../components/ObstacleNotice';
+import {BACKGROUND_OBSTACLES} from '../../domain/monitors/backgroundObstacles';
+import {useCommand} from '../../store/useCommand';
+
+const RESUMABLE_CODES = [
+  BACKGROUND_OBSTACLES.paused.code,
+  BACKGROUND_OBSTACLES.serviceStopped.code,
+];
+
+/** Everything that stands in the way of an enabled alarm, each with its fix. */
+const AlarmObstacles = ({health}) => {
+  const [resumeWatching] = useCommand(({background}) =>
+    background.resumeWatching(),
+  );
+  const [syncRuntime] = useCommand(({background}) => background.syncRuntime());
+
+  return health.obstacles.map(obstacle =>
+    RESUMABLE_CODES.includes(obstacle.code) ? (
+      <Notice
+        key={obstacle.code}
+        icon={obstacle.icon}
+        title={obstacle.title}
+        message={obstacle.message}
+        actionLabel={obstacle.fix.label}
+        onPress={() => resumeWatching()}
+      />
+    ) : (
+      <ObstacleNotice
+        key={obstacle.code}
+        obstacle={obstacle}
+        onGranted={syncRuntime}
+      />
+    ),
+  );
+};
+
+export default AlarmObstacles;

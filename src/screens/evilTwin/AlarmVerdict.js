@@ -1,0 +1,44 @@
+import AppText from '../../components/AppText';
+import HeaderChips from '../../components/HeaderChips';
+import HeaderExtension from '../../components/HeaderExtension';
+import {
+  describeConnection,
+  describeSuspect,
+} from '../../domain/evilTwin/describeSuspect';
+import {findConnectedSuspect} from '../../domain/evilTwin/suspects';
+import {describeFindingStatus} from '../../domain/findings/findingStatus';
+
+/** The alarm's answer in plain words. `link` is undefined until it has been read. */
+const AlarmVerdict = ({finding, suspect, link, color}) => {
+  const {headline, explanation, advice, assessment} = describeSuspect(
+    suspect,
+    finding.evidence.baseline.ssid,
+    findConnectedSuspect([suspect], link) !== undefined,
+  );
+  const isResolved = finding.status === 'resolved';
+  const chips = [
+    finding.status === 'open'
+      ? {icon: 'alert', label: assessment}
+      : {
+          icon: isResolved ? 'check' : 'eye-off-outline',
+          label: describeFindingStatus(finding),
+        },
+    !isResolved && link !== undefined && describeConnection(suspect, link),
+  ];
+
+  return (
+    <HeaderExtension color={color}>
+      <AppText role="heading" variant="headline" color="onHeader">
+        {isResolved ? finding.title : headline}
+      </AppText>
+      <AppText color="onHeader">
+        {isResolved
+          ? 'This alarm is closed. Below is what Picket recorded.'
+          : `${explanation} ${advice}`}
+      </AppText>
+      <HeaderChips chips={chips.filter(Boolean)} color="headerShade" />
+    </HeaderExtension>
+  );
+};
+
+export default AlarmVerdict;

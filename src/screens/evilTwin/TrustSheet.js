@@ -1,0 +1,100 @@
+import {useState} from 'react';
+
+import AppText from '../../components/AppText';
+import BottomSheet from '../../components/BottomSheet';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Notice from '../../components/Notice';
+import {
+  explainLikelyAlerts,
+  groupTrustCandidates,
+} from '../../domain/evilTwin/trustCandidates';
+import {formatCount} from '../../domain/text/numberFormat';
+import {formatSsid} from '../../domain/wifi/wifiLabels';
+import {useNow} from '../../hooks/useNow';
+import {useGetAccessPointsInRangeQuery} from '../../store/evilTwinQueries';
+import {useLiveState} from '../../store/liveSlice';
+import TrustCandidateList from './TrustCandidateList';
+
+/** Lets the user confirm the access points of `link`'s network. Other props go to the sheet. */
+const TrustSheet = ({link, onConfirm, onClose, ...sheetProps}) => {
+  const now = useNow();
+  const isScanning = useLiveState('wifiScan')?.isScanning ?? false;
+  const {data: nearbyAccessPoints = [], isFetching} =
+    useGetAccessPointsInRangeQuery();
+  const [choicesByBssid, setChoicesByBssid] = useState({});
+
+  const {matching, different} = groupTrustCandidates(
+    link,
+    nearbyAccessPoints,
+    now,
+  );
+  const isSelected = accessPoint =>
+    choicesByBssid[accessPoint.bssid] ?? !different.includes(accessPoint);
+  const accessPoints = [...matching, ...different].filter(isSelected);
+  const alertWarning = explainLikelyAlerts(link.ssid, matching.length);
+  const isAwaitingScan =
+    nearbyAccessPoints.length === 0 && (isScanning || isFetching);
+  const listProps = {
+    link,
+    isSelected,
+    onChange: ({bssid}, value) =>
+      setChoicesByBssid({...choicesByBssid, [bssid]: value}),
+  };
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={`Trust ${formatSsid(link.ssid)}?`}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button variant="secondary" label="Cancel" onPress={onClose} />
+          <Button
+            label={
+              isAwaitingScan
+                ? 'Scanning'
+                : `Trust ${formatCount(accessPoints.length, 'access point')}`
+            }
+            isLoading={isAwaitingScan}
+            disabled={accessPoints.length === 0}
+            onPress={() => onConfirm({accessPoints, nearbyAccessPoints})}
+          />
+        </ButtonRow>
+      }>
+      <AppText color="textMuted">
+        Tick the access points that belong to this network. Picket raises the
+        alarm when any other one uses its name.
+      </AppText>
+      {alertWarning && (
+        <Notice
+          tone="low"
+          icon="information-outline"
+          title="More alerts are likely"
+          message={alertWarning}
+        />
+      )}
+      <TrustCandidateList
+        {...listProps}
+        title="Seen in the last 2 minutes"
+        accessPoints={matching}
+      />
+      {different.length > 0 && (
+        <>
+          <TrustCandidateList
+            {...listProps}
+            title="Same name, different security"
+            accessPoints={different}
+          />
+          <Notice
+            icon="alert-outline"
+            title="This could be an imitation"
+            message="Tick one with different security only if you know the device."
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+};
+
+export default TrustSheet;

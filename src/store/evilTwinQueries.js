@@ -1,0 +1,46 @@
+import {RECENT_SIGHTING_MS} from '../domain/evilTwin/trustCandidates';
+import {api, callService} from './api';
+
+export const {
+  useGetTrustedNetworksQuery,
+  useGetTrustedNetworkQuery,
+  useGetAlarmsQuery,
+  useGetAlarmHealthQuery,
+  useGetAccessPointsInRangeQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getTrustedNetworks: build.query({
+      queryFn: callService(({trustedNetworks}) =>
+        trustedNetworks.getTrustedNetworks(),
+      ),
+      providesTags: ['TrustedNetwork'],
+    }),
+    getTrustedNetwork: build.query({
+      queryFn: callService(({trustedNetworks}, id) =>
+        trustedNetworks.getTrustedNetwork(id),
+      ),
+      providesTags: ['TrustedNetwork'],
+    }),
+    getAlarms: build.query({
+      queryFn: callService(({evilTwin}) => evilTwin.getAlarms()),
+      providesTags: ['TrustedNetwork', 'Finding'],
+    }),
+    getAlarmHealth: build.query({
+      queryFn: callService(({evilTwin}) => evilTwin.getAlarmHealth()),
+      providesTags: [
+        'AlarmCheck',
+        'BackgroundStatus',
+        'DeviceStatus',
+        'JoinedNetwork',
+        'Settings',
+      ],
+    }),
+    getAccessPointsInRange: build.query({
+      queryFn: callService(({wifi}) =>
+        wifi.getRecentAccessPoints({since: Date.now() - RECENT_SIGHTING_MS}),
+      ),
+      providesTags: ['WifiScan'],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
