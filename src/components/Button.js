@@ -29,8 +29,8 @@ const Button = ({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={disabled || isLoading}
-      onPress={onPress}
+      disabled={disabled}
+      onPress={isLoading ? undefined : onPress}
       style={[styles.button, {backgroundColor: palette[background]}, style]}>
       {isLoading && (
         <ActivityIndicator aria-hidden color={palette[foreground]} />

@@ -52,6 +52,14 @@ export const getGradeFindingIds = async (database, id) => {
 export const deleteGrade = (database, id) =>
   database.execute('DELETE FROM grades WHERE id = ?', [id]);
 
+/** Deletes the grades that changes in findings stored after the grade `id`. */
+export const deleteRevisionsAfter = (database, id) =>
+  database.execute(
+    `DELETE FROM grades WHERE cause = 'findings_changed'
+     AND sequence > (SELECT sequence FROM grades WHERE id = ?)`,
+    [id],
+  );
+
 export const deleteAllGrades = database =>
   database.execute('DELETE FROM grades');
 

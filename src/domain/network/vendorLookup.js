@@ -1,4 +1,4 @@
-import vendorTable from '../../assets/generated/vendorTable.json';
+import {entries, names} from '../../assets/generated/vendorTable.json';
 import {getOui, isLocallyAdministered} from './macAddress';
 
 // `entries` is a sorted sequence of fixed-width records: six hex digits of OUI,
@@ -10,7 +10,7 @@ const ENTRY_LENGTH = OUI_LENGTH + NAME_INDEX_LENGTH;
 
 let vendorNames = null;
 
-const findEntry = (entries, oui) => {
+const findEntry = oui => {
   let lowIndex = 0;
   let highIndex = entries.length / ENTRY_LENGTH - 1;
   while (lowIndex <= highIndex) {
@@ -31,19 +31,16 @@ const findEntry = (entries, oui) => {
 
 /**
  * Returns the registered vendor of a normalized MAC `address`, or null.
- * Metro's inline requires defer loading the table until the first call.
+ * Metro's inline requires defer named imports, and so the table, until the first call.
  */
 export const findVendor = address => {
   if (isLocallyAdministered(address)) {
     return null;
   }
-  const entry = findEntry(
-    vendorTable.entries,
-    getOui(address).replace(/:/g, ''),
-  );
+  const entry = findEntry(getOui(address).replace(/:/g, ''));
   if (entry === null) {
     return null;
   }
-  vendorNames ??= vendorTable.names.split('\n');
+  vendorNames ??= names.split('\n');
   return vendorNames[parseInt(entry.slice(OUI_LENGTH), NAME_INDEX_RADIX)];
 };

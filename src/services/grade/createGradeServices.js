@@ -11,7 +11,7 @@ export const createGradeServices = context => {
   const {database, clock, connection, onRecordsChanged, onProgress} = context;
   let activeRun = null;
 
-  const storeGrade = async (outcomes, {networkId, link}) => {
+  const storeGrade = async (outcomes, {networkId, link}, previousGrade) => {
     const grade = await database.runTransaction(async transaction => {
       const now = clock.now();
       const newGrade = {
@@ -27,6 +27,13 @@ export const createGradeServices = context => {
           .map(({checkId, summary}) => ({checkId, summary})),
         skippedChecks: outcomes.flatMap(outcome => outcome.skippedChecks),
       };
+      // Each check revised the previous grade on the way. The result replaces those.
+      if (previousGrade) {
+        await gradeRepository.deleteRevisionsAfter(
+          transaction,
+          previousGrade.id,
+        );
+      }
       await gradeRepository.insertGrade(transaction, newGrade);
       return newGrade;
     });
@@ -37,11 +44,14 @@ export const createGradeServices = context => {
   const executeRun = async signal => {
     // Read first: if the phone moves mid-run, the grade shows as another network's.
     const gradedConnection = await connection.getConnection();
+    const previousGrade = await gradeRepository.getLatestGrade(database);
     const outcomes = await runGradeChecks(context, signal);
     const isCancelled =
       signal.aborted ||
       outcomes.some(outcome => outcome.status === 'cancelled');
-    return isCancelled ? null : storeGrade(outcomes, gradedConnection);
+    return isCancelled
+      ? null
+      : storeGrade(outcomes, gradedConnection, previousGrade);
   };
 
   /** Resolves with the new grade, or null if cancelled. A second call joins the first. */

@@ -71,6 +71,18 @@ describe('a run', () => {
     expect(await services.grades.getCurrentGrade()).toBeNull();
   });
 
+  it('stores one grade when its checks change the findings', async () => {
+    const {platform, services} = await createGradedServices();
+    platform.deviceAudit.simulator.updateFacts({isDeviceSecure: false});
+
+    await services.grades.runGrade();
+
+    expect(await services.grades.getRecentGrades(10)).toMatchObject([
+      {score: 62},
+      {score: 87},
+    ]);
+  });
+
   it('stores one grade when started twice', async () => {
     const {services} = await createCafeServices();
 
