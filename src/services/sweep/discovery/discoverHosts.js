@@ -3,7 +3,8 @@ import {diagnoseSweep} from '../../../domain/sweep/diagnoseSweep';
 import {isNetworkProblem} from '../../../domain/sweep/probeErrors';
 import {createHostTable} from './createHostTable';
 import {createProgressTracker} from './createProgressTracker';
-import {runProbeSession, verifyLink} from './runProbeSession';
+import {runProbeSession} from './runProbeSession';
+import {verifyLink} from './verifyLink';
 
 /**
  * Finds and profiles the hosts of `range`. The phone itself is never probed.

@@ -1,19 +1,10 @@
 import {MDNS_SERVICE_TYPES} from '../../../domain/sweep/mdnsServiceTypes';
 import {PROBED_PORTS} from '../../../domain/sweep/probedPorts';
-import {createProbeError} from '../../../domain/sweep/probeErrors';
 import {createTaskGroup} from './createTaskGroup';
 import {handleDatagram, recordMdnsHost} from './replyHandlers';
 import {runDiscovery} from './runDiscovery';
 import {scanPorts} from './tcpProbes';
-
-/** Resolves with the network state, or rejects if the phone has left `link`. */
-export const verifyLink = async ({localNetwork}, link) => {
-  const state = await localNetwork.getNetworkState();
-  if (state.link?.linkId !== link.linkId || state.link.ip !== link.ip) {
-    throw createProbeError('network_changed');
-  }
-  return state;
-};
+import {verifyLink} from './verifyLink';
 
 /**
  * Fills `context.hostTable` through one probe session. Resolves when all work is
@@ -34,13 +25,13 @@ export const runProbeSession = async ({platform, signal, ...context}) => {
   signal?.addEventListener('abort', interrupt);
 
   const openAndDiscover = async () => {
-    await verifyLink(platform, link);
     await session.open({
       serviceTypes: MDNS_SERVICE_TYPES,
       onDatagram: datagram => handleDatagram(sweep, datagram),
       onBonjourHost: host => recordMdnsHost(sweep, host),
       onError: fail,
     });
+    await verifyLink(platform, link);
     await runDiscovery(sweep);
   };
 
