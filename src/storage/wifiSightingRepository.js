@@ -106,12 +106,12 @@ export const getSignalHistory = (database, {bssid, since}) =>
     [since, bssid, since],
   );
 
-/** The latest sighting of `bssid` in the recent surveys, or null. */
-export const getLatestAccessPoint = async (database, bssid) => {
-  const rows = await database.query(
-    `SELECT ${SIGHTING_COLUMNS} FROM ${SIGHTINGS_OF_BSSID}
-     ORDER BY surveys.surveyKey DESC, ssid = '', ageMs LIMIT 1`,
+/** The id of the latest recent scan that lists `bssid`, or null. */
+export const getLatestScanIdWithBssid = async (database, bssid) => {
+  const [row] = await database.query(
+    `SELECT scanId FROM wifiSurveys
+     WHERE surveyKey = (SELECT MAX(surveys.surveyKey) FROM ${SIGHTINGS_OF_BSSID})`,
     [0, bssid],
   );
-  return parseSightingRows(rows)[0] ?? null;
+  return row?.scanId ?? null;
 };

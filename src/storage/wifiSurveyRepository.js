@@ -1,5 +1,9 @@
 import {getAccessPointKey} from '../domain/wifi/accessPoints';
-import {getSurveyAccessPoints, insertSightings} from './wifiSightingRepository';
+import {
+  getLatestScanIdWithBssid,
+  getSurveyAccessPoints,
+  insertSightings,
+} from './wifiSightingRepository';
 
 /**
  * @typedef {object} Survey One stored Wi-Fi scan.
@@ -65,6 +69,9 @@ export const getSurvey = (database, id) =>
 /** The survey stored last, even if the phone's clock has since been set back. */
 export const getLatestSurvey = database =>
   querySurvey(database, 'ORDER BY surveyKey DESC', []);
+
+export const getLatestSurveyWithBssid = async (database, bssid) =>
+  getSurvey(database, await getLatestScanIdWithBssid(database, bssid));
 
 /**
  * The latest survey from `rangeFrom` to `rangeTo` (epoch milliseconds, inclusive).

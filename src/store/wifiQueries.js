@@ -3,10 +3,9 @@ import {api, callService} from './api';
 export const {
   useGetConnectionQuery,
   useGetScanObstacleQuery,
-  useGetLatestSurveyQuery,
   useGetSurveyQuery,
   useGetSurveySummariesQuery,
-  useGetLatestAccessPointQuery,
+  useGetSurveyWithBssidQuery,
   useGetRecentSignalHistoriesQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -24,20 +23,22 @@ export const {
       queryFn: callService(({wifi}) => wifi.getScanObstacle()),
       providesTags: ['JoinedNetwork', 'DeviceStatus'],
     }),
-    getLatestSurvey: build.query({
-      queryFn: callService(({wifi}) => wifi.getLatestSurvey()),
-      providesTags: ['WifiScan'],
-    }),
     getSurvey: build.query({
-      queryFn: callService(({wifi}, id) => wifi.getSurvey(id)),
+      queryFn: callService(({wifi}, surveyId) =>
+        surveyId ? wifi.getSurvey(surveyId) : wifi.getLatestSurvey(),
+      ),
       providesTags: ['WifiScan'],
     }),
     getSurveySummaries: build.query({
       queryFn: callService(({wifi}, limit) => wifi.getSurveySummaries(limit)),
       providesTags: ['WifiScan'],
     }),
-    getLatestAccessPoint: build.query({
-      queryFn: callService(({wifi}, bssid) => wifi.getLatestAccessPoint(bssid)),
+    getSurveyWithBssid: build.query({
+      queryFn: callService(({wifi}, {bssid, surveyId}) =>
+        surveyId
+          ? wifi.getSurvey(surveyId)
+          : wifi.getLatestSurveyWithBssid(bssid),
+      ),
       providesTags: ['WifiScan'],
     }),
     getRecentSignalHistories: build.query({

@@ -1,5 +1,10 @@
+import {MINUTE_MS, SECOND_MS} from '../time/units';
 import {getChannelInfo} from './getChannelInfo';
 import {parseCapabilities} from './parseCapabilities';
+
+// Android's throttling window: within it, a newer scan may be unobtainable.
+const MAX_RECENT_AGE_MS = 2 * MINUTE_MS;
+const MAX_SCAN_DURATION_MS = 20 * SECOND_MS;
 
 /**
  * @typedef {object} AccessPoint One row of a Wi-Fi scan.
@@ -63,3 +68,10 @@ export const getLatestSeenAt = accessPoints =>
   accessPoints.length > 0
     ? Math.max(...accessPoints.map(accessPoint => accessPoint.seenAt))
     : null;
+
+export const hasRecentRows = (accessPoints, now) =>
+  accessPoints.some(({seenAt}) => now - seenAt <= MAX_RECENT_AGE_MS);
+
+/** True for a row that the scan read at `scannedAt` only repeated from the OS's cache. */
+export const isStaleRow = ({seenAt}, scannedAt) =>
+  scannedAt - seenAt > MAX_SCAN_DURATION_MS;

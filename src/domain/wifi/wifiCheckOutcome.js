@@ -1,13 +1,9 @@
-import {GRADE_CHECKS} from '../grade/gradeChecks';
+import {buildSkippedOutcome, GRADE_CHECKS} from '../grade/gradeChecks';
 import {formatCount} from '../text/numberFormat';
 import {formatAge} from '../time/timeFormat';
-import {MINUTE_MS} from '../time/units';
 import {getLatestSeenAt} from './accessPoints';
 import {formatSecurity} from './wifiLabels';
 import {WIFI_OBSTACLES} from './wifiObstacles';
-
-/** Android's throttling window: within it, a newer scan may be unobtainable. */
-export const MAX_RECENT_SCAN_AGE_MS = 2 * MINUTE_MS;
 
 const ENCRYPTION_CHECK_NAME = 'Wi-Fi encryption';
 
@@ -28,14 +24,8 @@ export const getScanResultObstacle = ({
     : WIFI_OBSTACLES.scanStale;
 };
 
-export const hasRecentRows = (accessPoints, now) =>
-  accessPoints.some(({seenAt}) => now - seenAt <= MAX_RECENT_SCAN_AGE_MS);
-
-export const buildSkippedOutcome = obstacle => ({
-  status: 'skipped',
-  summary: null,
-  skippedChecks: [{name: GRADE_CHECKS.wifi.name, obstacle}],
-});
+export const buildSkippedWifiOutcome = obstacle =>
+  buildSkippedOutcome(GRADE_CHECKS.wifi.name, obstacle);
 
 const getEncryptionObstacle = profile => {
   if (profile === null) {
@@ -72,10 +62,10 @@ export const buildScanOutcome = (
  */
 export const buildLinkOnlyOutcome = profile => {
   if (profile === null) {
-    return buildSkippedOutcome(WIFI_OBSTACLES.notConnected);
+    return buildSkippedWifiOutcome(WIFI_OBSTACLES.notConnected);
   }
   if (profile.authentication === 'unknown') {
-    return buildSkippedOutcome(WIFI_OBSTACLES.securityUnknown);
+    return buildSkippedWifiOutcome(WIFI_OBSTACLES.securityUnknown);
   }
   const summary =
     profile.strongestMode === 'unknown'

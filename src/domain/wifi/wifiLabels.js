@@ -43,9 +43,17 @@ export const formatBandAndChannel = ({band, channel}) =>
   band ? `${formatBand(band)} · channel ${channel}` : formatBand(band);
 
 /** One word for a badge: the strongest mode, or else the authentication type. */
-export const formatShortSecurity = ({strongestMode, authentication, owe}) => {
+export const formatShortSecurity = ({
+  strongestMode,
+  weakestMode,
+  authentication,
+  owe,
+}) => {
   if (strongestMode === 'unknown') {
     return AUTHENTICATION_LABELS[authentication];
+  }
+  if (weakestMode === 'wpa' && strongestMode === 'wpa2') {
+    return 'WPA/2';
   }
   return owe === 'only' ? 'OWE' : SECURITY_LABELS[strongestMode];
 };

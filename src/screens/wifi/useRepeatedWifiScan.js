@@ -15,9 +15,9 @@ const POLL_INTERVAL_MS = 2 * SECOND_MS;
  *   `isThrottled`, `resultObstacle` and `errorMessage` describe the last scan.
  *   `scanNow()` requests an extra scan, and `isRefreshing` is true until it ends.
  */
-export const useRepeatedWifiScan = () => {
+export const useRepeatedWifiScan = ({isEnabled = true} = {}) => {
   const {wifi} = useServices();
-  const isActive = useIsScreenActive();
+  const isActive = useIsScreenActive() && isEnabled;
   const scanState = useLiveState('wifiScan');
 
   // Switching location in quick settings raises no event, so this query polls.

@@ -1,3 +1,5 @@
+import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
+import {hasRecentRows} from '../../domain/wifi/accessPoints';
 import {
   assessLinkSecurity,
   getConnectedProfile,
@@ -5,18 +7,12 @@ import {
 import {
   buildLinkOnlyOutcome,
   buildScanOutcome,
-  buildSkippedOutcome,
+  buildSkippedWifiOutcome,
   getScanResultObstacle,
-  hasRecentRows,
 } from '../../domain/wifi/wifiCheckOutcome';
 import {getScanObstacle} from './getScanObstacle';
 
 const NO_SCAN = {isThrottled: false, newRowCount: 0, resultObstacle: null};
-const CANCELLED_OUTCOME = {
-  status: 'cancelled',
-  summary: null,
-  skippedChecks: [],
-};
 
 // The OS cannot cancel a scan, so an abort only stops the wait for it.
 const requestScan = (platform, signal) =>
@@ -59,7 +55,7 @@ const checkWithScan = async (context, signal) => {
   const scanFields = {isThrottled, newRowCount, resultObstacle};
   if (resultObstacle && !hasRecentRows(accessPoints, clock.now())) {
     const obstacle = (await getScanObstacle(platform)) ?? resultObstacle;
-    return {...buildSkippedOutcome(obstacle), ...scanFields};
+    return {...buildSkippedWifiOutcome(obstacle), ...scanFields};
   }
   const profile = await recordLinkFindings(context, accessPoints);
   return {...buildScanOutcome(result, profile, clock.now()), ...scanFields};
@@ -72,7 +68,7 @@ const runCheck = async (context, {signal, onRequest}) => {
     return CANCELLED_OUTCOME;
   }
   if (obstacle) {
-    return buildSkippedOutcome(obstacle);
+    return buildSkippedWifiOutcome(obstacle);
   }
   onRequest();
   try {
@@ -85,7 +81,7 @@ const runCheck = async (context, {signal, onRequest}) => {
     if (!newObstacle) {
       throw error;
     }
-    return buildSkippedOutcome(newObstacle);
+    return buildSkippedWifiOutcome(newObstacle);
   }
 };
 

@@ -71,8 +71,8 @@ export const createWifiService = context => {
     getSurvey: id => surveyRepository.getSurvey(database, id),
     getSurveySummaries: limit =>
       surveyRepository.getSurveySummaries(database, limit),
-    getLatestAccessPoint: bssid =>
-      sightingRepository.getLatestAccessPoint(database, bssid),
+    getLatestSurveyWithBssid: bssid =>
+      surveyRepository.getLatestSurveyWithBssid(database, bssid),
     getRecentAccessPoints: filter =>
       sightingRepository.getRecentAccessPoints(database, filter),
     getSignalHistory: filter =>

@@ -1,0 +1,28 @@
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import ListRow from '../../components/ListRow';
+import {formatCount} from '../../domain/text/numberFormat';
+import {CONGESTION_LEVELS, describeChannelLoad} from './congestionLabels';
+
+/** `load` is a `ChannelLoad` with `isOwn` and `rogueNames`. */
+const ChannelRow = ({load, onPress}) => {
+  const {channel, congestion, isOwn, rogueNames} = load;
+
+  return (
+    <ListRow
+      title={isOwn ? `Channel ${channel} · yours` : `Channel ${channel}`}
+      subtitle={describeChannelLoad(load)}
+      trailing={<Badge {...CONGESTION_LEVELS[congestion]} />}
+      hasChevron
+      onPress={onPress}>
+      {rogueNames.length > 0 && (
+        <AppText variant="secondaryStrong" color="severityHigh">
+          {formatCount(rogueNames.length, 'rogue name')}:{' '}
+          {rogueNames.join(', ')}
+        </AppText>
+      )}
+    </ListRow>
+  );
+};
+
+export default ChannelRow;

@@ -1,0 +1,15 @@
+import {formatCount, formatNumber} from '../../domain/text/numberFormat';
+
+export const CONGESTION_LEVELS = {
+  low: {tone: 'pass', label: 'Low'},
+  medium: {tone: 'medium', label: 'Medium'},
+  high: {tone: 'high', label: 'High'},
+};
+
+/** "3 networks, 1 overlapping". */
+export const describeChannelLoad = ({directCount, totalCount}) => {
+  const directText = formatCount(directCount, 'network');
+  return totalCount > directCount
+    ? `${directText}, ${formatNumber(totalCount - directCount)} overlapping`
+    : directText;
+};

@@ -1,0 +1,4 @@
+export const SURVEY_TABS = [
+  {value: 'networks', label: 'Networks'},
+  {value: 'channels', label: 'Channels'},
+];
