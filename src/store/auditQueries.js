@@ -5,6 +5,7 @@ export const {
   useGetAuditQuery,
   useGetRecentAuditsQuery,
   useGetAuditResultQuery,
+  useGetAuditFindingQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
     getLatestAudit: build.query({
@@ -22,6 +23,12 @@ export const {
     getAuditResult: build.query({
       queryFn: callService(({audit}, key) => audit.getAuditResult(key)),
       providesTags: ['Audit'],
+    }),
+    getAuditFinding: build.query({
+      queryFn: callService(({audit}, checkId) =>
+        audit.getAuditFinding(checkId),
+      ),
+      providesTags: ['Finding'],
     }),
   }),
 });

@@ -82,6 +82,14 @@ export default [
     expectedText: 'Your screen lock is set',
   },
   {
+    name: 'row-failed',
+    prepare: async phone => {
+      await triggerAfterAudit('Remove the screen lock')(phone);
+      await phone.pressButton(/^Screen lock: Fail/);
+    },
+    expectedText: 'No screen lock',
+  },
+  {
     name: 'row-certificate',
     query: OFFICE,
     prepare: pressAfterAudit(/^Added certificates/),

@@ -50,7 +50,7 @@ export const evaluateDeviceAdmins = ({deviceAdminApps}) => {
 };
 
 export const evaluateSideloadedApps = ({installedApps}) => {
-  const apps = describeApps(installedApps).filter(isSideloaded);
+  const apps = describeApps(installedApps, isSideloaded);
   if (apps.length === 0) {
     return {
       status: 'pass',
@@ -71,9 +71,10 @@ export const evaluateSideloadedApps = ({installedApps}) => {
 };
 
 export const evaluateAppPermissions = ({installedApps}) => {
-  const apps = describeApps(installedApps)
-    .filter(isUserInstalled)
-    .filter(app => app.permissionGroupIds.length > 0);
+  const apps = describeApps(
+    installedApps,
+    app => isUserInstalled(app) && app.permissionGroupIds.length > 0,
+  );
   const sideloadedCount = apps.filter(isSideloaded).length;
   if (sideloadedCount === 0) {
     return {
@@ -103,7 +104,8 @@ export const evaluateBackup = ({installedApps = []}) => ({
   title: 'Make sure backup is on',
   detail:
     'Android doesn’t tell apps whether this phone is backed up. Search for “Backup” in Settings, and check the date and the account.',
-  apps: describeApps(installedApps.filter(app => app.allowsBackup)).filter(
+  apps: describeApps(
+    installedApps.filter(app => app.allowsBackup),
     isUserInstalled,
   ),
 });

@@ -11,7 +11,7 @@ export const buildAuditFindings = (results, scanId) => ({
       kind: result.checkId,
       subject: AUDIT_SUBJECT,
       title: result.title,
-      summary: result.summary,
+      summary: 'this phone',
       detail: result.detail,
       evidence: {rows: result.evidenceRows},
       evidenceKeys: result.evidenceKeys,

@@ -1,3 +1,4 @@
+import {FINDING_KINDS} from '../findings/findingKinds';
 import {formatCount} from '../text/numberFormat';
 
 /**
@@ -42,7 +43,6 @@ export const selectResults = (results, statuses) =>
 
 export const countResults = results => ({
   passCount: selectResults(results, ['pass']).length,
-  problemCount: selectResults(results, PROBLEM_STATUSES).length,
   uncheckedCount: selectResults(results, UNCHECKED_STATUSES).length,
 });
 
@@ -62,12 +62,12 @@ export const getAuditVerdict = results => {
       headline: `${formatCount(unreadableCount, 'check')} didn’t run`,
     };
   }
-  // On iOS most rows are manual, and "no problems" would overstate what was read.
-  const manualCount = selectResults(results, ['manual']).length;
-  if (manualCount > results.length / 2) {
+  // "No problems" would overstate an audit in which the OS hid a graded setting.
+  const manualResults = selectResults(results, ['manual']);
+  if (manualResults.some(result => result.checkId in FINDING_KINDS)) {
     return {
       status: 'manual',
-      headline: `${formatCount(manualCount, 'setting')} to check yourself`,
+      headline: `${formatCount(manualResults.length, 'setting')} to check yourself`,
     };
   }
   return {status: 'pass', headline: 'No problems found'};

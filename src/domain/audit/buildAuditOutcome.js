@@ -11,11 +11,11 @@ const UNREADABLE_OBSTACLE = {
 
 /** @returns {import('../grade/gradeChecks').CheckOutcome} */
 export const buildAuditOutcome = results => {
-  const {passCount, problemCount} = countResults(results);
+  const {passCount} = countResults(results);
   const manualCount = selectResults(results, ['manual']).length;
   return {
     status: 'done',
-    summary: `${passCount} of ${passCount + problemCount} checks passed · ${manualCount} to check manually`,
+    summary: `${passCount} of ${results.length} checks passed · ${manualCount} to check manually`,
     skippedChecks: selectResults(results, ['unreadable']).map(({checkId}) => ({
       name: AUDIT_CHECKS[checkId].name,
       obstacle: UNREADABLE_OBSTACLE,

@@ -56,8 +56,9 @@ const compareApps = (first, second) =>
   labelCollator.compare(first.packageName, second.packageName);
 
 /**
- * Converts raw package facts. Sideloaded apps come first, then the rest by label.
+ * Converts raw package facts and keeps the apps for which `isIncluded` is true.
+ * Sideloaded apps come first, then the rest by label.
  * @returns {AuditApp[]}
  */
-export const describeApps = rawApps =>
-  rawApps.map(describeApp).sort(compareApps);
+export const describeApps = (rawApps, isIncluded = () => true) =>
+  rawApps.map(describeApp).filter(isIncluded).sort(compareApps);

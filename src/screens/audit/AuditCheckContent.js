@@ -1,18 +1,16 @@
 import AppText from '../../components/AppText';
-import ArticleRow from '../../components/ArticleRow';
 import DetailRow from '../../components/DetailRow';
 import HeaderChips from '../../components/HeaderChips';
 import HeaderExtension from '../../components/HeaderExtension';
-import NumberedSteps from '../../components/NumberedSteps';
 import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
 import SectionHeader from '../../components/SectionHeader';
 import {STATUS_LABELS} from '../../domain/audit/auditResults';
 import {FINDING_KINDS} from '../../domain/findings/findingKinds';
 import {SEVERITY_LABELS} from '../../domain/findings/severity';
-import {splitFixSteps} from '../../domain/library/articleText';
-import {useGetArticleQuery} from '../../store/libraryQueries';
+import AuditAdvice from './AuditAdvice';
 import AuditAppsSection from './AuditAppsSection';
+import AuditFindingSection from './AuditFindingSection';
 import {STATUS_APPEARANCE} from './statusAppearance';
 
 const buildChips = ({checkId, status, raisesFinding}, isPastAudit) => {
@@ -31,47 +29,35 @@ const buildChips = ({checkId, status, raisesFinding}, isPastAudit) => {
   return chips;
 };
 
-const AuditCheckContent = ({result, auditId}) => {
-  const {data: article} = useGetArticleQuery(result.checkId);
-
-  return (
-    <ScrollContent>
-      <HeaderExtension>
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="headline"
-          color="onHeader">
-          {result.title}
-        </AppText>
-        <AppText color="onHeaderMuted">{result.detail}</AppText>
-        <HeaderChips chips={buildChips(result, Boolean(auditId))} />
-      </HeaderExtension>
-      {result.evidenceRows.length > 0 && (
-        <>
-          <SectionHeader title="What Picket found" />
-          <RowGroup>
-            {result.evidenceRows.map((row, index) => (
-              <DetailRow key={index} {...row} />
-            ))}
-          </RowGroup>
-        </>
-      )}
-      {result.apps.length > 0 && (
-        <AuditAppsSection result={result} auditId={auditId} />
-      )}
-      {article && result.status !== 'pass' && (
-        <>
-          <SectionHeader title="What to do" />
-          <NumberedSteps steps={splitFixSteps(article)} />
-        </>
-      )}
-      <SectionHeader title="Learn more" />
-      <RowGroup>
-        <ArticleRow articleId={result.checkId} />
-      </RowGroup>
-    </ScrollContent>
-  );
-};
+const AuditCheckContent = ({result, auditId}) => (
+  <ScrollContent>
+    <HeaderExtension>
+      <AppText
+        role="heading"
+        aria-live="polite"
+        variant="headline"
+        color="onHeader">
+        {result.title}
+      </AppText>
+      <AppText color="onHeaderMuted">{result.detail}</AppText>
+      <HeaderChips chips={buildChips(result, Boolean(auditId))} />
+    </HeaderExtension>
+    {result.evidenceRows.length > 0 && (
+      <>
+        <SectionHeader title="What Picket found" />
+        <RowGroup>
+          {result.evidenceRows.map((row, index) => (
+            <DetailRow key={index} {...row} />
+          ))}
+        </RowGroup>
+      </>
+    )}
+    {result.apps.length > 0 && (
+      <AuditAppsSection result={result} auditId={auditId} />
+    )}
+    {!auditId && <AuditFindingSection checkId={result.checkId} />}
+    <AuditAdvice result={result} />
+  </ScrollContent>
+);
 
 export default AuditCheckContent;

@@ -1,6 +1,7 @@
 import ActionBar from '../../components/ActionBar';
 import AppHeader from '../../components/AppHeader';
 import Button from '../../components/Button';
+import LoadingState from '../../components/LoadingState';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -25,11 +26,31 @@ const DeviceAuditScreen = ({navigation}) => {
   const isRunning =
     isButtonRunPending || isPullRunPending || isAutomaticRunPending;
   const hasAudit = Boolean(auditQuery.data);
+  const isFirstRunPending = !hasAudit && isButtonRunPending;
   const idleLabel = hasAudit ? 'Run audit again' : 'Run audit';
   const historyAction = {
     icon: 'history',
     label: 'Past audits',
     onPress: () => navigation.navigate('AuditHistory'),
+  };
+
+  const renderAudit = audit => {
+    if (audit === null) {
+      return isFirstRunPending ? (
+        <LoadingState message="Checking this phone…" />
+      ) : (
+        <AuditIntroduction />
+      );
+    }
+    return (
+      <ScrollContent isRefreshing={isPullRunPending} onRefresh={runFromPull}>
+        <AuditSummary
+          audit={audit}
+          timeLabel={formatAge(audit.checkedAt, now)}
+        />
+        <AuditChecklist results={audit.results} />
+      </ScrollContent>
+    );
   };
 
   return (
@@ -38,24 +59,8 @@ const DeviceAuditScreen = ({navigation}) => {
         title="Device Audit"
         actions={hasAudit ? [historyAction] : []}
       />
-      <QueryView query={auditQuery}>
-        {audit =>
-          audit ? (
-            <ScrollContent
-              isRefreshing={isPullRunPending}
-              onRefresh={runFromPull}>
-              <AuditSummary
-                audit={audit}
-                timeLabel={formatAge(audit.checkedAt, now)}
-              />
-              <AuditChecklist results={audit.results} />
-            </ScrollContent>
-          ) : (
-            <AuditIntroduction />
-          )
-        }
-      </QueryView>
-      {auditQuery.isSuccess && (
+      <QueryView query={auditQuery}>{renderAudit}</QueryView>
+      {auditQuery.isSuccess && !isFirstRunPending && (
         <ActionBar>
           <Button
             variant={hasAudit ? 'secondary' : 'primary'}

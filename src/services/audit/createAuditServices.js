@@ -1,16 +1,14 @@
 import {v4 as createUuid} from 'uuid';
 
-import {buildAuditFindings} from '../../domain/audit/auditFindings';
+import {
+  AUDIT_SUBJECT,
+  buildAuditFindings,
+} from '../../domain/audit/auditFindings';
 import {buildAuditOutcome} from '../../domain/audit/buildAuditOutcome';
 import {evaluateAudit} from '../../domain/audit/evaluateAudit';
+import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
 import * as auditRepository from '../../storage/auditRepository';
 import {readAuditFacts} from './readAuditFacts';
-
-const CANCELLED_OUTCOME = {
-  status: 'cancelled',
-  summary: null,
-  skippedChecks: [],
-};
 
 const waitForAbort = signal =>
   new Promise(resolve => {
@@ -65,6 +63,8 @@ export const createAuditServices = ({
       getRecentAudits: limit =>
         auditRepository.getRecentAudits(database, limit),
       getAuditResult: key => auditRepository.getAuditResult(database, key),
+      getAuditFinding: checkId =>
+        findings.getFindingBySubject({kind: checkId, subject: AUDIT_SUBJECT}),
       openAppSettings: packageName =>
         platform.deviceAudit.openAppSettings(packageName),
       deleteAudit: id =>

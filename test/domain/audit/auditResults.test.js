@@ -1,13 +1,27 @@
 import {getAuditVerdict} from '../../../src/domain/audit/auditResults';
 
 it.each([
-  [['pass', 'pass', 'manual'], 'pass', 'No problems found'],
-  [['pass', 'manual', 'manual'], 'manual', '2 settings to check yourself'],
-  [['pass', 'unreadable'], 'unreadable', '1 check didn’t run'],
-  [['warn', 'unreadable'], 'warn', '1 thing to review'],
-  [['warn', 'fail'], 'fail', '2 things to review'],
-])('summarizes the statuses %j as %s', (statuses, status, headline) => {
-  const results = statuses.map(rowStatus => ({status: rowStatus}));
+  [{audit_proxy: 'pass', audit_backup: 'manual'}, 'pass', 'No problems found'],
+  [
+    {audit_proxy: 'manual', audit_backup: 'manual'},
+    'manual',
+    '2 settings to check yourself',
+  ],
+  [{audit_proxy: 'unreadable'}, 'unreadable', '1 check didn’t run'],
+  [
+    {audit_proxy: 'warn', audit_encryption: 'unreadable'},
+    'warn',
+    '1 thing to review',
+  ],
+  [
+    {audit_proxy: 'warn', audit_encryption: 'fail'},
+    'fail',
+    '2 things to review',
+  ],
+])('summarizes %j as %s', (statusesByCheckId, status, headline) => {
+  const results = Object.entries(statusesByCheckId).map(
+    ([checkId, rowStatus]) => ({checkId, status: rowStatus}),
+  );
 
   expect(getAuditVerdict(results)).toEqual({status, headline});
 });

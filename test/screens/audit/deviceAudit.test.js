@@ -107,6 +107,15 @@ describe('a row', () => {
     expect(getHeading('Developer options are off')).toBeOnTheScreen();
   });
 
+  it('leads to its finding, where it can be ignored', async () => {
+    await runAudit();
+    await pressButton(/^Developer options/);
+
+    await pressButton(/^Developer options are on/);
+
+    expect(screen.getByRole('button', {name: 'Ignore'})).toBeOnTheScreen();
+  });
+
   it('opens its article', async () => {
     await runAudit();
     await pressButton(/^Developer options/);

@@ -101,7 +101,7 @@ describe('the outcome', () => {
 
     expect(outcome).toEqual({
       status: 'done',
-      summary: '3 of 3 checks passed · 8 to check manually',
+      summary: '3 of 11 checks passed · 8 to check manually',
       skippedChecks: [],
     });
   });
