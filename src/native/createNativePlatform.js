@@ -1,6 +1,7 @@
 import {createAuditAdapters} from './audit/createAuditAdapters';
 import {createBackgroundAdapters} from './background/createBackgroundAdapters';
 import {createCoreAdapters} from './core/createCoreAdapters';
+import {createProbeAdapters} from './probes/createProbeAdapters';
 import {createWifiAdapters} from './wifi/createWifiAdapters';
 
 /**
@@ -10,6 +11,7 @@ import {createWifiAdapters} from './wifi/createWifiAdapters';
 export const createNativePlatform = () => ({
   ...createCoreAdapters(),
   ...createWifiAdapters(),
+  ...createProbeAdapters(),
   ...createAuditAdapters(),
   ...createBackgroundAdapters(),
   views: {},

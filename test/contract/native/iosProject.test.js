@@ -145,6 +145,11 @@ describe('permissions', () => {
     );
   });
 
+  // zeroconf's permission check briefly advertises a service of the first type.
+  it('Info.plist lists the generic Bonjour service type first', () => {
+    expect(infoPlist.NSBonjourServices[0]).toBe('_http._tcp');
+  });
+
   it.each([
     'networking.multicast',
     'networking.wifi-info',

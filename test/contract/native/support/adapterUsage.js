@@ -1,6 +1,6 @@
 import {Lang, parse} from '@ast-grep/napi';
 
-import {readSourceFiles} from './projectFiles';
+import {findCaptures, readSourceFiles} from './projectFiles';
 
 export const ADAPTER_FILES = readSourceFiles('src/native', /\.js$/);
 
@@ -9,11 +9,13 @@ const listNamedChildren = node =>
     .children()
     .filter(child => child.isNamed() && child.kind() !== 'comment');
 
-const findModuleNames = root =>
-  root
-    .findAll('const $BINDINGS = NativeModules')
-    .flatMap(declaration => listNamedChildren(declaration.getMatch('BINDINGS')))
-    .map(binding => binding.text());
+const MODULE_NAMES = [
+  ...new Set(
+    findCaptures(ADAPTER_FILES, /\{([^{}]*)\} = NativeModules/g).flatMap(
+      bindings => bindings.match(/\w+/g),
+    ),
+  ),
+];
 
 /** Returns the value of a string literal, or of a string constant of the same file. */
 const resolveString = (root, node) => {
@@ -26,7 +28,7 @@ const resolveString = (root, node) => {
 
 /**
  * Lists the native methods and events that an adapter uses. It recognizes
- * `const {Module} = NativeModules`, `Module.method()` and `subscribeToNativeEvent`.
+ * `subscribeToNativeEvent` and calls on any variable that has a module's name.
  * `platform` is null for a file that both platforms bundle.
  */
 export const findNativeUsage = ({path, text}) => {
@@ -36,7 +38,7 @@ export const findNativeUsage = ({path, text}) => {
     platform: path.match(/\.(android|ios)\.js$/)?.[1] ?? null,
   };
 
-  const calls = findModuleNames(root).flatMap(moduleName =>
+  const calls = MODULE_NAMES.flatMap(moduleName =>
     root.findAll(`${moduleName}.$METHOD($$$)`).map(call => ({
       ...origin,
       moduleName,
