@@ -29,3 +29,7 @@ body,
 * {
   scrollbar-width: none;
 }
+
+svg text {
+  font-family: Roboto, sans-serif;
+}

@@ -3,7 +3,12 @@ import {mkdirSync} from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 
-import {buildPreview, launchBrowser, openPreviewPage} from './previewBrowser';
+import {
+  buildPreview,
+  launchBrowser,
+  openPreviewPage,
+  resetPreviewPage,
+} from './previewBrowser';
 import {loadScreenStates, showScreenState} from './screenStates';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -48,11 +53,10 @@ const captureVariant = async (page, stateName, variantName) => {
   });
 };
 
-const captureState = async (browser, state, variantNames) => {
+const captureState = async ({page, errors}, state, variantNames) => {
   const {width, height} = DEFAULT_VARIANT;
-  const {page, errors} = await openPreviewPage(browser, {
-    viewport: {width, height},
-  });
+  await resetPreviewPage(page);
+  await page.setViewportSize({width, height});
   try {
     await showScreenState(page, state);
   } catch (error) {
@@ -61,8 +65,7 @@ const captureState = async (browser, state, variantNames) => {
   for (const variantName of variantNames) {
     await captureVariant(page, state.name, variantName);
   }
-  await page.close();
-  return errors;
+  return errors.splice(0);
 };
 
 const captureScreenshots = async () => {
@@ -79,9 +82,10 @@ const captureScreenshots = async () => {
   buildPreview();
   mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
   const browser = await launchBrowser();
+  const preview = await openPreviewPage(browser);
   for (const state of states) {
     const errors = await captureState(
-      browser,
+      preview,
       state,
       values.variants.split(','),
     );
