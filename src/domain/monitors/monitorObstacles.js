@@ -30,12 +30,4 @@ export const MONITOR_OBSTACLES = {
     message: 'Trust a network so that Picket knows what to watch.',
     fix: {label: 'Open Wi-Fi Survey', route: WIFI_ROUTE},
   },
-  noFreshScan: {
-    code: 'no_fresh_scan',
-    icon: 'timer-sand',
-    title: 'No fresh Wi-Fi scan',
-    message:
-      'Your phone limits how often apps can scan. Picket tries again at the next check.',
-    fix: null,
-  },
 };

@@ -47,14 +47,18 @@ export const rescheduleMonitor = (monitor, now) => {
   return {...monitor, nextRunAt};
 };
 
-/** A slot more than one interval away means that the clock was set back. */
-export const isMonitorDue = (monitor, now) => {
+/** A monitor that skipped an untrusted network is due as soon as the link `isTrusted`. */
+export const isMonitorDue = (monitor, {now, isTrusted}) => {
+  if (!monitor.enabled) {
+    return false;
+  }
+  if (isTrusted && monitor.lastOutcome?.needsTrustedNetwork) {
+    return true;
+  }
   const remainingMs = monitor.nextRunAt - now;
-  return (
-    monitor.enabled &&
-    (remainingMs <= DUE_TOLERANCE_MS ||
-      remainingMs > getIntervalMs(monitor) + DUE_TOLERANCE_MS)
-  );
+  const wasClockSetBack =
+    remainingMs > getIntervalMs(monitor) + DUE_TOLERANCE_MS;
+  return remainingMs <= DUE_TOLERANCE_MS || wasClockSetBack;
 };
 
 export const isMonitorOverdue = (monitor, now) =>
@@ -80,11 +84,14 @@ export const startRun = (monitor, {now, runnableSince}) => ({
   ),
 });
 
-export const finishRun = (monitor, {status, summary, skippedChecks}) => ({
+export const finishRun = (
+  monitor,
+  {status, summary = null, skippedChecks = [], needsTrustedNetwork = false},
+) => ({
   ...monitor,
   status: ERROR_OUTCOME_STATUSES.includes(status) ? 'error' : 'idle',
-  lastOutcome: {status, summary, skippedChecks},
+  lastOutcome: {status, summary, skippedChecks, needsTrustedNetwork},
 });
 
 export const interruptRun = monitor =>
-  finishRun(monitor, {status: 'cancelled', summary: null, skippedChecks: []});
+  finishRun(monitor, {status: 'cancelled'});

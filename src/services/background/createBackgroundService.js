@@ -72,6 +72,8 @@ export const createBackgroundService = context => {
     syncRuntime,
     resumeWatching,
     handleBackgroundEvent,
+    /** Never rejects, so a screen need not await it. */
+    runDueMonitors: () => dispatchEvent('timer'),
     getWatchStatus: runtime.getWatchStatus,
     start,
     stop,

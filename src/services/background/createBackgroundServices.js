@@ -1,3 +1,4 @@
+import {createGuardianService} from '../guardian/createGuardianService';
 import {createMonitorService} from '../monitors/createMonitorService';
 import {createBackgroundService} from './createBackgroundService';
 import {createTaskGroup} from './createTaskGroup';
@@ -8,6 +9,7 @@ export const createBackgroundServices = baseContext => {
   const monitors = createMonitorService(context);
   return {
     monitors,
+    guardian: createGuardianService({...context, monitors}),
     background: createBackgroundService({...context, monitors}),
   };
 };

@@ -1,5 +1,3 @@
-import {isGuardianEnabled} from '../../domain/monitors/monitorTypes';
-
 /** Returns the handler of each event type. Every handler takes an `AbortSignal`. */
 export const createEventHandlers = (context, {runtime, syncRuntime}) => {
   const {platform, clock, connection, honeypot, monitors, retention, wifi} =
@@ -15,11 +13,6 @@ export const createEventHandlers = (context, {runtime, syncRuntime}) => {
         }
       }
     };
-
-  const isWifiWatched = async () => {
-    const watchers = await runtime.getWatchers();
-    return watchers.alarmCount > 0 || isGuardianEnabled(watchers.monitors);
-  };
 
   const runDueMonitors = async (signal, options) => {
     const {isPaused, bootTime} = await platform.monitorRuntime.getStatus();
@@ -40,12 +33,6 @@ export const createEventHandlers = (context, {runtime, syncRuntime}) => {
     await runDueMonitors(signal, {wifiOutcome});
   };
 
-  const processScanResults = async () => {
-    if ((await isWifiWatched()) && (await wifi.getScanObstacle()) === null) {
-      await wifi.processWifiScan(await platform.wifi.getScanResults());
-    }
-  };
-
   const refreshStatus = async () =>
     context.onRecordsChanged(['BackgroundStatus']);
   const refreshConnection = () => connection.refreshConnection();
@@ -61,8 +48,8 @@ export const createEventHandlers = (context, {runtime, syncRuntime}) => {
     periodic: chainSteps(syncRuntime, runScheduledChecks, () =>
       retention.purgeIfDue(),
     ),
-    link_changed: chainSteps(refreshConnection),
-    scan_results: chainSteps(processScanResults),
+    link_changed: chainSteps(refreshConnection, runDueMonitors),
+    scan_results: chainSteps(() => wifi.processSystemScan()),
     status_changed: chainSteps(refreshStatus, syncListeners),
     honeypot_connection: chainSteps(() => honeypot.drainConnections()),
     // iOS reports nothing to a suspended app, so it checks the alarms on each return.

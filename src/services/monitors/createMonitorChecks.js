@@ -1,12 +1,10 @@
+import {buildSkippedOutcome} from '../../domain/grade/gradeChecks';
 import {MONITOR_OBSTACLES} from '../../domain/monitors/monitorObstacles';
 import {MONITOR_TYPES} from '../../domain/monitors/monitorTypes';
 import {getLocationObstacle, OBSTACLES} from '../../domain/system/obstacles';
 
-const buildSkippedOutcome = (type, obstacle) => ({
-  status: 'skipped',
-  summary: null,
-  skippedChecks: [{name: MONITOR_TYPES[type].name, obstacle}],
-});
+const skipCheck = (type, obstacle) =>
+  buildSkippedOutcome(MONITOR_TYPES[type].name, obstacle);
 
 /**
  * Returns the check of each monitor type for one batch of runs. The batch
@@ -19,15 +17,9 @@ export const createMonitorChecks = (context, {signal, wifiOutcome}) => {
   let sharedWifiOutcome = wifiOutcome;
   let sharedSweepOutcome;
 
-  const checkWifi = async type => {
+  const checkWifi = async () => {
     sharedWifiOutcome ??= await wifi.runWifiCheck({signal});
-    const isStale =
-      sharedWifiOutcome.status === 'done' &&
-      platform.wifi.canListNetworks &&
-      sharedWifiOutcome.newRowCount === 0;
-    return isStale
-      ? buildSkippedOutcome(type, MONITOR_OBSTACLES.noFreshScan)
-      : sharedWifiOutcome;
+    return sharedWifiOutcome;
   };
 
   const getSweepObstacle = async () => {
@@ -52,25 +44,31 @@ export const createMonitorChecks = (context, {signal, wifiOutcome}) => {
   const sweepTrustedNetwork = async type => {
     const obstacle = await getSweepObstacle();
     if (obstacle !== null) {
-      return buildSkippedOutcome(type, obstacle);
+      return {...skipCheck(type, obstacle), needsTrustedNetwork: true};
     }
-    sharedSweepOutcome ??= await sweep.runSweep({signal});
+    sharedSweepOutcome ??= await sweep.runSweep({signal, trustedOnly: true});
     return sharedSweepOutcome;
   };
 
-  const checkEvilTwins = async () =>
-    (await trustedNetworks.getTrustedNetworks()).length === 0
-      ? buildSkippedOutcome('evil_twin', MONITOR_OBSTACLES.noTrustedNetwork)
-      : checkWifi('evil_twin');
+  const checkEvilTwins = async () => {
+    if ((await trustedNetworks.getTrustedNetworks()).length === 0) {
+      return skipCheck('evil_twin', MONITOR_OBSTACLES.noTrustedNetwork);
+    }
+    const outcome = await checkWifi();
+    // Without new rows the alarm had nothing to evaluate.
+    return outcome.resultObstacle
+      ? skipCheck('evil_twin', outcome.resultObstacle)
+      : outcome;
+  };
 
   // The Wi-Fi check comes first, because a conflict that it finds withdraws trust.
   const checkForChanges = async () => {
-    await checkWifi('guardian');
+    await checkWifi();
     return sweepTrustedNetwork('guardian');
   };
 
   return {
-    wifi: () => checkWifi('wifi'),
+    wifi: checkWifi,
     evil_twin: checkEvilTwins,
     guardian: checkForChanges,
     sweep: () => sweepTrustedNetwork('sweep'),

@@ -9,11 +9,10 @@ import {
 import {sortMonitors} from '../../domain/monitors/monitorTypes';
 import {createMonitorChecks} from './createMonitorChecks';
 
-const FAILED_OUTCOME = {status: 'failed', summary: null, skippedChecks: []};
-
 /** Runs monitors and stores their outcomes. Runs of one monitor never overlap. */
 export const createMonitorRunner = (context, store) => {
-  const {clock, backgroundTasks, onRecordsChanged, reportError} = context;
+  const {clock, backgroundTasks, connection, onRecordsChanged, reportError} =
+    context;
   const activeRuns = new Map();
   const enqueueBatch = pLimit(1);
 
@@ -34,7 +33,7 @@ export const createMonitorRunner = (context, store) => {
     );
     const outcome = await checks[type]().catch(error => {
       reportError(error);
-      return FAILED_OUTCOME;
+      return {status: 'failed'};
     });
     await store.updateMonitor(id, monitor => finishRun(monitor, outcome));
   };
@@ -64,10 +63,14 @@ export const createMonitorRunner = (context, store) => {
   const runDueMonitors = ({signal, wifiOutcome, runnableSince}) =>
     enqueueBatch(async () => {
       const checks = createMonitorChecks(context, {signal, wifiOutcome});
+      const {isTrusted} = await connection.getConnection();
       for (const {id} of await getMonitors()) {
         // The user may have changed the monitor during an earlier run of this batch.
         const monitor = await getMonitor(id);
-        if (!signal.aborted && monitor && isMonitorDue(monitor, clock.now())) {
+        const isDue =
+          monitor !== null &&
+          isMonitorDue(monitor, {now: clock.now(), isTrusted});
+        if (isDue && !signal.aborted) {
           await startOrJoinRun(monitor, {checks, runnableSince}).catch(
             reportError,
           );

@@ -1,0 +1,242 @@
+import {screen} from '@testing-library/react-native';
+
+import {buildAppleDevice} from '../../../dev/fakes/probes/deviceTemplates';
+import {HOUR_MS, MINUTE_MS} from '../../../src/domain/time/units';
+import {trustCurrentNetwork} from '../../support/createWatchingPhone';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressByRole,
+  renderApp,
+  runInApp,
+  typeText,
+} from '../../support/renderApp';
+
+const openMonitors = async () => {
+  await openTab('Tools');
+  await pressButton(/^Monitors/);
+};
+
+/** Renders Home on a trusted network, after one run of the monitor of `type`. */
+const renderWithMonitor = async type => {
+  const app = await renderApp();
+  await runInApp(async () => {
+    await trustCurrentNetwork(app.services);
+    await app.services.monitors.setMonitorEnabled({type, isEnabled: true});
+    await app.services.background.runDueMonitors();
+  });
+  return app;
+};
+
+const openAuditMonitor = async () => {
+  const app = await renderWithMonitor('audit');
+  await openMonitors();
+  await pressButton(/^Device audit/);
+  return app;
+};
+
+const submitNewAuditMonitor = async intervalText => {
+  await renderApp();
+  await openMonitors();
+  await pressButton('Add monitor');
+  await pressButton(/^Device audit/);
+  await typeText('Check every', intervalText);
+  await pressButton('Add');
+};
+
+const skipTime = async durationMs => {
+  jest.setSystemTime(Date.now() + durationMs);
+  await advanceTime(MINUTE_MS / 2);
+};
+
+describe('adding a monitor', () => {
+  it('lists it with its interval and first run', async () => {
+    await submitNewAuditMonitor('2h');
+
+    expect(screen.getByText('Every 2 hours · ran just now')).toBeOnTheScreen();
+  });
+
+  it('refuses an interval under 15 minutes with the reason', async () => {
+    await submitNewAuditMonitor('10');
+
+    expect(
+      screen.getByText(/^Choose 15 minutes or more\. Phones don’t/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a monitor', () => {
+  it('takes a new interval', async () => {
+    await openAuditMonitor();
+
+    await pressButton(/^How often/);
+    await pressByRole('radio', '6 hours');
+    await pressButton('Save');
+
+    expect(screen.getByText('Every 6 hours')).toBeOnTheScreen();
+  });
+
+  it('has no next run once it is switched off', async () => {
+    await openAuditMonitor();
+
+    await pressByRole('switch', /^Run on a schedule/);
+
+    expect(screen.getByText('Not scheduled')).toBeOnTheScreen();
+  });
+
+  it('runs on "Run now"', async () => {
+    const {services} = await openAuditMonitor();
+    const runAudit = jest.spyOn(services.audit, 'runAudit');
+
+    await pressButton('Run now');
+
+    expect(runAudit).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the list when it is deleted', async () => {
+    await openAuditMonitor();
+
+    await pressButton('Delete monitor');
+    await pressButton('Delete');
+
+    expect(
+      screen.getByText(/^Repeat a survey, sweep or audit/),
+    ).toBeOnTheScreen();
+  });
+
+  it('runs when it falls due while the app is open', async () => {
+    const {services} = await renderWithMonitor('audit');
+    const runAudit = jest.spyOn(services.audit, 'runAudit');
+
+    await skipTime(24 * HOUR_MS);
+
+    expect(runAudit).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers the battery settings after a late run', async () => {
+    const {platform} = await renderWithMonitor('audit');
+    await skipTime(27 * HOUR_MS);
+    await openMonitors();
+
+    await pressButton(/^Device audit ran 3 h late/);
+
+    expect(
+      platform.system.simulator.getRequestValues('openSettingsPage'),
+    ).toEqual(['battery']);
+  });
+});
+
+describe('the Monitors screen', () => {
+  it('explains location access before Guardian asks for it', async () => {
+    await renderApp({scenarioOverrides: {permissionStatus: 'requestable'}});
+    await openMonitors();
+
+    await pressByRole('switch', /^Guardian/);
+
+    expect(screen.getByText('Allow location to see Wi-Fi')).toBeOnTheScreen();
+  });
+
+  it('says why a check was skipped', async () => {
+    await renderApp();
+    await openMonitors();
+
+    await pressByRole('switch', /^Guardian/);
+
+    expect(screen.getByText(/^This network isn’t trusted/)).toBeOnTheScreen();
+  });
+
+  it('switches the alarm of a trusted network', async () => {
+    const {services} = await renderWithMonitor('audit');
+    await openMonitors();
+
+    await pressByRole('switch', /Maple House/);
+
+    expect(await services.trustedNetworks.getTrustedNetworks()).toMatchObject([
+      {evilTwinAlarm: false},
+    ]);
+  });
+
+  it.each([
+    ['pressPause', /Resume/],
+    ['killService', /Restart/],
+  ])(
+    'starts the service again after %s',
+    async (simulatorMethod, buttonName) => {
+      const {platform} = await renderWithMonitor('guardian');
+      await runInApp(platform.monitorRuntime.simulator[simulatorMethod]);
+      await openMonitors();
+
+      await pressButton(buttonName);
+
+      expect((await platform.monitorRuntime.getStatus()).isServiceRunning).toBe(
+        true,
+      );
+    },
+  );
+});
+
+describe('the card on Home', () => {
+  it('is absent while no monitor is on', async () => {
+    await renderApp();
+
+    expect(screen.queryByText(/^(Guardian|Monitors) /)).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Guardian is watching', async () => {}],
+    [
+      'Guardian is paused',
+      ({monitorRuntime}) => monitorRuntime.simulator.pressPause(),
+    ],
+    [
+      'Guardian needs attention',
+      ({localNetwork}) => localNetwork.simulator.setLocationEnabled(false),
+    ],
+  ])('says "%s"', async (expectedTitle, changePlatform) => {
+    const {platform} = await renderWithMonitor('guardian');
+
+    await runInApp(() => changePlatform(platform));
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+});
+
+describe('the Guardian timeline', () => {
+  const openTimelineWithNewDevice = async () => {
+    const {platform, services} = await renderWithMonitor('guardian');
+    platform.probes.simulator.addDevice(
+      buildAppleDevice('192.168.4.200', 'Guest phone', 'iPhone16,1'),
+    );
+    await runInApp(() => services.sweep.runSweep());
+    // The banner repeats the entry's title until it closes.
+    await advanceTime(MINUTE_MS / 2);
+    await openMonitors();
+    await pressButton(/^Timeline/);
+  };
+
+  it('opens the device of an entry', async () => {
+    await openTimelineWithNewDevice();
+
+    await pressButton(/^New device: Guest phone/);
+
+    expect(
+      screen.getByRole('heading', {name: 'Guest phone'}),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['one entry', /^Delete entry/, 'Delete'],
+    ['all entries', 'Clear timeline', 'Clear'],
+  ])(
+    'deletes %s after confirmation',
+    async (name, buttonName, confirmLabel) => {
+      await openTimelineWithNewDevice();
+
+      await pressButton(buttonName);
+      await pressButton(confirmLabel);
+
+      expect(screen.getByText('No changes so far')).toBeOnTheScreen();
+    },
+  );
+});
