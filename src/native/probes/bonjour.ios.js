@@ -9,6 +9,7 @@ export const isLocalNetworkDenied = async () => {
   const zeroconf = new Zeroconf();
   try {
     const status = await zeroconf.checkLocalNetworkAccess({
+      type: 'http',
       timeout: ACCESS_TIMEOUT_SECONDS,
     });
     return status === 'denied';

@@ -4,6 +4,8 @@ import {isArpCheckValid, parseArpTable} from '../../../domain/sweep/arp';
 // Discovery has already triggered ARP, so this covers only local transmission.
 const ARP_CHECK_TIMEOUT_MS = 50;
 const CONTROL_ADDRESS_COUNT = 16;
+// Linux holds 1,024 neighbours by default, and other traffic needs a few.
+const NEIGHBOR_TABLE_CAPACITY = 1000;
 
 // The validation needs vacant addresses, which the rescan of one host lacks.
 const listControlAddresses = ({range, link}) =>
@@ -11,32 +13,70 @@ const listControlAddresses = ({range, link}) =>
     .filter(ip => ip !== link.ip)
     .slice(-CONTROL_ADDRESS_COUNT);
 
-/**
- * Resolves with the targets that answer nothing but ARP and are not listed yet,
- * or with null if the check is unsupported or fails its validation.
- */
-export const findArpOnlyAddresses = async sweep => {
+/** Resolves with null if the check is unsupported or fails its validation. */
+const findArpOnlyAddresses = async (sweep, priorityIps) => {
   const {session, addresses, hostTable} = sweep;
-  const ips = [...new Set([...addresses, ...listControlAddresses(sweep)])];
+  const ips = [
+    ...new Set([...priorityIps, ...addresses, ...listControlAddresses(sweep)]),
+  ];
   const respondingIps = ips.filter(hostTable.hasHost);
   const resolvedIps = await session.checkArp({
     ips,
     timeoutMs: ARP_CHECK_TIMEOUT_MS,
   });
   const silentIps = ips.filter(ip => !hostTable.hasHost(ip));
-  if (
-    resolvedIps === null ||
-    !isArpCheckValid({respondingIps, silentIps, resolvedIps})
-  ) {
-    return null;
-  }
-  return resolvedIps.filter(
-    ip => hostTable.isTarget(ip) && !hostTable.hasHost(ip),
-  );
+  const isValid =
+    resolvedIps !== null &&
+    isArpCheckValid({respondingIps, silentIps, resolvedIps});
+  return isValid ? resolvedIps.filter(ip => !hostTable.hasHost(ip)) : null;
 };
 
-/** Resolves with the ARP table's `{ip, mac}` for each target; [] where it is unreadable. */
-export const readArpEntries = async ({session, link, hostTable}) =>
-  parseArpTable((await session.readArpTable()) ?? '', link.gateway).filter(
-    ({ip}) => hostTable.isTarget(ip),
+const findArpEntries = async (sweep, priorityIps = []) => {
+  const {session, link, hostTable} = sweep;
+  const arpOnlyIps = await findArpOnlyAddresses(sweep, priorityIps);
+  const entries = [
+    ...(arpOnlyIps ?? []).map(ip => ({ip, mac: null})),
+    ...parseArpTable((await session.readArpTable()) ?? '', link.gateway),
+  ];
+  return {
+    isConclusive: arpOnlyIps !== null,
+    entries: entries.filter(({ip}) => hostTable.isTarget(ip)),
+  };
+};
+
+const recordArpEntries = ({hostTable}, entries) => {
+  for (const {ip, mac} of entries) {
+    hostTable.recordEvidence(ip, 'arp', {arpMac: mac});
+  }
+};
+
+// A vacant address also seems resolved while the kernel still caches a device that
+// left, or drops its datagrams because the neighbour table is full.
+const needsConfirmation = ({addresses, previousIps, hostTable}, ip) =>
+  !hostTable.hasHost(ip) &&
+  (previousIps.has(ip) || addresses.includes(ip, NEIGHBOR_TABLE_CAPACITY));
+
+/**
+ * Lists the hosts that ARP proves. `isConclusive` means that the other addresses are
+ * vacant, apart from `unconfirmedIps`, which are left to `confirmArpHosts`.
+ */
+export const recordArpHosts = async sweep => {
+  const {isConclusive, entries} = await findArpEntries(sweep);
+  const unconfirmedIps = entries
+    .map(({ip}) => ip)
+    .filter(ip => needsConfirmation(sweep, ip));
+  recordArpEntries(
+    sweep,
+    entries.filter(({ip}) => !unconfirmedIps.includes(ip)),
   );
+  return {isConclusive, unconfirmedIps};
+};
+
+/** Lists those of `ips` that still resolve once the kernel's old entries have expired. */
+export const confirmArpHosts = async (sweep, ips) => {
+  const {entries} = await findArpEntries(sweep, ips);
+  recordArpEntries(
+    sweep,
+    entries.filter(({ip}) => ips.includes(ip)),
+  );
+};
