@@ -26,7 +26,10 @@ const runSweepWithChanges = async phone => {
   await phone.triggerEvent('The printer opens Telnet');
   await phone.simulate(async ({services}) => {
     const {networkId, link} = await services.connection.getConnection();
-    const router = await services.hosts.findHostByIp({networkId, ip: link.gateway});
+    const router = await services.hosts.findHostByIp({
+      networkId,
+      ip: link.gateway,
+    });
     await services.hosts.setHostKnown({id: router.id, known: true});
   });
   await sweepAgain(phone);
@@ -34,7 +37,10 @@ const runSweepWithChanges = async phone => {
 
 const pauseAfter = durationMs => async phone => {
   await openNetworkTab(phone);
-  await phone.simulate(({latency}, pauseMs) => latency.pauseAfter(pauseMs), durationMs);
+  await phone.simulate(
+    ({latency}, pauseMs) => latency.pauseAfter(pauseMs),
+    durationMs,
+  );
 };
 
 const addLongNamedDevice = phone =>
@@ -42,7 +48,10 @@ const addLongNamedDevice = phone =>
     platform.probes.simulator.addDevice({
       ip: '192.168.1.200',
       openPorts: [21, 22, 23, 80, 139, 443, 445, 3306, 3389, 5900, 8080, 8443],
-      mdns: {hostname: 'accounts-department-second-floor-file-server-replacement-002'},
+      mdns: {
+        hostname:
+          'accounts-department-second-floor-file-server-replacement-002',
+      },
     }),
   );
 
@@ -65,7 +74,11 @@ const buildState = (name, expectedText, steps, query = CAFE) => ({
   },
 });
 
-const RUNNING_STEPS = [pauseAfter(1200), startFirstSweep, phone => phone.waitForText('Lobby camera')];
+const RUNNING_STEPS = [
+  pauseAfter(1200),
+  startFirstSweep,
+  phone => phone.waitForText('Lobby camera'),
+];
 const MENU_STEPS = [runFirstSweep, press('More options')];
 const CAMERA_STEPS = [runFirstSweep, press(/^Lobby camera/)];
 const HISTORY_STEPS = [
@@ -77,43 +90,139 @@ const HISTORY_STEPS = [
 
 export default [
   buildState('first-use', 'Not swept yet', [openNetworkTab]),
-  buildState('offline', 'Join a Wi-Fi network to sweep', [openNetworkTab], {scenario: 'airplane'}),
-  buildState('no-hardware', 'This device has no Wi-Fi', [openNetworkTab], {scenario: 'no-hardware'}),
-  buildState('consent', 'May you scan CafeNet?', [openNetworkTab, press('Start sweep')]),
-  buildState('starting', 'Looking for devices', [pauseAfter(0), startFirstSweep]),
+  buildState('offline', 'Join a Wi-Fi network to sweep', [openNetworkTab], {
+    scenario: 'airplane',
+  }),
+  buildState('no-hardware', 'This device has no Wi-Fi', [openNetworkTab], {
+    scenario: 'no-hardware',
+  }),
+  buildState('consent', 'Are you allowed to scan CafeNet?', [
+    openNetworkTab,
+    press('Start sweep'),
+  ]),
+  buildState('starting', 'Looking for devices', [
+    pauseAfter(0),
+    startFirstSweep,
+  ]),
   buildState('running', /addresses checked/, RUNNING_STEPS),
   buildState('cancelled', 'Sweep cancelled', [...RUNNING_STEPS, press('Stop')]),
   buildState('results', 'New 1', [runSweepWithChanges]),
-  buildState('away', /^Last seen/, [runSweepWithChanges, phone => phone.pressByRole('radio', 'Away 1')]),
-  buildState('clipped', 'This network is larger than one sweep', [runFirstSweep], OFFICE),
-  buildState('unnamed-network', /Unnamed Wi-Fi/, [runFirstSweep], {scenario: 'denied'}),
-  buildState('long-name', /^accounts-department/, [addLongNamedDevice, runFirstSweep]),
+  buildState('away', /^Last seen/, [
+    runSweepWithChanges,
+    phone => phone.pressByRole('radio', 'Away 1'),
+  ]),
+  buildState(
+    'clipped',
+    'This network is larger than one sweep',
+    [runFirstSweep],
+    OFFICE,
+  ),
+  buildState('unnamed-network', /Unnamed Wi-Fi/, [runFirstSweep], {
+    scenario: 'denied',
+  }),
+  buildState('long-name', /^accounts-department/, [
+    addLongNamedDevice,
+    runFirstSweep,
+  ]),
   buildState('search', 'All 2', [runFirstSweep, search('printer')]),
-  buildState('no-match', 'No matching devices', [runFirstSweep, search('xylophone')]),
+  buildState('no-match', 'No matching devices', [
+    runFirstSweep,
+    search('xylophone'),
+  ]),
   buildState('menu', 'Share as CSV', MENU_STEPS),
   buildState('sort', 'Newest first', [...MENU_STEPS, press(/^Sort by/)]),
-  buildState('network-details', 'Sweep range', [...MENU_STEPS, press(/^Network details/)]),
-  buildState('vpn-blocked', 'A VPN blocked the sweep', [trigger('A VPN blocks the local network'), startFirstSweep]),
-  buildState('vpn-blocked-later', 'A VPN blocked the sweep', [runFirstSweep, trigger('A VPN blocks the local network'), sweepAgain]),
-  buildState('local-network-denied', 'Local network access is off', [trigger('Deny local network access (iOS)'), startFirstSweep], {scenario: 'iphone'}),
-  buildState('client-isolation', 'Only the router answered', [trigger('Isolate Wi-Fi clients'), startFirstSweep]),
-  buildState('no-replies', 'Nothing answered', [phone => phone.simulate(({platform}) => platform.probes.simulator.setDevices([])), startFirstSweep]),
-  buildState('network-changed', 'The network changed mid-sweep', [...RUNNING_STEPS, phone => phone.simulate(({platform}) => platform.localNetwork.simulator.joinSite('home'))]),
+  buildState('network-details', 'Sweep range', [
+    ...MENU_STEPS,
+    press(/^Network details/),
+  ]),
+  buildState('vpn-blocked', 'A VPN blocked the sweep', [
+    trigger('A VPN blocks the local network'),
+    startFirstSweep,
+  ]),
+  buildState('vpn-blocked-later', 'A VPN blocked the sweep', [
+    runFirstSweep,
+    trigger('A VPN blocks the local network'),
+    sweepAgain,
+  ]),
+  buildState(
+    'local-network-denied',
+    'Local network access is off',
+    [trigger('Deny local network access (iOS)'), startFirstSweep],
+    {scenario: 'iphone'},
+  ),
+  buildState('client-isolation', 'Only the router answered', [
+    trigger('Isolate Wi-Fi clients'),
+    startFirstSweep,
+  ]),
+  buildState('no-replies', 'Nothing answered', [
+    phone =>
+      phone.simulate(({platform}) => platform.probes.simulator.setDevices([])),
+    startFirstSweep,
+  ]),
+  buildState('network-changed', 'The network changed mid-sweep', [
+    ...RUNNING_STEPS,
+    phone =>
+      phone.simulate(({platform}) =>
+        platform.localNetwork.simulator.joinSite('home'),
+      ),
+  ]),
 
   buildState('host-risky', 'Why it’s risky', CAMERA_STEPS),
-  buildState('host-safe', 'Nothing risky found', [runFirstSweep, press(/^Office printer/)]),
-  buildState('host-changes', 'Opened port 23', [runSweepWithChanges, press(/^Office printer/), scrollTo('Opened port 23')]),
-  buildState('host-matched-by-ip', 'Matched by IP address alone', [runSweepWithChanges, press(/192\.168\.1\.131/)]),
-  buildState('host-away', 'Away or asleep', [runSweepWithChanges, phone => phone.pressByRole('radio', 'Away 1'), press(/^MacBook/)]),
-  buildState('host-live', 'The sweep is still running', [...RUNNING_STEPS, press(/^Lobby camera/)]),
-  buildState('host-long-name', 'Why it’s risky', [addLongNamedDevice, runFirstSweep, press(/^accounts-department/)]),
-  buildState('host-rename', 'Rename this device', [...CAMERA_STEPS, press('Rename')]),
-  buildState('host-notes', 'About this device', [...CAMERA_STEPS, press(/^Notes/)]),
-  buildState('host-delete', 'Delete this device?', [...CAMERA_STEPS, press('Delete device')]),
+  buildState('host-safe', 'Nothing risky found', [
+    runFirstSweep,
+    press(/^Office printer/),
+  ]),
+  buildState('host-changes', 'Opened port 23', [
+    runSweepWithChanges,
+    press(/^Office printer/),
+    scrollTo('Opened port 23'),
+  ]),
+  buildState('host-matched-by-ip', 'Matched by IP address alone', [
+    runSweepWithChanges,
+    press(/192\.168\.1\.131/),
+  ]),
+  buildState('host-away', 'Away or asleep', [
+    runSweepWithChanges,
+    phone => phone.pressByRole('radio', 'Away 1'),
+    press(/^MacBook/),
+  ]),
+  buildState('host-live', 'The sweep is still running', [
+    ...RUNNING_STEPS,
+    press(/^Lobby camera/),
+  ]),
+  buildState('host-long-name', 'Why it’s risky', [
+    addLongNamedDevice,
+    runFirstSweep,
+    press(/^accounts-department/),
+  ]),
+  buildState('host-rename', 'Rename this device', [
+    ...CAMERA_STEPS,
+    press('Rename'),
+  ]),
+  buildState('host-notes', 'About this device', [
+    ...CAMERA_STEPS,
+    press(/^Notes/),
+  ]),
+  buildState('host-delete', 'Delete this device?', [
+    ...CAMERA_STEPS,
+    press('Delete device'),
+  ]),
 
-  buildState('history-empty', 'No sweeps yet', [openNetworkTab, press('Past sweeps')]),
+  buildState('history-empty', 'No sweeps yet', [
+    openNetworkTab,
+    press('Past sweeps'),
+  ]),
   buildState('history-list', 'First full sweep', HISTORY_STEPS),
-  buildState('history-changes', 'Opened port 23', [...HISTORY_STEPS, press(/1 appeared/)]),
-  buildState('history-baseline', /count as new/, [...HISTORY_STEPS, press(/First full sweep/)]),
-  buildState('history-blocked', 'Sweep range', [...HISTORY_STEPS, press(/^CafeNet.*A VPN blocked/)]),
+  buildState('history-changes', 'Opened port 23', [
+    ...HISTORY_STEPS,
+    press(/1 appeared/),
+  ]),
+  buildState('history-baseline', /count as new/, [
+    ...HISTORY_STEPS,
+    press(/First full sweep/),
+  ]),
+  buildState('history-blocked', 'Sweep range', [
+    ...HISTORY_STEPS,
+    press(/^CafeNet.*A VPN blocked/),
+  ]),
 ];

@@ -2,7 +2,7 @@ import ipaddr from 'ipaddr.js';
 
 import {getDeviceType} from '../sweep/deviceTypes';
 import {createSearchMatcher} from '../text/search';
-import {getHostName} from './hostLabels';
+import {describeOpenPorts, describeVendor, getHostName} from './hostLabels';
 
 const collator = new Intl.Collator('en', {numeric: true, sensitivity: 'base'});
 
@@ -53,6 +53,9 @@ export const sortHosts = (hosts, sortOrder) =>
     .sort(HOST_SORT_ORDERS[sortOrder].compareHosts);
 
 export const searchHosts = (hosts, query) => {
+  if (query === '') {
+    return hosts;
+  }
   const matchesQuery = createSearchMatcher(query);
   return hosts.filter(host =>
     matchesQuery([
@@ -62,11 +65,11 @@ export const searchHosts = (hosts, query) => {
       host.mac,
       host.friendlyName,
       host.hostname,
-      host.vendor,
+      describeVendor(host),
       host.model,
       getDeviceType(host.deviceType).label,
       ...host.services,
-      ...host.openPorts,
+      describeOpenPorts(host),
     ]),
   );
 };

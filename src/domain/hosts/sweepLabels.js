@@ -1,4 +1,4 @@
-import {formatNumber} from '../text/numberFormat';
+import {formatCount, formatNumber} from '../text/numberFormat';
 import {escapeUntrustedText} from '../text/untrustedText';
 import {formatPorts} from './hostLabels';
 import {PROBLEM_OBSTACLES} from './sweepObstacles';
@@ -38,6 +38,12 @@ export const getIncompleteSweepObstacle = ({isComplete, problem, status}) => {
   }
   return status === 'cancelled' ? CANCELLED_OBSTACLE : FAILED_OBSTACLE;
 };
+
+/** For example "9 devices". An incomplete sweep cannot show that there are none. */
+export const describeHostCount = ({hostCount, isComplete}) =>
+  isComplete || hostCount > 0
+    ? formatCount(hostCount, 'device')
+    : 'Not checked';
 
 /** For example "2 appeared, 1 left", "No changes" or "Sweep cancelled". */
 export const describeSweepResult = sweep => {

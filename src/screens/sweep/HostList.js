@@ -42,19 +42,21 @@ const HostList = ({target, inventory, searchText, onStart}) => {
 
   const header = (
     <>
-      {obstacle && <ObstacleNotice obstacle={obstacle} />}
+      {obstacle && hosts.length > 0 && <ObstacleNotice obstacle={obstacle} />}
       {range.isClipped && searchText === '' && (
         <ObstacleNotice
           tone="low"
           obstacle={buildClippedObstacle(range.sweepCidr)}
         />
       )}
-      <FilterChips
-        label="Show"
-        options={filterOptions}
-        value={filter}
-        onChange={setSelectedFilter}
-      />
+      {filterOptions.length > 0 && (
+        <FilterChips
+          label="Show"
+          options={filterOptions}
+          value={filter}
+          onChange={setSelectedFilter}
+        />
+      )}
     </>
   );
   const footer = (
@@ -77,8 +79,8 @@ const HostList = ({target, inventory, searchText, onStart}) => {
       items={filterHosts(matchingHosts, filter)}
       getKey={host => host.id ?? host.ip}
       renderRow={renderRow}
-      header={matchingHosts.length > 0 && header}
-      footer={matchingHosts.length > 0 && footer}
+      header={header}
+      footer={hosts.length > 0 && searchText === '' && footer}
       emptyState={
         <NoHostsState
           inventory={inventory}

@@ -13,7 +13,7 @@ const HostNotices = ({host}) => {
           tone="neutral"
           icon="sleep"
           title="Away or asleep"
-          message={`It last answered ${formatAge(host.lastSeen, now)}. These details are from then.`}
+          message={`These details are from when it last answered, ${formatAge(host.lastSeen, now)}.`}
         />
       )}
       {!host.isPortScanComplete && (

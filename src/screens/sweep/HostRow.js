@@ -19,6 +19,17 @@ import LastSeenText from './LastSeenText';
 // Below this width, in unscaled points, a trailing badge would break the addresses.
 const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
 
+const MAX_LISTED_PORT_COUNT = 6;
+
+const summarizePorts = (host, isLive) => {
+  if (isLive && !host.isPortScanComplete) {
+    return 'checking ports…';
+  }
+  return host.openPorts.length > MAX_LISTED_PORT_COUNT
+    ? `${host.openPorts.length} open ports`
+    : describeOpenPorts(host);
+};
+
 const getBadge = ({isRisky, isNew, known, riskScore}) => {
   if (isRisky) {
     return {tone: 'high', label: `Risky · ${riskScore}`};
@@ -41,10 +52,6 @@ const HostRow = ({host, roles, isLive = false, isStale = false}) => {
   const {width, fontScale} = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
   const badge = getBadge(host);
-  const ports =
-    isLive && !host.isPortScanComplete
-      ? 'checking ports…'
-      : describeOpenPorts(host);
 
   const openProfile = () =>
     navigation.navigate('HostProfile', {
@@ -72,7 +79,7 @@ const HostRow = ({host, roles, isLive = false, isStale = false}) => {
         </AppText>
       )}
       <AppText variant="secondary" color="textMuted">
-        {describeMethods(host)} · {ports}
+        {describeMethods(host)} · {summarizePorts(host, isLive)}
       </AppText>
       {isStale && <LastSeenText time={host.lastSeen} />}
       {badge && isNarrow && (

@@ -34,7 +34,7 @@ const NetworkDetailsSheet = ({target, isVisible, onClose}) => {
         )}
         {!isTrusted && (
           <SwitchRow
-            title="I may scan this network"
+            title="Allow sweeps of this network"
             subtitle="It’s mine, or its owner agrees"
             value={hasConsent}
             onChange={setConsent}

@@ -4,12 +4,11 @@ import AppHeader from '../../components/AppHeader';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import {useCommand} from '../../store/useCommand';
 import HostList from './HostList';
 import SweepStatus from './SweepStatus';
 import {useInventory} from './useInventory';
 import {useInventoryMenu} from './useInventoryMenu';
-import {useSweepConsent} from './useSweepConsent';
+import {useStartSweep} from './useStartSweep';
 
 /** The Network tab while the phone is on a network that can be swept. */
 const NetworkInventory = ({target, historyAction}) => {
@@ -24,12 +23,7 @@ const NetworkInventory = ({target, historyAction}) => {
     onSortOrderChange: setSortOrder,
   });
 
-  const [consentDialog, ensureSweepConsent] = useSweepConsent();
-  const [startSweep] = useCommand(async ({sweep}) => {
-    if (await ensureSweepConsent()) {
-      await sweep.runSweep();
-    }
-  });
+  const [consentDialog, startSweep] = useStartSweep();
 
   const searchAction = isSearching
     ? {icon: 'close', label: 'Close search', onPress: () => setSearchText(null)}

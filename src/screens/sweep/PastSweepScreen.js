@@ -4,8 +4,10 @@ import AppHeader from '../../components/AppHeader';
 import AppText from '../../components/AppText';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import {getNetworkName} from '../../domain/hosts/sweepLabels';
-import {formatCount} from '../../domain/text/numberFormat';
+import {
+  describeHostCount,
+  getNetworkName,
+} from '../../domain/hosts/sweepLabels';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useDeletion} from '../../hooks/useDeletion';
 import {useNow} from '../../hooks/useNow';
@@ -52,9 +54,7 @@ const PastSweepScreen = ({navigation, route}) => {
         {sweep && (
           <View>
             <AppText role="heading" variant="headline" color="onHeader">
-              {sweep.isComplete || sweep.hostCount > 0
-                ? formatCount(sweep.hostCount, 'device')
-                : 'Not checked'}
+              {describeHostCount(sweep)}
             </AppText>
             <AppText variant="secondary" color="onHeaderMuted">
               {getNetworkName(sweep.ssid)} ·{' '}

@@ -60,8 +60,8 @@ const StoredHostProfile = ({hostId}) => {
             <HostStats host={host} />
             <HostNotices host={host} />
             <HostRiskReasons host={host} />
-            <HostDetails host={host} />
             <HostAnnotations host={host} />
+            <HostDetails host={host} />
             <HostPorts host={host} />
             <HostHistory hostId={hostId} />
           </ScrollContent>

@@ -6,11 +6,11 @@ import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {
+  describeHostCount,
   describeSweepResult,
   getIncompleteSweepObstacle,
   getNetworkName,
 } from '../../domain/hosts/sweepLabels';
-import {formatCount} from '../../domain/text/numberFormat';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useDeletion} from '../../hooks/useDeletion';
 import {useNow} from '../../hooks/useNow';
@@ -40,7 +40,7 @@ const SweepHistoryScreen = ({navigation}) => {
       icon={getIncompleteSweepObstacle(sweep)?.icon ?? 'lan'}
       tone={sweep.isComplete ? 'primary' : 'medium'}
       title={getNetworkName(sweep.ssid)}
-      subtitle={`${formatDateTime(sweep.startedAt, now)} · ${formatCount(sweep.hostCount, 'device')}`}
+      subtitle={`${formatDateTime(sweep.startedAt, now)} · ${describeHostCount(sweep)}`}
       hasChevron
       onPress={() => navigation.navigate('PastSweep', {scanId: sweep.scanId})}>
       <AppText

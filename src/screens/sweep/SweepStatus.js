@@ -5,7 +5,10 @@ import Button from '../../components/Button';
 import Monospace from '../../components/Monospace';
 import ProgressBar from '../../components/ProgressBar';
 import {filterHosts} from '../../domain/hosts/hostList';
-import {getNetworkName} from '../../domain/hosts/sweepLabels';
+import {
+  describeHostCount,
+  getNetworkName,
+} from '../../domain/hosts/sweepLabels';
 import {formatCount, formatNumber} from '../../domain/text/numberFormat';
 import {formatAge} from '../../domain/time/timeFormat';
 import {useNow} from '../../hooks/useNow';
@@ -13,16 +16,14 @@ import {useCommand} from '../../store/useCommand';
 import {SPACING} from '../../theme/metrics';
 
 const getHeadline = ({hosts, progress, latestSweep, isUnswept}) => {
-  const presentCount = filterHosts(hosts, 'all').length;
+  const hostCount = filterHosts(hosts, 'all').length;
   if (progress !== null) {
-    return `${formatCount(presentCount, 'device')} so far`;
+    return `${formatCount(hostCount, 'device')} so far`;
   }
   if (isUnswept) {
     return 'Not swept yet';
   }
-  return presentCount === 0 && !latestSweep?.isComplete
-    ? 'Not checked'
-    : formatCount(presentCount, 'device');
+  return describeHostCount({hostCount, isComplete: latestSweep?.isComplete});
 };
 
 const describeLatestSweep = ({hosts, latestSweep}, now) => {
@@ -58,7 +59,7 @@ const SweepStatus = ({target, inventory, onStart}) => {
         {!isUnswept && <Button variant="header" {...buttonProps} />}
       </View>
       {progress && (
-        <>
+        <View style={styles.progress}>
           <ProgressBar
             isOnHeader
             label="Sweep progress"
@@ -68,7 +69,7 @@ const SweepStatus = ({target, inventory, onStart}) => {
             {formatNumber(progress.checkedCount)} of{' '}
             {formatNumber(progress.addressCount)} addresses checked
           </AppText>
-        </>
+        </View>
       )}
       {latestSweep && (
         <AppText variant="secondary" color="onHeaderMuted">
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
   status: {gap: SPACING.sm},
   summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   text: {flex: 1},
+  progress: {gap: SPACING.sm, marginTop: SPACING.xs},
 });
 
 export default SweepStatus;

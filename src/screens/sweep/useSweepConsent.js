@@ -23,9 +23,9 @@ export const useSweepConsent = () => {
     }
     const isAllowed = await requestConfirmation({
       icon: 'lan',
-      title: `May you scan ${escapeUntrustedText(target.link.ssid ?? 'this network')}?`,
+      title: `Are you allowed to scan ${escapeUntrustedText(target.link.ssid ?? 'this network')}?`,
       message:
-        'A sweep contacts every device on the network and changes nothing. Go ahead only if the network is yours or its owner agrees. Picket remembers a yes.',
+        'A sweep contacts every device on the network and changes nothing. Go ahead only if the network is yours or its owner agrees.',
       confirmLabel: 'Yes, sweep',
       cancelLabel: 'Not now',
     });

@@ -1,6 +1,8 @@
 import {mergeObservations} from '../../domain/hosts/mergeObservations';
 
-const PUBLISH_INTERVAL_MS = 150;
+const MIN_INTERVAL_MS = 150;
+// Each update matches and sorts every host, so a large network updates less often.
+const INTERVAL_PER_HOST_MS = 1;
 
 /**
  * Publishes the live topic "sweep", throttled:
@@ -39,7 +41,11 @@ export const createSweepProgress = (
   };
 
   const schedulePublication = () => {
-    timer ??= setTimeout(publishProgress, PUBLISH_INTERVAL_MS);
+    const intervalMs = Math.max(
+      MIN_INTERVAL_MS,
+      observedHostsByIp.size * INTERVAL_PER_HOST_MS,
+    );
+    timer ??= setTimeout(publishProgress, intervalMs);
   };
 
   return {

@@ -14,16 +14,6 @@ import {createSweepRunner} from './createSweepRunner';
 import {executeRescan} from './executeRescan';
 import {getSweepTarget} from './getSweepTarget';
 
-/** Calls `onAbort` if the optional `signal` aborts before `completion` settles. */
-const watchSignal = async (signal, completion, onAbort) => {
-  signal?.addEventListener('abort', onAbort);
-  try {
-    return await completion;
-  } finally {
-    signal?.removeEventListener('abort', onAbort);
-  }
-};
-
 /** Runs sweeps and rescans, one at a time, and keeps the user's consent to them. */
 export const createSweepService = context => {
   const {database, clock, scans, onRecordsChanged, reportError} = context;

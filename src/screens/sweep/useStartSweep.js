@@ -1,0 +1,31 @@
+import {useDispatch} from 'react-redux';
+
+import {PROBLEM_OBSTACLES} from '../../domain/hosts/sweepObstacles';
+import {setLiveState} from '../../store/liveSlice';
+import {useCommand} from '../../store/useCommand';
+import {useSweepConsent} from './useSweepConsent';
+
+/** Returns a dialog element to render, and a handler that asks for consent and sweeps. */
+export const useStartSweep = () => {
+  const dispatch = useDispatch();
+  const [consentDialog, ensureSweepConsent] = useSweepConsent();
+
+  const [startSweep] = useCommand(async ({sweep}) => {
+    if (!(await ensureSweepConsent())) {
+      return;
+    }
+    const {skippedChecks} = await sweep.runSweep();
+    const obstacle = skippedChecks[0]?.obstacle;
+    // The list shows every other obstacle, but by now it shows another network.
+    if (obstacle === PROBLEM_OBSTACLES.network_changed) {
+      const banner = {
+        category: 'error',
+        title: obstacle.title,
+        body: obstacle.message,
+      };
+      dispatch(setLiveState({topic: 'banner', state: banner}));
+    }
+  });
+
+  return [consentDialog, startSweep];
+};
