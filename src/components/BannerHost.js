@@ -17,7 +17,7 @@ const CATEGORY_STYLES = {
   confirmation: {tone: 'pass', icon: 'check', durationMs: 1500},
 };
 
-const Banner = ({title, description, category, onPress}) => {
+const Banner = ({title, description, category, hasRoute}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {tone, icon} = CATEGORY_STYLES[category];
@@ -32,7 +32,7 @@ const Banner = ({title, description, category, onPress}) => {
         icon={icon}
         title={title}
         message={description}
-        onPress={onPress}
+        hasChevron={hasRoute}
       />
     </View>
   );
@@ -58,9 +58,7 @@ const BannerHost = ({onOpenRoute}) => {
       description: body,
       duration: CATEGORY_STYLES[category].durationMs,
       Component: Banner,
-      componentProps: {category, onPress: route && openRoute},
-      // The library's gesture handler takes a touch before the Notice does;
-      // screen readers and keyboards activate the Notice.
+      componentProps: {category, hasRoute: Boolean(route)},
       onPress: route && openRoute,
       onHidden: () => {
         if (!isReplaced) {

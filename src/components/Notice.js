@@ -15,6 +15,7 @@ const Notice = ({
   message,
   actionLabel,
   onPress,
+  hasChevron = Boolean(onPress) && !actionLabel,
   ...containerProps
 }) => {
   const palette = usePalette();
@@ -39,9 +40,7 @@ const Notice = ({
           {actionLabel}
         </AppText>
       )}
-      {onPress && !actionLabel && (
-        <Icon name="chevron-right" color={foreground} />
-      )}
+      {hasChevron && <Icon name="chevron-right" color={foreground} />}
     </Container>
   );
 };
