@@ -8,7 +8,7 @@ const POINT_TO_POINT_PREFIX_LENGTH = 31;
 const isDottedQuad = text =>
   typeof text === 'string' && ipaddr.IPv4.isValidFourPartDecimal(text);
 
-const parseAddress = ip =>
+export const parseAddress = ip =>
   ipaddr.IPv4.parse(ip).octets.reduce((value, octet) => value * 256 + octet);
 
 const formatAddress = value =>

@@ -13,27 +13,40 @@ const listControlAddresses = ({range, link}) =>
     .filter(ip => ip !== link.ip)
     .slice(-CONTROL_ADDRESS_COUNT);
 
-/** Resolves with null if the check is unsupported or fails its validation. */
-const findArpOnlyAddresses = async (sweep, priorityIps) => {
-  const {session, addresses, hostTable} = sweep;
-  const ips = [
-    ...new Set([...priorityIps, ...addresses, ...listControlAddresses(sweep)]),
-  ];
+/** Runs the send-buffer check on `ips`, noting which had answered before it began. */
+export const checkAddresses = async ({session, hostTable}, ips) => {
   const respondingIps = ips.filter(hostTable.hasHost);
   const resolvedIps = await session.checkArp({
     ips,
     timeoutMs: ARP_CHECK_TIMEOUT_MS,
   });
-  const silentIps = ips.filter(ip => !hostTable.hasHost(ip));
-  const isValid =
-    resolvedIps !== null &&
-    isArpCheckValid({respondingIps, silentIps, resolvedIps});
-  return isValid ? resolvedIps.filter(ip => !hostTable.hasHost(ip)) : null;
+  return {ips, respondingIps, resolvedIps};
 };
 
-const findArpEntries = async (sweep, priorityIps = []) => {
+export const checkAllAddresses = (sweep, priorityIps = []) =>
+  checkAddresses(sweep, [
+    ...new Set([
+      ...priorityIps,
+      ...sweep.addresses,
+      ...listControlAddresses(sweep),
+    ]),
+  ]);
+
+/** Returns null if `checks` are unsupported or fail their validation. */
+const findArpOnlyAddresses = ({hostTable}, checks) => {
+  const isSilent = ip => !hostTable.hasHost(ip);
+  const resolvedIps = checks.flatMap(check => check.resolvedIps ?? []);
+  const isValid = isArpCheckValid({
+    respondingIps: checks.flatMap(check => check.respondingIps),
+    silentIps: checks.flatMap(check => check.ips).filter(isSilent),
+    resolvedIps,
+  });
+  return isValid ? resolvedIps.filter(isSilent) : null;
+};
+
+const findArpEntries = async (sweep, checks) => {
   const {session, link, hostTable} = sweep;
-  const arpOnlyIps = await findArpOnlyAddresses(sweep, priorityIps);
+  const arpOnlyIps = findArpOnlyAddresses(sweep, checks);
   const entries = [
     ...(arpOnlyIps ?? []).map(ip => ({ip, mac: null})),
     ...parseArpTable((await session.readArpTable()) ?? '', link.gateway),
@@ -57,11 +70,11 @@ const needsConfirmation = ({addresses, previousIps, hostTable}, ip) =>
   (previousIps.has(ip) || addresses.includes(ip, NEIGHBOR_TABLE_CAPACITY));
 
 /**
- * Lists the hosts that ARP proves. `isConclusive` means that the other addresses are
- * vacant, apart from `unconfirmedIps`, which are left to `confirmArpHosts`.
+ * Lists the hosts that `checks` or the ARP table prove. `isConclusive` means that the
+ * other addresses are vacant, apart from `unconfirmedIps` (see `confirmArpHosts`).
  */
-export const recordArpHosts = async sweep => {
-  const {isConclusive, entries} = await findArpEntries(sweep);
+export const recordArpHosts = async (sweep, checks) => {
+  const {isConclusive, entries} = await findArpEntries(sweep, checks);
   const unconfirmedIps = entries
     .map(({ip}) => ip)
     .filter(ip => needsConfirmation(sweep, ip));
@@ -74,7 +87,8 @@ export const recordArpHosts = async sweep => {
 
 /** Lists those of `ips` that still resolve once the kernel's old entries have expired. */
 export const confirmArpHosts = async (sweep, ips) => {
-  const {entries} = await findArpEntries(sweep, ips);
+  const check = await checkAllAddresses(sweep, ips);
+  const {entries} = await findArpEntries(sweep, [check]);
   recordArpEntries(
     sweep,
     entries.filter(({ip}) => ips.includes(ip)),

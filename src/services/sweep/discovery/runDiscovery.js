@@ -1,4 +1,9 @@
-import {confirmArpHosts, recordArpHosts} from './arpProbes';
+import {
+  checkAddresses,
+  checkAllAddresses,
+  confirmArpHosts,
+  recordArpHosts,
+} from './arpProbes';
 import {sendMulticastQueries, sendUnicastQueries} from './discoveryQueries';
 import {probeSilentAddresses} from './tcpProbes';
 
@@ -14,18 +19,25 @@ const STALE_ARP_WAIT_MS = 9000;
 
 const runUnicastDiscovery = async sweep => {
   const {session, addresses, progress, addTask} = sweep;
-  const runPass = () =>
-    sendUnicastQueries(sweep, block =>
-      progress.advanceDiscovery((PASS_SHARE * block.length) / addresses.length),
-    );
+  const countBlock = block =>
+    progress.advanceDiscovery((PASS_SHARE * block.length) / addresses.length);
 
-  await runPass();
+  // Checking each block while the next is sent lists silent hosts early.
+  const blockChecks = [];
+  await sendUnicastQueries(sweep, block => {
+    blockChecks.push(addTask(checkAddresses(sweep, block)));
+    countBlock(block);
+  });
   const arpRetransmission = addTask(session.waitFor(ARP_RETRANSMIT_WAIT_MS));
-  await recordArpHosts(sweep);
+  await recordArpHosts(sweep, await Promise.all(blockChecks));
 
-  await runPass();
+  // The second pass and check recover from packet loss and slow hosts.
+  await sendUnicastQueries(sweep, countBlock);
   await Promise.all([session.waitFor(REPLY_WAIT_MS), arpRetransmission]);
-  const {isConclusive, unconfirmedIps} = await recordArpHosts(sweep);
+  const finalCheck = await checkAllAddresses(sweep);
+  const {isConclusive, unconfirmedIps} = await recordArpHosts(sweep, [
+    finalCheck,
+  ]);
 
   if (!isConclusive) {
     addTask(probeSilentAddresses(sweep));
