@@ -26,7 +26,8 @@ export const getNetworkIdsByBssids = async (database, bssids) => {
 
 /**
  * Returns the networks last joined as `linkId` or through one of `bssids`.
- * The one with the most sweeps is first; on a tie, that of `linkId`.
+ * The one with the most hosts that the user edited is first. Ties go to the one
+ * with the most sweeps, then to that of `linkId`.
  */
 export const getMatchingNetworkIds = async (database, {linkId, bssids}) => {
   const rows = await database.query(
@@ -36,6 +37,8 @@ export const getMatchingNetworkIds = async (database, {linkId, bssids}) => {
        WHERE bssid IN (SELECT value FROM json_each(?))
      )
      ORDER BY
+       (SELECT COUNT(*) FROM hosts
+        WHERE networkId = joinedNetworks.id AND (known OR label IS NOT NULL OR notes IS NOT NULL)) DESC,
        (SELECT COUNT(*) FROM scans WHERE kind = 'sweep' AND networkId = joinedNetworks.id) DESC,
        lastLinkId = ? DESC,
        firstSeenAt`,

@@ -28,7 +28,7 @@ const parseSightingRows = rows =>
 /** Each element of `accessPoints` must have its own `getAccessPointKey`. */
 export const insertSightings = async (
   transaction,
-  {scanId, scannedAt, accessPoints},
+  {surveyKey, scannedAt, accessPoints},
 ) => {
   const sightingsJson = JSON.stringify(
     accessPoints.map(accessPoint => ({
@@ -43,24 +43,25 @@ export const insertSightings = async (
   );
   // Without a WHERE clause, SQLite reads ON CONFLICT as a join constraint.
   await transaction.execute(
-    `INSERT INTO wifiBeacons (bssid, ssid, frequencyMhz, capabilities, sightingCount)
+    `INSERT INTO wifiBeacons
+       (bssid, ssid, frequencyMhz, capabilities, sightingCount, lastSurveyKey)
      SELECT value ->> 'bssid', value ->> 'ssid', value ->> 'frequencyMhz',
-       value ->> 'capabilities', 1
+       value ->> 'capabilities', 1, ?
      FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET sightingCount = sightingCount + 1`,
-    [sightingsJson],
+     ON CONFLICT DO UPDATE
+       SET sightingCount = sightingCount + 1, lastSurveyKey = excluded.lastSurveyKey`,
+    [surveyKey, sightingsJson],
   );
   await transaction.execute(
     `INSERT INTO wifiSightings (surveyKey, beaconKey, rssi, ageMs, isNew)
-     SELECT (SELECT surveyKey FROM wifiSurveys WHERE scanId = ?), beaconKey,
-       value ->> 'rssi', value ->> 'ageMs', value ->> 'isNew'
+     SELECT ?, beaconKey, value ->> 'rssi', value ->> 'ageMs', value ->> 'isNew'
      FROM json_each(?) CROSS JOIN wifiBeacons
      WHERE bssid = value ->> 'bssid'
        AND frequencyMhz = value ->> 'frequencyMhz'
        AND ssid = value ->> 'ssid'
        AND capabilities = value ->> 'capabilities'
      ORDER BY beaconKey`,
-    [scanId, sightingsJson],
+    [surveyKey, sightingsJson],
   );
 };
 
@@ -90,28 +91,38 @@ export const getRecentAccessPoints = async (database, {ssid = null, since}) =>
     ),
   );
 
-const SIGHTINGS_OF_BSSID = `${RECENT_SURVEYS} AS surveys
-  CROSS JOIN wifiBeacons
-  CROSS JOIN wifiSightings
-    ON wifiSightings.surveyKey = surveys.surveyKey
-    AND wifiSightings.beaconKey = wifiBeacons.beaconKey
-  WHERE bssid = ?`;
-
 /** Returns `{seenAt, rssi}` for each reading of `bssid` since `since`, oldest first. */
 export const getSignalHistory = (database, {bssid, since}) =>
   database.query(
-    `SELECT scannedAt - ageMs AS seenAt, MAX(rssi) AS rssi
-     FROM ${SIGHTINGS_OF_BSSID} AND isNew AND seenAt >= ?
-     GROUP BY surveys.surveyKey ORDER BY seenAt, surveys.surveyKey`,
+    `SELECT scannedAt - ageMs AS seenAt, MAX(rssi) AS rssi FROM ${RECENT_SURVEYS}
+     CROSS JOIN wifiSightings USING (surveyKey)
+     WHERE beaconKey IN (SELECT beaconKey FROM wifiBeacons WHERE bssid = ?)
+       AND isNew AND seenAt >= ?
+     GROUP BY surveyKey ORDER BY seenAt, surveyKey`,
     [since, bssid, since],
   );
 
-/** The id of the latest recent scan that lists `bssid`, or null. */
+const LATEST_SCAN_ID_WITH_BSSID = `
+  SELECT scanId FROM wifiSurveys CROSS JOIN wifiSightings USING (surveyKey)
+  WHERE beaconKey IN (SELECT beaconKey FROM wifiBeacons WHERE bssid = ?1)
+    AND wifiSurveys.surveyKey <= (SELECT MAX(lastSurveyKey) FROM wifiBeacons WHERE bssid = ?1)
+  ORDER BY wifiSurveys.surveyKey DESC LIMIT 1`;
+
+/** The id of the latest scan that lists `bssid`, or null. */
 export const getLatestScanIdWithBssid = async (database, bssid) => {
-  const [row] = await database.query(
-    `SELECT scanId FROM wifiSurveys
-     WHERE surveyKey = (SELECT MAX(surveys.surveyKey) FROM ${SIGHTINGS_OF_BSSID})`,
-    [0, bssid],
-  );
+  const [row] = await database.query(LATEST_SCAN_ID_WITH_BSSID, [bssid]);
   return row?.scanId ?? null;
+};
+
+/** The latest sighting of `bssid`, or null. A named row precedes a hidden one. */
+export const getLatestAccessPoint = async (database, bssid) => {
+  const rows = await database.query(
+    `SELECT ${SIGHTING_COLUMNS} FROM wifiSurveys
+     JOIN wifiSightings USING (surveyKey)
+     JOIN wifiBeacons USING (beaconKey)
+     WHERE scanId = (${LATEST_SCAN_ID_WITH_BSSID}) AND bssid = ?1
+     ORDER BY ssid = '', ageMs LIMIT 1`,
+    [bssid],
+  );
+  return parseSightingRows(rows)[0] ?? null;
 };

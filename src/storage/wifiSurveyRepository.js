@@ -46,10 +46,10 @@ const keepNewestPerKey = accessPoints => {
 export const insertSurvey = async (transaction, survey) => {
   const {id, networkId, connectedBssid, scannedAt, elapsedRealtimeMs} = survey;
   const accessPoints = keepNewestPerKey(survey.accessPoints);
-  await transaction.execute(
+  const [{surveyKey}] = await transaction.query(
     `INSERT INTO wifiSurveys
        (scanId, networkId, connectedBssid, scannedAt, elapsedRealtimeMs, accessPointCount)
-     VALUES (?, ?, ?, ?, ?, ?)`,
+     VALUES (?, ?, ?, ?, ?, ?) RETURNING surveyKey`,
     [
       id,
       networkId,
@@ -59,7 +59,7 @@ export const insertSurvey = async (transaction, survey) => {
       accessPoints.length,
     ],
   );
-  await insertSightings(transaction, {scanId: id, scannedAt, accessPoints});
+  await insertSightings(transaction, {surveyKey, scannedAt, accessPoints});
 };
 
 /** @returns {Promise<?Survey>} */
@@ -97,7 +97,12 @@ export const getLatestSurveyInRange = (
 export const getSurveySummaries = (database, limit) =>
   database.query(`${SELECT_SUMMARIES} ${NEWEST_FIRST} LIMIT ?`, [limit]);
 
-export const deleteAllSurveys = database =>
-  database.execute(
+// Emptying the child tables first avoids a cascade and a trigger run per survey.
+export const deleteAllSurveys = async transaction => {
+  await transaction.execute('DELETE FROM wifiSightings');
+  await transaction.execute('DELETE FROM wifiBeacons');
+  await transaction.execute('DELETE FROM wifiSurveys');
+  await transaction.execute(
     `DELETE FROM scans WHERE kind = 'wifi' AND status != 'running'`,
   );
+};

@@ -24,6 +24,9 @@ const storeEarlierScans = phone =>
     clock.now = now;
   });
 
+const waitForBannerToHide = phone =>
+  phone.page.getByRole('button', {name: 'Scan again'}).click({trial: true});
+
 const failScans = phone =>
   phone.simulate(({platform}) =>
     platform.wifi.simulator.setScanError(new Error('exception')),
@@ -39,6 +42,13 @@ const grantApproximateLocation = phone =>
     platform.permissions.simulator.setStatus('location', 'approximate'),
   );
 
+const TWIN_STEPS = [
+  triggerEvent('Trust the connected network'),
+  triggerEvent('Open twin appears'),
+  openWifi,
+  waitForBannerToHide,
+];
+
 const buildState = ({steps, ...state}) => ({
   ...state,
   prepare: async phone => {
@@ -49,6 +59,19 @@ const buildState = ({steps, ...state}) => ({
 });
 
 export default [
+  {name: 'twin', query: CAFE, steps: TWIN_STEPS, expectedText: 'Possible twin'},
+  {
+    name: 'twin-channels',
+    query: CAFE,
+    steps: [...TWIN_STEPS, openChannels],
+    expectedText: /1 rogue name/,
+  },
+  {
+    name: 'twin-detail',
+    query: CAFE,
+    steps: [...TWIN_STEPS, pressButton(/Possible twin/)],
+    expectedText: 'Address (BSSID)',
+  },
   {name: 'networks', query: CAFE, steps: [openWifi], expectedText: /13 nearby/},
   {
     name: 'networks-office',
@@ -154,7 +177,7 @@ export default [
     name: 'first-use',
     query: {permissions: 'requestable'},
     steps: [openWifi],
-    expectedText: 'See the Wi-Fi around you',
+    expectedText: 'Check your Wi-Fi',
   },
   {
     name: 'scanning',

@@ -69,8 +69,7 @@ export const getLatestSeenAt = accessPoints =>
     ? Math.max(...accessPoints.map(accessPoint => accessPoint.seenAt))
     : null;
 
-export const hasRecentRows = (accessPoints, now) =>
-  accessPoints.some(({seenAt}) => now - seenAt <= MAX_RECENT_AGE_MS);
+export const isRecentRow = ({seenAt}, now) => now - seenAt <= MAX_RECENT_AGE_MS;
 
 /** True for a row that the scan read at `scannedAt` only repeated from the OS's cache. */
 export const isStaleRow = ({seenAt}, scannedAt) =>

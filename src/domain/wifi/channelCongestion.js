@@ -96,16 +96,28 @@ export const calculateBandLoads = (accessPoints, band) => {
     .map(channel => calculateChannelLoad(accessPoints, {band, channel}));
 };
 
-const sumPowerMilliwatts = load =>
-  [...load.directAccessPoints, ...load.overlappingAccessPoints].reduce(
-    (sum, {rssi}) => sum + 10 ** (rssi / 10),
-    0,
-  );
+// A 5 GHz network usually spans the 80 MHz block around its main channel.
+const FIRST_CHANNELS_OF_80_MHZ_BLOCKS = [165, 149, 132, 116, 100, 52, 36];
+const getBlockStart = channel =>
+  FIRST_CHANNELS_OF_80_MHZ_BLOCKS.find(firstChannel => channel >= firstChannel);
+
+const isInterfering = (row, {band, channel}) =>
+  band === '5'
+    ? getBlockStart(row.channel) === getBlockStart(channel)
+    : Math.abs(row.channel - channel) <= BAND_PLANS.get(band).overlapRange;
+
+const rateChannel = (bandRows, {band, channel}) => ({
+  channel,
+  networkCount: calculateChannelLoad(bandRows, {band, channel}).totalCount,
+  powerMilliwatts: bandRows
+    .filter(row => isInterfering(row, {band, channel}))
+    .reduce((sum, {rssi}) => sum + 10 ** (rssi / 10), 0),
+});
 
 /**
- * The recommended channel with the fewest networks; on a tie, the faintest ones.
- * `ownAccessPoint` would move with its router, so it is not counted, and its
- * channel is the first candidate.
+ * The recommended channel with the fewest networks; on a tie, with the faintest
+ * interference. `ownAccessPoint` would move with its router, so it is not
+ * counted, and its channel wins unless another has fewer networks.
  */
 export const findQuietestChannel = (
   accessPoints,
@@ -113,17 +125,22 @@ export const findQuietestChannel = (
   ownAccessPoint = null,
 ) => {
   const neighbours = accessPoints.filter(
-    ({bssid}) => bssid !== ownAccessPoint?.bssid,
+    row => row.band === band && row.bssid !== ownAccessPoint?.bssid,
   );
-  const ownChannels =
-    ownAccessPoint?.band === band ? [ownAccessPoint.channel] : [];
-  const isQuieter = (load, otherLoad) =>
-    load.totalCount === otherLoad.totalCount
-      ? sumPowerMilliwatts(load) < sumPowerMilliwatts(otherLoad)
-      : load.totalCount < otherLoad.totalCount;
-
-  return [...ownChannels, ...BAND_PLANS.get(band).recommendedChannels]
-    .map(channel => calculateChannelLoad(neighbours, {band, channel}))
-    .reduce((quietest, load) => (isQuieter(load, quietest) ? load : quietest))
-    .channel;
+  const [quietest] = BAND_PLANS.get(band)
+    .recommendedChannels.map((channel, index) => ({
+      index,
+      ...rateChannel(neighbours, {band, channel}),
+    }))
+    .sort(
+      (first, second) =>
+        first.networkCount - second.networkCount ||
+        first.powerMilliwatts - second.powerMilliwatts ||
+        first.index - second.index,
+    );
+  const isOwnChannelAsQuiet =
+    ownAccessPoint?.band === band &&
+    rateChannel(neighbours, ownAccessPoint).networkCount <=
+      quietest.networkCount;
+  return isOwnChannelAsQuiet ? ownAccessPoint.channel : quietest.channel;
 };

@@ -14,6 +14,8 @@ const ABSENT_ROW_RETENTION_MS = 10 * MINUTE_MS;
  * @property {Map<string, number>} timestamps The latest `timestampMs` by access point key.
  */
 
+export const INITIAL_SCAN_CURSOR = {scannedAt: 0, elapsedRealtimeMs: 0, timestamps: new Map()};
+
 /** @returns {ScanCursor} The cursor after `scan`. */
 export const buildScanCursor = (scan, previousTimestamps = new Map()) => {
   const {scannedAt, elapsedRealtimeMs, accessPoints} = scan;
@@ -33,7 +35,7 @@ export const buildScanCursor = (scan, previousTimestamps = new Map()) => {
 const isSameBoot = (cursor, {elapsedRealtimeMs, bootTime}) =>
   elapsedRealtimeMs >= cursor.elapsedRealtimeMs && bootTime <= cursor.scannedAt;
 
-const parseRow = (row, bootTime) => {
+const parseRow = (row, {bootTime, scannedAt}) => {
   const timestampMs = Math.floor(row.timestampUs / MICROSECONDS_PER_MS);
   return {
     ssid: normalizeSsid(row.ssid),
@@ -42,26 +44,26 @@ const parseRow = (row, bootTime) => {
     frequencyMhz: row.frequencyMhz,
     rssi: row.rssi,
     timestampMs,
-    seenAt: bootTime + timestampMs,
+    seenAt: Math.min(bootTime + timestampMs, scannedAt),
   };
 };
 
 /**
  * Parses `platform.wifi.getScanResults()`, read at the epoch time `scannedAt`.
  * Only rows without a usable BSSID are dropped.
- * @param {?ScanCursor} cursor Decides which rows are new.
+ * @param {ScanCursor} cursor Decides which rows are new.
  * @returns {{scan: {scannedAt: number, elapsedRealtimeMs: number, accessPoints: object[]}, nextCursor: ScanCursor}}
  */
 export const parseScan = (results, scannedAt, cursor) => {
   const elapsedRealtimeMs = Math.floor(results.elapsedRealtimeMs);
   const bootTime = scannedAt - elapsedRealtimeMs;
   const timestamps =
-    cursor && isSameBoot(cursor, {elapsedRealtimeMs, bootTime})
+    isSameBoot(cursor, {elapsedRealtimeMs, bootTime})
       ? cursor.timestamps
       : new Map();
 
   const sightings = results.rows
-    .map(row => parseRow(row, bootTime))
+    .map(row => parseRow(row, {bootTime, scannedAt}))
     .filter(sighting => sighting.bssid !== null)
     .map(sighting => ({
       isNew:

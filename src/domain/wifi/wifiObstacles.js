@@ -20,7 +20,7 @@ export const WIFI_OBSTACLES = {
     icon: 'timer-sand',
     title: 'Android is limiting scans',
     message:
-      'It allows four every two minutes, and fewer while Picket is closed.',
+      'It allows four every two minutes, so the next scan has to wait a little.',
     fix: null,
   },
   scanStale: {

@@ -5,7 +5,7 @@ import ScrollContent from '../../components/ScrollContent';
 import {formatAge, formatDateTime} from '../../domain/time/timeFormat';
 import {
   findConnectedAccessPoint,
-  hasRecentRows,
+  isRecentRow,
 } from '../../domain/wifi/accessPoints';
 import {getConnectedProfile} from '../../domain/wifi/assessLinkSecurity';
 import {
@@ -47,7 +47,7 @@ const AccessPointDetail = ({accessPoint, survey, surveyId}) => {
   const isConnected =
     !isPast &&
     findConnectedAccessPoint(survey.accessPoints, link) === accessPoint;
-  const isOutOfDate = !isPast && !hasRecentRows([accessPoint], now);
+  const isOutOfDate = !isPast && !isRecentRow(accessPoint, now);
   const chips = [
     isConnected && {icon: 'wifi-check', label: 'Connected'},
     mark === 'trusted' && {icon: 'shield-check', label: 'Trusted'},

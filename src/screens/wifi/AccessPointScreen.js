@@ -40,8 +40,8 @@ const AccessPointScreen = ({route}) => {
             <EmptyState
               icon="access-point-off"
               tone="neutral"
-              title="Not seen recently"
-              message="No recent survey lists this access point. It will appear here once it is in range."
+              title="Not in any survey"
+              message="This access point will appear here after a scan finds it."
             />
           </ScrollContent>
         )}

@@ -8,8 +8,9 @@ import {buildCountTicks, selectLabelledChannels} from './channelChartLayout';
 import {CONGESTION_LEVELS, describeChannelLoad} from './congestionLabels';
 
 const PLOT_HEIGHT = 150;
+const PLOT_INSET = 6;
 const X_AXIS_HEIGHT = 22;
-const Y_AXIS_WIDTH = 26;
+const Y_AXIS_WIDTH = 25;
 const MARKER_HEIGHT = 18;
 const MAX_BAR_WIDTH = 18;
 const BAR_WIDTH_RATIO = 0.72;
@@ -49,7 +50,7 @@ const ChannelChart = ({loads}) => {
     ),
   );
   const slotWidth =
-    Math.max(0, width - Y_AXIS_WIDTH - MARKER_HEIGHT / 3) / loads.length;
+    Math.max(0, width - Y_AXIS_WIDTH - 2 * PLOT_INSET) / loads.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
   const labelledChannels = selectLabelledChannels(loads, slotWidth);
 
@@ -76,7 +77,7 @@ const ChannelChart = ({loads}) => {
   };
 
   const renderChannel = (load, index) => {
-    const x = Y_AXIS_WIDTH + (index + 0.5) * slotWidth;
+    const x = Y_AXIS_WIDTH + PLOT_INSET + (index + 0.5) * slotWidth;
     const topY = baselineY - getHeight(load.totalCount);
     const {foreground} = TONES[CONGESTION_LEVELS[load.congestion].tone];
     const buildBarProps = count => {

@@ -36,7 +36,7 @@ const ScanBlockedState = ({obstacle, hasSurveys}) => {
       {isFirstUse ? (
         <EmptyState
           icon="wifi"
-          title="See the Wi-Fi around you"
+          title="Check your Wi-Fi"
           message={`Find out how well a network protects you, and whether anything is imitating it. ${obstacle.message}`}
           actionLabel={obstacle.fix.label}
           onAction={() => applyFix(obstacle.fix)}>

@@ -11,15 +11,28 @@ import {useNow} from '../../hooks/useNow';
 import {useGetRecentSignalHistoriesQuery} from '../../store/wifiQueries';
 import {SPACING} from '../../theme/metrics';
 
-const RSSI_TICKS = [-20, -45, -70, -95];
+const TICK_STEP_DB = 10;
+// Keeps the usual jitter of a few dB from filling the chart.
+const AXIS_MARGIN_DB = 6;
+
+const buildRssiTicks = points => {
+  const levels = points.map(point => point.y);
+  const top =
+    Math.ceil((Math.max(...levels) + AXIS_MARGIN_DB) / TICK_STEP_DB) *
+    TICK_STEP_DB;
+  const bottom =
+    Math.floor((Math.min(...levels) - AXIS_MARGIN_DB) / TICK_STEP_DB) *
+    TICK_STEP_DB;
+  return [top, (top + bottom) / 2, bottom];
+};
 
 const describeLine = ({label, points}) => {
   const levels = points.map(point => point.y);
   return `${label}: latest ${formatRssi(levels.at(-1))}, weakest ${formatRssi(Math.min(...levels))}, strongest ${formatRssi(Math.max(...levels))}`;
 };
 
-const buildTimeLabels = (lines, now) => {
-  const times = lines.flatMap(({points}) => points.map(point => point.x));
+const buildTimeLabels = (points, now) => {
+  const times = points.map(point => point.x);
   const startTime = Math.min(...times);
   const endTime = Math.max(...times);
   return [
@@ -37,16 +50,20 @@ const buildTimeLabels = (lines, now) => {
  */
 const SignalChart = ({series, durationMs = HOUR_MS}) => {
   const now = useNow();
-  const {currentData: histories, isError} = useGetRecentSignalHistoriesQuery({
+  const {data: histories, isError} = useGetRecentSignalHistoriesQuery({
     bssids: series.map(({bssid}) => bssid),
     durationMs,
   });
-  const lines = (histories ?? [])
-    .map((history, index) => ({
-      ...series[index],
-      points: history.map(({seenAt, rssi}) => ({x: seenAt, y: rssi})),
+  const lines = series
+    .map((line, index) => ({
+      ...line,
+      points: (histories?.[index] ?? []).map(({seenAt, rssi}) => ({
+        x: seenAt,
+        y: rssi,
+      })),
     }))
     .filter(({points}) => points.length > 0);
+  const allPoints = lines.flatMap(({points}) => points);
 
   return (
     <Card>
@@ -68,9 +85,14 @@ const SignalChart = ({series, durationMs = HOUR_MS}) => {
         <LineChart
           summary={lines.map(describeLine).join('. ')}
           series={lines}
-          yTicks={RSSI_TICKS}
-          xLabels={buildTimeLabels(lines, now)}
+          yTicks={buildRssiTicks(allPoints)}
+          xLabels={buildTimeLabels(allPoints, now)}
         />
+      )}
+      {allPoints.length === 1 && (
+        <AppText variant="secondary" color="textMuted">
+          One reading so far. Each scan adds another.
+        </AppText>
       )}
       {histories && lines.length === 0 && (
         <AppText color="textMuted">

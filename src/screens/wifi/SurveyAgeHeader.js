@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import SectionHeader from '../../components/SectionHeader';
 import {formatAge} from '../../domain/time/timeFormat';
 import {SECOND_MS} from '../../domain/time/units';
-import {getLatestSeenAt, hasRecentRows} from '../../domain/wifi/accessPoints';
+import {getLatestSeenAt, isRecentRow} from '../../domain/wifi/accessPoints';
 import {useNow} from '../../hooks/useNow';
 
 const describeAge = (accessPoints, isScanning, now) => {
@@ -11,7 +11,9 @@ const describeAge = (accessPoints, isScanning, now) => {
   if (!isScanning) {
     return `updated ${age}`;
   }
-  return hasRecentRows(accessPoints, now) ? 'scanning…' : `${age}, scanning…`;
+  return accessPoints.some(row => isRecentRow(row, now))
+    ? 'scanning…'
+    : `${age}, scanning…`;
 };
 
 /** A section header that adds the age of `survey` to `title` and leads to past surveys. */

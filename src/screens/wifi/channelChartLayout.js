@@ -1,11 +1,11 @@
 const TICK_INTERVAL_COUNT = 4;
-const DIGIT_WIDTH = 6.5;
-const LABEL_GAP = 3;
+// Includes a share of the gap between two labels.
+const LABEL_WIDTH_PER_DIGIT = 8.3;
 
 /** Five evenly spaced whole numbers from 0 to at least `maxCount`. */
 export const buildCountTicks = maxCount => {
   const minStep = Math.max(1, Math.ceil(maxCount / TICK_INTERVAL_COUNT));
-  const step = minStep <= 5 ? minStep : Math.ceil(minStep / 5) * 5;
+  const step = minStep <= 10 ? minStep : Math.ceil(minStep / 5) * 5;
   return Array.from(
     {length: TICK_INTERVAL_COUNT + 1},
     (_, index) => index * step,
@@ -21,7 +21,7 @@ export const selectLabelledChannels = (loads, slotWidth) => {
     .map((load, index) => ({
       ...load,
       x: index * slotWidth,
-      halfWidth: (String(load.channel).length * DIGIT_WIDTH + LABEL_GAP) / 2,
+      halfWidth: (String(load.channel).length * LABEL_WIDTH_PER_DIGIT) / 2,
     }))
     .sort(
       (first, second) =>

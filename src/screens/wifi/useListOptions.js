@@ -57,7 +57,7 @@ export const useListOptions = () => {
 
   const headerActions = [
     isSearching
-      ? {icon: 'magnify-close', label: 'Close search', onPress: toggleSearch}
+      ? {icon: 'close', label: 'Close search', onPress: toggleSearch}
       : {icon: 'magnify', label: 'Search networks', onPress: toggleSearch},
     {icon: 'sort-variant', label: 'Sort networks', onPress: chooseSortKey},
   ];

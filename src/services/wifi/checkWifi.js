@@ -1,5 +1,5 @@
 import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
-import {hasRecentRows} from '../../domain/wifi/accessPoints';
+import {isRecentRow} from '../../domain/wifi/accessPoints';
 import {
   assessLinkSecurity,
   getConnectedProfile,
@@ -32,6 +32,15 @@ const recordLinkFindings = async ({connection, findings}, accessPoints) => {
   return profile;
 };
 
+// A phone may report an open or WEP link even while it withholds the name.
+const recordVisibleProblems = async ({connection, findings}) => {
+  const {link, networkId} = await connection.getConnection();
+  if (link !== null) {
+    const {detected} = assessLinkSecurity({link, networkId}, link.profile);
+    await findings.recordFindings({detected});
+  }
+};
+
 const checkLinkOnly = async context => {
   const {link} = await context.connection.getConnection();
   await context.evaluateObservation({accessPoints: [], link});
@@ -53,12 +62,14 @@ const checkWithScan = async (context, signal) => {
   const result = {accessPoints, newRowCount, isThrottled};
   const resultObstacle = getScanResultObstacle(result);
   const scanFields = {isThrottled, newRowCount, resultObstacle};
-  if (resultObstacle && !hasRecentRows(accessPoints, clock.now())) {
+  const now = clock.now();
+  const recentRows = accessPoints.filter(row => isRecentRow(row, now));
+  if (resultObstacle && recentRows.length === 0) {
     const obstacle = (await getScanObstacle(platform)) ?? resultObstacle;
     return {...buildSkippedWifiOutcome(obstacle), ...scanFields};
   }
-  const profile = await recordLinkFindings(context, accessPoints);
-  return {...buildScanOutcome(result, profile, clock.now()), ...scanFields};
+  const profile = await recordLinkFindings(context, recentRows);
+  return {...buildScanOutcome(result, profile, now), ...scanFields};
 };
 
 const runCheck = async (context, {signal, onRequest}) => {
@@ -68,6 +79,7 @@ const runCheck = async (context, {signal, onRequest}) => {
     return CANCELLED_OUTCOME;
   }
   if (obstacle) {
+    await recordVisibleProblems(context);
     return buildSkippedWifiOutcome(obstacle);
   }
   onRequest();

@@ -37,13 +37,16 @@ export const createConnectionService = context => {
   const listeners = new Set();
   const listenerCalls = createPendingTasks();
   let latestConnection = NO_NETWORK;
+  let evaluatedLink = null;
+  let isStopped = false;
   let unsubscribeFunctions = [];
 
   const readConnection = async () => {
     const state = await platform.localNetwork.getNetworkState();
     const link = parseLink(state.link);
     // The alarm runs first, because a conflict that it finds withdraws trust.
-    if (hasChanged(link, latestConnection.link)) {
+    if (hasChanged(link, evaluatedLink)) {
+      evaluatedLink = link;
       await evaluateObservation({accessPoints: [], link}).catch(reportError);
     }
     if (link === null) {
@@ -72,6 +75,10 @@ export const createConnectionService = context => {
    */
   const getConnection = () =>
     enqueue(async () => {
+      // A screen may still query while the data is being erased.
+      if (isStopped) {
+        return NO_NETWORK;
+      }
       const previousConnection = latestConnection;
       const connection = await readConnection();
       latestConnection = connection;
@@ -97,6 +104,7 @@ export const createConnectionService = context => {
   };
 
   const start = () => {
+    isStopped = false;
     unsubscribeFunctions = [
       platform.localNetwork.subscribeToLinkChanges(refreshConnection),
       // A suspended app receives no link events.
@@ -108,7 +116,9 @@ export const createConnectionService = context => {
     unsubscribeFunctions.splice(0).forEach(unsubscribe => unsubscribe());
     await listenerCalls.waitForTasks();
     await enqueue(() => {
+      isStopped = true;
       latestConnection = NO_NETWORK;
+      evaluatedLink = null;
       networkIdentifier.clearCache();
     });
   };

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import {parseLink} from '../../domain/wifi/parseLink';
-import {buildScanCursor, parseScan} from '../../domain/wifi/parseScan';
+import {buildScanCursor, INITIAL_SCAN_CURSOR, parseScan} from '../../domain/wifi/parseScan';
 import {
   getLatestSurvey,
   insertSurvey,
@@ -25,7 +25,7 @@ export const createScanProcessor = context => {
   // Android's scan cache outlives this process.
   const loadCursor = async () => {
     const survey = await getLatestSurvey(database);
-    return survey && buildScanCursor(survey);
+    return survey ? buildScanCursor(survey) : INITIAL_SCAN_CURSOR;
   };
 
   const storeScan = async scan => {

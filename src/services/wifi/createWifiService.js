@@ -43,7 +43,7 @@ export const createWifiService = context => {
   };
 
   const deleteAllSurveys = async () => {
-    await surveyRepository.deleteAllSurveys(database);
+    await database.runTransaction(surveyRepository.deleteAllSurveys);
     onRecordsChanged(['Scan', 'WifiScan']);
   };
 
@@ -73,6 +73,8 @@ export const createWifiService = context => {
       surveyRepository.getSurveySummaries(database, limit),
     getLatestSurveyWithBssid: bssid =>
       surveyRepository.getLatestSurveyWithBssid(database, bssid),
+    getLatestAccessPoint: bssid =>
+      sightingRepository.getLatestAccessPoint(database, bssid),
     getRecentAccessPoints: filter =>
       sightingRepository.getRecentAccessPoints(database, filter),
     getSignalHistory: filter =>

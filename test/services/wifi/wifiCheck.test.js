@@ -239,6 +239,16 @@ describe('findings', () => {
     },
   );
 
+  it('finds an open link without location access', async () => {
+    const {services} = await checkRouter(CAPABILITIES.open, {
+      scenarioOverrides: {permissionStatus: 'blocked'},
+    });
+
+    expect(await getOpenFindings(services)).toMatchObject([
+      {title: 'Your Wi-Fi has no password'},
+    ]);
+  });
+
   it('believes an open link over a protected scan row', async () => {
     const {platform, services} = await startAtCafe();
     await platform.localNetwork.simulator.updateLink({securityType: 'open'});

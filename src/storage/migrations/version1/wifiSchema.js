@@ -31,6 +31,7 @@ export const WIFI_SCHEMA = [
 
   // What an access point broadcasts is stored once and shared by its sightings.
   // UNIQUE treats nulls as distinct, so '' stands for a missing text.
+  // lastSurveyKey is an upper bound for searches; that survey may be deleted.
   `CREATE TABLE wifiBeacons (
     beaconKey INTEGER PRIMARY KEY,
     bssid TEXT NOT NULL,
@@ -38,6 +39,7 @@ export const WIFI_SCHEMA = [
     frequencyMhz INTEGER NOT NULL,
     capabilities TEXT NOT NULL,
     sightingCount INTEGER NOT NULL,
+    lastSurveyKey INTEGER NOT NULL,
     UNIQUE (bssid, frequencyMhz, ssid, capabilities)
   )`,
 
