@@ -85,7 +85,7 @@ export default [
     name: 'row-failed',
     prepare: async phone => {
       await triggerAfterAudit('Remove the screen lock')(phone);
-      await phone.pressButton(/^Screen lock: Fail/);
+      await phone.pressButton(/^Screen lock.*Fail/);
     },
     expectedText: 'No screen lock',
   },

@@ -23,7 +23,7 @@ const AuditResultRow = ({result: {checkId, status, summary}, auditId}) => {
       tone={tone}
       title={name}
       subtitle={summary}
-      aria-label={`${name}: ${STATUS_LABELS[status]}. ${summary}`}
+      accessibilityHint={hasBadge ? undefined : STATUS_LABELS[status]}
       trailing={hasBadge && <Badge tone={tone} label={STATUS_LABELS[status]} />}
       hasChevron={!hasBadge}
       onPress={() => navigation.navigate('AuditCheck', {auditId, checkId})}
