@@ -95,6 +95,7 @@ export const buildComparison = (baseline, suspect, now) => {
         formatVendor(suspect.bssid),
       ),
     hasEvidenceOfRule(suspect, 'band') &&
+      !reference.bands.includes(suspect.band) &&
       buildRow(
         'Band',
         reference.bands.map(formatBand).join(', '),

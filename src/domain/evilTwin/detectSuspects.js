@@ -2,7 +2,7 @@ import {buildLinkSighting, classifySighting} from './classifySighting';
 import {isOpen} from './compareProfiles';
 import {removeExpiredHistories, trackFrequencies} from './frequencyHistory';
 import {findChangedIpSettings, readIpSettings} from './ipBaseline';
-import {buildSsidForms, classifyLookalike} from './lookalikeSsids';
+import {createLookalikeFinder} from './lookalikeSsids';
 import {getBeaconKey} from './suspects';
 
 /**
@@ -25,32 +25,33 @@ const groupBy = (items, getKey) => {
   return groups;
 };
 
-const matchLookalikeRules = (sighting, trustIndex) => {
-  const forms = buildSsidForms(sighting.ssid);
-  const isApproved = ({ssid, bssid}) =>
-    ssid === sighting.ssid && bssid === sighting.bssid;
-  const matches = [];
-  for (const {network, ssidForms, isProtected} of trustIndex.values()) {
-    const lacksProtection = isProtected && isOpen(sighting.profile);
-    const evidenceType = classifyLookalike(forms, ssidForms, lacksProtection);
-    if (evidenceType && !network.approvedLookalikes.some(isApproved)) {
-      matches.push({network, sighting, evidenceType});
-    }
-  }
-  return matches;
+const isApprovedLookalike = (network, sighting) =>
+  network.approvedLookalikes.some(
+    ({ssid, bssid}) => ssid === sighting.ssid && bssid === sighting.bssid,
+  );
+
+const matchLookalikeRules = (sightings, trustIndex) => {
+  const findLookalikes = createLookalikeFinder([...trustIndex.values()]);
+  return sightings
+    .filter(sighting => !trustIndex.has(sighting.ssid))
+    .flatMap(sighting =>
+      findLookalikes(sighting.ssid, isOpen(sighting.profile))
+        .filter(({network}) => !isApprovedLookalike(network, sighting))
+        .map(lookalike => ({...lookalike, sighting})),
+    );
 };
 
-const matchSightingRules = (sighting, trustIndex) => {
-  const trustEntry = trustIndex.get(sighting.ssid);
-  if (!trustEntry) {
-    return matchLookalikeRules(sighting, trustIndex);
-  }
-  return classifySighting(sighting, trustEntry).map(evidenceType => ({
-    network: trustEntry.network,
-    sighting,
-    evidenceType,
-  }));
-};
+const matchBssidRules = (sightings, trustIndex) =>
+  sightings
+    .filter(sighting => trustIndex.has(sighting.ssid))
+    .flatMap(sighting => {
+      const trustEntry = trustIndex.get(sighting.ssid);
+      return classifySighting(sighting, trustEntry).map(evidenceType => ({
+        network: trustEntry.network,
+        sighting,
+        evidenceType,
+      }));
+    });
 
 const matchIpRule = (linkSighting, trustIndex) => {
   const network = trustIndex.get(linkSighting?.ssid)?.network;
@@ -133,7 +134,8 @@ export const detectSuspects = ({
     removeExpiredHistories(frequencyHistories, now),
   );
   const matches = [
-    ...sightings.flatMap(sighting => matchSightingRules(sighting, trustIndex)),
+    ...matchBssidRules(sightings, trustIndex),
+    ...matchLookalikeRules(sightings, trustIndex),
     ...frequencyResult.matches,
     ...matchIpRule(linkSighting, trustIndex),
   ];

@@ -12,8 +12,8 @@ const HISTORY_LIFETIME_MS = 2 * HOUR_MS;
  * @typedef {object} FrequencyHistory What earlier scans showed of one approved BSSID.
  * @property {{frequencyMhz: number, seenAt: number}[]} sequence The latest frequencies
  *   of each scan's freshest row, without consecutive repeats.
- * @property {?{timestampsMs: Object<number, number>, seenAt: number}} overlap The latest
- *   timestamp per frequency, once one scan has listed several frequencies.
+ * @property {?{rows: {frequencyMhz: number, timestampMs: number}[], seenAt: number}} overlap
+ *   The latest timestamp per frequency, once one scan has listed several frequencies.
  * @property {number} mismatchCount Consecutive scans that disagreed with the connection.
  */
 const EMPTY_HISTORY = {sequence: [], overlap: null, mismatchCount: 0};
@@ -41,31 +41,44 @@ const findAlternatingFrequencies = sequence => {
   return isAlternating ? [first.frequencyMhz, second.frequencyMhz] : null;
 };
 
+const hasAdvanced = (row, overlap) =>
+  overlap.rows.some(
+    ({frequencyMhz, timestampMs}) =>
+      frequencyMhz === row.frequencyMhz &&
+      row.timestampMs > timestampMs + TIMESTAMP_JITTER_MS,
+  );
+
 const findConcurrentFrequencies = (overlap, rows) => {
+  if (overlap === null) {
+    return null;
+  }
   const frequenciesMhz = new Set(
-    rows
-      .filter(row => {
-        const previousMs = overlap?.timestampsMs[row.frequencyMhz] ?? Infinity;
-        return row.timestampMs > previousMs + TIMESTAMP_JITTER_MS;
-      })
-      .map(row => row.frequencyMhz),
+    rows.filter(row => hasAdvanced(row, overlap)).map(row => row.frequencyMhz),
   );
   return frequenciesMhz.size > 1 ? [...frequenciesMhz] : null;
 };
 
-const updateOverlap = (overlap, rows, seenAt) => {
-  const timestampsMs = Object.fromEntries(
-    rows.map(row => [row.frequencyMhz, row.timestampMs]),
-  );
-  if (Object.keys(timestampsMs).length > 1) {
-    return {timestampsMs, seenAt};
+const pickTimestamp = ({frequencyMhz, timestampMs}) => ({
+  frequencyMhz,
+  timestampMs,
+});
+
+const updateOverlap = (overlap, rows, freshestRow) => {
+  const {frequencyMhz, seenAt} = freshestRow;
+  if (rows.some(row => row.frequencyMhz !== frequencyMhz)) {
+    return {rows: rows.map(pickTimestamp), seenAt};
   }
   // A channel change also lists two frequencies once. Forgetting it keeps a later
   // change back from counting as the second sighting.
   if (overlap === null || seenAt - overlap.seenAt > ALTERNATION_WINDOW_MS) {
     return null;
   }
-  return {...overlap, timestampsMs: {...overlap.timestampsMs, ...timestampsMs}};
+  return {
+    ...overlap,
+    rows: overlap.rows.map(row =>
+      row.frequencyMhz === frequencyMhz ? pickTimestamp(freshestRow) : row,
+    ),
+  };
 };
 
 /**
@@ -81,6 +94,8 @@ export const trackFrequencies = (previousHistory, rows, linkFrequencyMhz) => {
   const disagreesWithLink =
     linkFrequencyMhz !== null &&
     rows.every(row => row.frequencyMhz !== linkFrequencyMhz);
+  const hasSwitched =
+    previous.sequence.at(-1)?.frequencyMhz !== freshestRow.frequencyMhz;
   const history = {
     sequence: appendToSequence(previous.sequence, freshestRow),
     overlap: updateOverlap(previous.overlap, rows, freshestRow.seenAt),
@@ -90,7 +105,7 @@ export const trackFrequencies = (previousHistory, rows, linkFrequencyMhz) => {
     history,
     clonedFrequenciesMhz:
       findConcurrentFrequencies(previous.overlap, rows) ??
-      findAlternatingFrequencies(history.sequence),
+      (hasSwitched ? findAlternatingFrequencies(history.sequence) : null),
     isLinkMismatched: history.mismatchCount >= MISMATCH_SCAN_COUNT,
   };
 };

@@ -23,14 +23,13 @@ const getPrototype = character => {
 const buildSkeleton = text =>
   Array.from(text.normalize('NFKD'), getPrototype).join('');
 
-/** The forms of `ssid` that `classifyLookalike` compares. */
+/** The forms in which `ssid` equals its look-alikes. */
 export const buildSsidForms = ssid => {
   const visibleText = ssid
     .replace(INVISIBLE_CHARACTER, '')
     .replace(WHITESPACE_RUN, ' ')
     .trim();
   return {
-    ssid,
     skeleton: buildSkeleton(visibleText),
     foldedSkeleton: buildSkeleton(visibleText.toLowerCase())
       .toLowerCase()
@@ -42,18 +41,47 @@ const isWithinEditDistance = (first, second) =>
   Math.abs(first.length - second.length) <= MAX_EDIT_DISTANCE &&
   calculateEditDistance(first, second) <= MAX_EDIT_DISTANCE;
 
-/**
- * Returns the evidence type of an SSID that differs from a trusted one, or null.
- * `lacksProtection` says that it is open while the trusted network is protected.
- */
-export const classifyLookalike = (forms, trustedForms, lacksProtection) => {
-  if (forms.skeleton === trustedForms.skeleton) {
+const classifyLookalike = ({ssid, forms, isOpen}, trustEntry) => {
+  const {network, ssidForms, isProtected} = trustEntry;
+  const lacksProtection = isOpen && isProtected;
+  if (forms.skeleton === ssidForms.skeleton) {
     return 'ssid_confusable';
   }
-  if (forms.foldedSkeleton === trustedForms.foldedSkeleton) {
+  if (forms.foldedSkeleton === ssidForms.foldedSkeleton) {
     return lacksProtection ? 'ssid_variant_open' : 'ssid_variant';
   }
-  return lacksProtection && isWithinEditDistance(forms.ssid, trustedForms.ssid)
+  return lacksProtection && isWithinEditDistance(ssid, network.ssid)
     ? 'ssid_similar_open'
     : null;
+};
+
+/**
+ * Returns `findLookalikes(ssid, isOpen)`, which lists `{network, evidenceType}` for
+ * each of `trustEntries` that an untrusted SSID resembles.
+ */
+export const createLookalikeFinder = trustEntries => {
+  const trustedForms = new Set(
+    trustEntries.flatMap(({ssidForms}) => Object.values(ssidForms)),
+  );
+
+  return (ssid, isOpen) => {
+    const forms = buildSsidForms(ssid);
+    // Most rows end here: only an open one needs its distance to every trusted SSID.
+    if (
+      !isOpen &&
+      !trustedForms.has(forms.skeleton) &&
+      !trustedForms.has(forms.foldedSkeleton)
+    ) {
+      return [];
+    }
+    const candidate = {ssid, forms, isOpen};
+    const lookalikes = [];
+    for (const trustEntry of trustEntries) {
+      const evidenceType = classifyLookalike(candidate, trustEntry);
+      if (evidenceType) {
+        lookalikes.push({network: trustEntry.network, evidenceType});
+      }
+    }
+    return lookalikes;
+  };
 };

@@ -1,3 +1,4 @@
+import {getChannelInfo} from '../wifi/getChannelInfo';
 import {isProtected, isWeakerMode, pickProfile} from './compareProfiles';
 import {mergeIpSettings, readIpSettings} from './ipBaseline';
 import {hasEvidenceOfRule, isLookalike} from './suspects';
@@ -97,8 +98,13 @@ export const createTrustedNetwork = ({id, ssid, accessPoints, link, now}) => {
   return replaceAccessPoints(network, [...approvedByBssid.values()]);
 };
 
+const listBands = ({band, frequenciesMhz = []}) => [
+  band,
+  ...frequenciesMhz.map(frequencyMhz => getChannelInfo(frequencyMhz).band),
+];
+
 const acceptChanges = (approved, suspect) => ({
-  ...addBand(approved, suspect.band),
+  ...listBands(suspect).reduce(addBand, approved),
   profile: hasEvidenceOfRule(suspect, 'security')
     ? buildApprovedProfile(suspect)
     : approved.profile,

@@ -13,13 +13,13 @@ import {formatCount} from '../../domain/text/numberFormat';
 import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {useNow} from '../../hooks/useNow';
 import {useGetAccessPointsInRangeQuery} from '../../store/evilTwinQueries';
-import {useLiveState} from '../../store/liveSlice';
+import {useRepeatedWifiScan} from '../wifi/useRepeatedWifiScan';
 import TrustCandidateList from './TrustCandidateList';
 
 /** Lets the user confirm the access points of `link`'s network. Other props go to the sheet. */
 const TrustSheet = ({link, onConfirm, onClose, ...sheetProps}) => {
   const now = useNow();
-  const isScanning = useLiveState('wifiScan')?.isScanning ?? false;
+  const {isScanning} = useRepeatedWifiScan();
   const {data: nearbyAccessPoints = [], isFetching} =
     useGetAccessPointsInRangeQuery();
   const [choicesByBssid, setChoicesByBssid] = useState({});

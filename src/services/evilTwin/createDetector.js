@@ -6,7 +6,7 @@ export const createDetector = context => {
   const suspectListeners = new Set();
 
   const runEvaluation = async evaluate => {
-    const {suspectEvents, writeErrors} = await enqueue(async () =>
+    const {suspectEvents, errors} = await enqueue(async () =>
       evaluate(await networkStore.getTrustIndex()),
     );
     // Listeners run outside the queue, so that they can call these services.
@@ -14,8 +14,8 @@ export const createDetector = context => {
       [...suspectListeners].map(async listener => listener(event)),
     );
     await Promise.all(deliveries).catch(reportError);
-    if (writeErrors.length > 0) {
-      throw writeErrors[0];
+    if (errors.length > 0) {
+      throw errors[0];
     }
   };
 

@@ -13,7 +13,7 @@ const isSuccessfulCheck = ({accessPoints, link}, platform) =>
     : Boolean(link?.bssid);
 
 const updateAlarm = async (
-  {alarmStore, networkStore, onWriteError},
+  {alarmStore, networkStore, onError},
   network,
   matches,
 ) => {
@@ -35,32 +35,32 @@ const updateAlarm = async (
         isStored: false,
       };
       alarmStore.retainUnsavedAlarm(network.id, unsavedAlarm);
-      onWriteError(error);
+      onError(error);
       return unsavedAlarm;
     });
   if (incident.escalationId === observationId && additions.length > 0) {
     const [label] = listEvidenceLabels(additions[0].suspect);
     await networkStore
       .saveNetwork(network, {type: 'suspect_found', label})
-      .catch(onWriteError);
+      .catch(onError);
   }
   return {alarm, additions};
 };
 
 /**
  * Compares one observation with the trusted networks, stores the findings and
- * notifies. A failed write never prevents a notification: it is returned in
- * `writeErrors`, and retried with the next observation.
+ * notifies. A failed write or notification prevents no other: it is returned in
+ * `errors`, and retried with a later observation.
  * @param {Map} trustIndex The trusted networks to compare with.
- * @returns {Promise<{suspectEvents: object[], writeErrors: Error[]}>}
+ * @returns {Promise<{suspectEvents: object[], errors: Error[]}>}
  */
 export const evaluateObservation = async (context, observation, trustIndex) => {
   const {platform, clock, alarmStore, stateStore, notifier} = context;
   const suspectEvents = [];
-  const writeErrors = [];
-  const onWriteError = error => writeErrors.push(error);
+  const errors = [];
+  const onError = error => errors.push(error);
   if (trustIndex.size === 0) {
-    return {suspectEvents, writeErrors};
+    return {suspectEvents, errors};
   }
 
   const now = clock.now();
@@ -81,15 +81,16 @@ export const evaluateObservation = async (context, observation, trustIndex) => {
       continue;
     }
     const {alarm, additions} = await updateAlarm(
-      {...context, onWriteError},
+      {...context, onError},
       network,
       matches,
     );
-    const wasNotified = await notifier.notifyIfDue(
-      network,
-      alarm,
-      observation.link,
-    );
+    const wasNotified = await notifier
+      .notifyIfDue(network, alarm, observation.link)
+      .catch(error => {
+        onError(error);
+        return false;
+      });
     for (const addition of additions) {
       suspectEvents.push({
         trustedNetworkId: network.id,
@@ -101,6 +102,6 @@ export const evaluateObservation = async (context, observation, trustIndex) => {
     }
   }
 
-  await stateStore.persistState().catch(onWriteError);
-  return {suspectEvents, writeErrors};
+  await stateStore.persistState().catch(onError);
+  return {suspectEvents, errors};
 };
