@@ -98,7 +98,7 @@ export const trackFrequencies = (previousHistory, rows, linkFrequencyMhz) => {
     previous.sequence.at(-1)?.frequencyMhz !== freshestRow.frequencyMhz;
   const history = {
     sequence: appendToSequence(previous.sequence, freshestRow),
-    overlap: updateOverlap(previous.overlap, rows, freshestRow.seenAt),
+    overlap: updateOverlap(previous.overlap, rows, freshestRow),
     mismatchCount: disagreesWithLink ? previous.mismatchCount + 1 : 0,
   };
   return {

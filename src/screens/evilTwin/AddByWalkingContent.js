@@ -19,10 +19,10 @@ import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {useNow} from '../../hooks/useNow';
 import {useServices} from '../../store/RuntimeProvider';
 import {useCommand} from '../../store/useCommand';
+import ScanProblemNotice from '../wifi/ScanProblemNotice';
 import {useRepeatedWifiScan} from '../wifi/useRepeatedWifiScan';
 import AccessPointChoice from './AccessPointChoice';
 import AlarmNotice from './AlarmNotice';
-import ScanProblemNotice from './ScanProblemNotice';
 import {useAlarm} from './useAlarm';
 
 const SCAN_HINT =

@@ -10,8 +10,8 @@ import ScrollContent from '../../components/ScrollContent';
 import {MINUTE_MS} from '../../domain/time/units';
 import {useGetRecentSignalHistoriesQuery} from '../../store/wifiQueries';
 import SignalChart from '../wifi/SignalChart';
+import ScanProblemNotice from '../wifi/ScanProblemNotice';
 import {useRepeatedWifiScan} from '../wifi/useRepeatedWifiScan';
-import ScanProblemNotice from './ScanProblemNotice';
 import SignalTrendCard from './SignalTrendCard';
 
 const HISTORY_DURATION_MS = 15 * MINUTE_MS;

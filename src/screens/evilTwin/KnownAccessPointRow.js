@@ -4,18 +4,23 @@ import Monospace from '../../components/Monospace';
 import {formatApprovedName} from '../../domain/evilTwin/accessPointLabels';
 import {RECENT_SIGHTING_MS} from '../../domain/evilTwin/trustCandidates';
 import {formatAge} from '../../domain/time/timeFormat';
+import {DAY_MS} from '../../domain/time/units';
 import {formatBand, formatRssi} from '../../domain/wifi/wifiLabels';
-import {useGetLatestAccessPointQuery} from '../../store/wifiQueries';
+import {useGetRecentSignalHistoriesQuery} from '../../store/wifiQueries';
 
 const KnownAccessPointRow = ({accessPoint, now, onPress}) => {
   const {bssid, bands} = accessPoint;
-  const {data: sighting} = useGetLatestAccessPointQuery(bssid);
-  const isOutOfRange = sighting && now - sighting.seenAt > RECENT_SIGHTING_MS;
+  const {data: histories} = useGetRecentSignalHistoriesQuery({
+    bssids: [bssid],
+    durationMs: DAY_MS,
+  });
+  const reading = histories?.[0].at(-1);
+  const isInRange = reading && now - reading.seenAt <= RECENT_SIGHTING_MS;
 
   return (
     <ListRow
       icon="router-wireless"
-      tone={isOutOfRange ? 'neutral' : 'primary'}
+      tone={isInRange ? 'primary' : 'neutral'}
       title={formatApprovedName(accessPoint)}
       subtitle={
         <>
@@ -24,11 +29,11 @@ const KnownAccessPointRow = ({accessPoint, now, onPress}) => {
         </>
       }
       trailing={
-        sighting && (
+        reading && (
           <AppText variant="secondary" color="textMuted">
-            {isOutOfRange
-              ? formatAge(sighting.seenAt, now)
-              : formatRssi(sighting.rssi)}
+            {isInRange
+              ? formatRssi(reading.rssi)
+              : formatAge(reading.seenAt, now)}
           </AppText>
         )
       }
