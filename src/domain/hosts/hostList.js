@@ -1,5 +1,4 @@
-import ipaddr from 'ipaddr.js';
-
+import {parseAddress} from '../network/getSweepRange';
 import {getDeviceType} from '../sweep/deviceTypes';
 import {createSearchMatcher} from '../text/search';
 import {describeOpenPorts, describeVendor, getHostName} from './hostLabels';
@@ -41,13 +40,10 @@ export const HOST_SORT_ORDERS = {
   },
 };
 
-const getAddressValue = ip =>
-  ipaddr.IPv4.parse(ip).octets.reduce((value, octet) => value * 256 + octet);
-
 /** `sortOrder` is a key of `HOST_SORT_ORDERS`. */
 export const sortHosts = (hosts, sortOrder) =>
   hosts
-    .map(host => ({host, addressValue: getAddressValue(host.ip)}))
+    .map(host => ({host, addressValue: parseAddress(host.ip)}))
     .sort((first, second) => first.addressValue - second.addressValue)
     .map(({host}) => host)
     .sort(HOST_SORT_ORDERS[sortOrder].compareHosts);

@@ -50,8 +50,15 @@ const createHost = (ip, {networkId, hasBaseline, seenAt, createHostId}) => ({
   firstSeen: seenAt,
 });
 
+// A sleeping device's Wi-Fi chip answers ARP while its open ports stay silent.
+const isProbablyAsleep = (host, {methods}) =>
+  host.openPorts.length > 0 && methods.every(method => method === 'arp');
+
 // An incomplete port scan proves that ports are open, never that they closed.
-const mergePorts = (host, {openPorts, services, isPortScanComplete}) => {
+const mergePorts = (host, observedHost) => {
+  const {openPorts, services} = observedHost;
+  const isPortScanComplete =
+    observedHost.isPortScanComplete && !isProbablyAsleep(host, observedHost);
   const retainedPorts = isPortScanComplete ? [] : host.openPorts;
   const retainedServices = isPortScanComplete ? [] : host.services;
   return {

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -13,11 +13,7 @@ import {
   getHostName,
 } from '../../domain/hosts/hostLabels';
 import {getDeviceType} from '../../domain/sweep/deviceTypes';
-import {SPACING} from '../../theme/metrics';
 import LastSeenText from './LastSeenText';
-
-// Below this width, in unscaled points, a trailing badge would break the addresses.
-const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
 
 const MAX_LISTED_PORT_COUNT = 6;
 
@@ -49,8 +45,6 @@ const getBadge = ({isRisky, isNew, known, riskScore}) => {
 /** `isLive` marks a host of the running sweep, and `isStale` one that the latest sweep missed. */
 const HostRow = ({host, roles, isLive = false, isStale = false}) => {
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
   const badge = getBadge(host);
 
   const openProfile = () =>
@@ -65,13 +59,21 @@ const HostRow = ({host, roles, isLive = false, isStale = false}) => {
       icon={getDeviceType(host.deviceType).icon}
       tone={host.isRisky ? 'high' : 'primary'}
       title={getHostName(host)}
-      titleBadge={roles !== '' && <Badge tone="primary" label={roles} />}
+      titleBadge={
+        <>
+          {roles !== '' && <Badge tone="primary" label={roles} />}
+          {badge && (
+            <View style={styles.riskBadge}>
+              <Badge {...badge} />
+            </View>
+          )}
+        </>
+      }
       subtitle={
         <>
           <Monospace>{host.ip}</Monospace> · {describeVendor(host)}
         </>
       }
-      trailing={badge && !isNarrow && <Badge {...badge} />}
       onPress={openProfile}>
       {host.mac !== null && (
         <AppText variant="secondary" color="textMuted" isMonospace>
@@ -82,17 +84,13 @@ const HostRow = ({host, roles, isLive = false, isStale = false}) => {
         {describeMethods(host)} · {summarizePorts(host, isLive)}
       </AppText>
       {isStale && <LastSeenText time={host.lastSeen} />}
-      {badge && isNarrow && (
-        <View style={styles.inlineBadge}>
-          <Badge {...badge} />
-        </View>
-      )}
     </ListRow>
   );
 };
 
 const styles = StyleSheet.create({
-  inlineBadge: {alignItems: 'flex-start', marginTop: SPACING.xs},
+  // In the title line, the badge leaves the full width to addresses and ports.
+  riskBadge: {marginLeft: 'auto'},
 });
 
 export default memo(HostRow);

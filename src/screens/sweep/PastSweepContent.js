@@ -30,7 +30,7 @@ const getResultNotice = sweep => {
     title: describeSweepResult(sweep),
     message: sweep.isBaseline
       ? 'Devices that turn up after it count as new.'
-      : 'Compared with the full sweep before it.',
+      : 'Since the previous full sweep.',
   };
 };
 

@@ -35,6 +35,13 @@ it('replaces the ports after a complete port scan', () => {
   });
 });
 
+it('keeps the ports of a host that answers only ARP', () => {
+  expect(mergeHost({methods: ['arp']}, {openPorts: [62078]})).toMatchObject({
+    openPorts: [62078],
+    isPortScanComplete: false,
+  });
+});
+
 it('keeps a vendor that the observation lacks', () => {
   expect(mergeHost({vendor: null}, {vendor: 'Brother'}).vendor).toBe('Brother');
 });
@@ -47,7 +54,7 @@ it('advances lastSeen and keeps firstSeen', () => {
 });
 
 it.each([true, false])(
-  'marks an unmatched host as new if hasBaseline is true (%s)',
+  'sets isNew of an unmatched host to hasBaseline (%s)',
   hasBaseline => {
     const [host] = mergeObservations([buildObservedHost()], [], {
       ...SCAN,

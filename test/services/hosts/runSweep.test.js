@@ -9,6 +9,7 @@ import {
   restartPlatform,
   startServices,
 } from '../../support/createTestServices';
+import {trustCurrentNetwork} from '../../support/createWatchingPhone';
 
 const getObstacleCode = outcome => outcome.skippedChecks[0].obstacle.code;
 
@@ -61,9 +62,7 @@ describe('preconditions', () => {
 
   it('sweeps a trusted network without consent', async () => {
     const {services} = await createTestServices();
-    jest
-      .spyOn(services.evilTwin, 'getLinkTrust')
-      .mockResolvedValue({trustedNetworkId: null, isTrusted: true});
+    await trustCurrentNetwork(services);
 
     expect(await services.sweep.runSweep({trustedOnly: true})).toMatchObject({
       status: 'done',
@@ -206,4 +205,19 @@ describe('failed writes', () => {
       expect(getChangeTypes()).toEqual(['new_device']);
     },
   );
+});
+
+it('lists a sweep that process death interrupted as failed', async () => {
+  const {platform, networkId, runInterruptedSweep} = await createSweepHarness();
+  let restartedPlatform;
+  await runInterruptedSweep(async () => {
+    restartedPlatform = await restartPlatform(platform);
+  });
+
+  const {services} = await startServices(restartedPlatform);
+
+  expect(await services.sweepHistory.getLatestSweep(networkId)).toMatchObject({
+    status: 'failed',
+    isComplete: false,
+  });
 });
