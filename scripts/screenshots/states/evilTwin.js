@@ -46,7 +46,7 @@ const openTrustSheet = chainSteps(
 );
 const openNetwork = chainSteps(
   openTrustedTab,
-  pressButton(/ · (checked|can’t|alarm off)/),
+  pressButton(/ · checked|Can’t warn you/),
 );
 const startWalk = chainSteps(openNetwork, pressButton('Add by walking'));
 
@@ -59,7 +59,7 @@ const recordApproachingTwin = simulate(async ({platform}) => {
     capabilities: '[ESS]',
     frequencyMhz: 2462,
   };
-  for (let minutesAgo = 12; minutesAgo >= 0; minutesAgo--) {
+  for (let minutesAgo = 12; minutesAgo > 0; minutesAgo--) {
     platform.clock.now = () => Date.now() - minutesAgo * 60000;
     if (minutesAgo <= 4) {
       simulator.removeAccessPoint(twin.bssid);
@@ -67,7 +67,8 @@ const recordApproachingTwin = simulate(async ({platform}) => {
     }
     await simulator.emitSystemScan();
   }
-  simulator.updateAccessPoint(twin.bssid, {rssi: -36});
+  platform.clock.now = Date.now;
+  simulator.updateAccessPoint(twin.bssid, {rssi: -42});
 });
 
 const openApproachingTwin = chainSteps(
@@ -161,7 +162,7 @@ export default [
     openTrustSheet,
   ),
   defineState('sheet-large', OFFICE, 'More alerts are likely', openTrustSheet),
-  defineState('sheet-iphone', IPHONE, 'Trust 1 access point', openTrustSheet),
+  defineState('sheet-iphone', IPHONE, 'Trust selected', openTrustSheet),
 
   defineState('tab-empty', CAFE, 'No trusted networks yet', openTrustedTab),
   defineState(

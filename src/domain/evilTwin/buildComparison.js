@@ -2,6 +2,7 @@ import {isSameDay} from 'date-fns/isSameDay';
 
 import {getOui} from '../network/macAddress';
 import {formatDate, formatDuration, formatTime} from '../time/timeFormat';
+import {MINUTE_MS} from '../time/units';
 import {getChannelInfo} from '../wifi/getChannelInfo';
 import {formatBand} from '../wifi/wifiLabels';
 import {formatProfile, formatVendor, revealSsid} from './accessPointLabels';
@@ -64,7 +65,9 @@ export const buildIpRows = (ipBaseline, {ipSettings}) =>
 const buildSeenRow = (reference, {firstSeenAt}, now) =>
   buildRow(
     'Seen',
-    `For ${formatDuration(now - reference.addedAt)}`,
+    now - reference.addedAt < MINUTE_MS
+      ? 'Just added'
+      : `For ${formatDuration(now - reference.addedAt)}`,
     `Since ${isSameDay(firstSeenAt, now) ? formatTime(firstSeenAt) : formatDate(firstSeenAt, now)}`,
   );
 

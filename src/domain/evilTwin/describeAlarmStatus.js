@@ -63,13 +63,22 @@ export const describeLastCheck = (health, now) =>
     ? `checked ${formatAge(health.lastCheckAt, now)}`
     : 'not checked yet';
 
-/** "1 possible copy", "2 ignored" or "No copies found". */
-export const describeSuspectCount = alarm => {
-  if (!alarm) {
-    return 'No copies found';
+const describeSuspectCount = ({status, suspects}) =>
+  status === 'open'
+    ? formatCount(suspects.length, 'possible copy', 'possible copies')
+    : formatCount(suspects.length, 'ignored suspect');
+
+/** One line for a trusted network's row, such as "1 possible copy · checked just now". */
+export const describeNetworkStatus = ({network, alarm, health, now}) => {
+  const suspectText = alarm && describeSuspectCount(alarm);
+  if (!network.evilTwinAlarm || health?.coverage === 'none') {
+    const reason = network.evilTwinAlarm
+      ? COVERAGE_WORDING.none.status
+      : 'Alarm off';
+    return suspectText ? `${reason} · ${suspectText}` : reason;
   }
-  const count = alarm.suspects.length;
-  return alarm.status === 'open'
-    ? formatCount(count, 'possible copy', 'possible copies')
-    : formatCount(count, 'ignored', 'ignored');
+  if (!health?.lastCheckAt) {
+    return suspectText ?? 'Not checked yet';
+  }
+  return `${suspectText ?? 'No copies found'} · ${describeLastCheck(health, now)}`;
 };

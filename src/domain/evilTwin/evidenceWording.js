@@ -80,7 +80,7 @@ export const EVIDENCE_WORDING = {
     assessment: 'Could be a settings change',
     label: 'Changed gateway, DHCP or DNS',
     explanation:
-      'The gateway, DHCP server or DNS is not the one you trusted. Whoever runs these can send you to fake sites.',
+      'The gateway, DHCP server or DNS is not the one you trusted. A false one can send you to fake sites.',
   },
   frequency_mismatch: {
     buildHeadline: name => `You may be on a copy of ${name}`,

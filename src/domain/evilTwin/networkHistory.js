@@ -40,7 +40,7 @@ const EVENT_WORDING = {
   suspect_found: {
     icon: 'alert-outline',
     tone: 'high',
-    buildTitle: ({label}) => `Found: ${label}`,
+    buildTitle: ({label}) => label,
   },
   access_points_added: {
     icon: 'plus-circle-outline',

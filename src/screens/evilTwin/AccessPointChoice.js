@@ -7,8 +7,8 @@ import {
 } from '../../domain/evilTwin/accessPointLabels';
 import {formatBand, formatRssi} from '../../domain/wifi/wifiLabels';
 
-/** An access point that the user may approve. */
-const AccessPointChoice = ({accessPoint, isConnected, value, onChange}) => {
+/** An access point that the user may approve. `badge` is null or `{tone, label}`. */
+const AccessPointChoice = ({accessPoint, badge, value, onChange}) => {
   const {bssid, profile, band, rssi} = accessPoint;
   const facts = [
     formatVendor(bssid),
@@ -20,7 +20,7 @@ const AccessPointChoice = ({accessPoint, isConnected, value, onChange}) => {
   return (
     <CheckboxRow
       title={<Monospace>{bssid}</Monospace>}
-      titleBadge={isConnected && <Badge tone="primary" label="Connected" />}
+      titleBadge={badge && <Badge {...badge} />}
       subtitle={facts.filter(Boolean).join(' · ')}
       value={value}
       onChange={onChange}

@@ -29,10 +29,13 @@ const SCAN_HINT =
   'Pause for half a minute in each room. Android allows about two scans a minute.';
 const ROAMING_HINT =
   'Stay in each room until your iPhone switches to the nearest access point. It shows Picket only the one it has joined.';
+const UNFAMILIAR_BADGE = {tone: 'medium', label: 'Unlike yours'};
 
 // A security conflict or a changed gateway needs the alarm screen's own confirmation.
 const needsReview = suspect =>
   isConflict(suspect) || Boolean(suspect.ipSettings);
+
+const isFamiliar = suspect => suspect.evidenceTypes[0] === 'unknown_match';
 
 const AddByWalkingContent = ({network}) => {
   const navigation = useNavigation();
@@ -50,7 +53,8 @@ const AddByWalkingContent = ({network}) => {
       suspect.lastSeenAt >= startedAt - RECENT_SIGHTING_MS,
   );
   const candidates = sightedSuspects.filter(suspect => !needsReview(suspect));
-  const isSelected = ({bssid}) => choicesByBssid[bssid] ?? true;
+  const isSelected = candidate =>
+    choicesByBssid[candidate.bssid] ?? isFamiliar(candidate);
   const suspects = candidates.filter(isSelected);
 
   const [addAccessPoints, isSaving] = useCommand(async ({trustedNetworks}) => {
@@ -73,7 +77,7 @@ const AddByWalkingContent = ({network}) => {
         <ScanProblemNotice scan={scan} />
       )}
       {candidates.length > 0 && (
-        <SectionHeader title="Untick any that aren’t yours" />
+        <SectionHeader title="Tick the ones that are yours" />
       )}
     </>
   );
@@ -95,6 +99,7 @@ const AddByWalkingContent = ({network}) => {
         renderRow={candidate => (
           <AccessPointChoice
             accessPoint={candidate}
+            badge={isFamiliar(candidate) ? null : UNFAMILIAR_BADGE}
             value={isSelected(candidate)}
             onChange={value =>
               setChoicesByBssid({...choicesByBssid, [candidate.bssid]: value})

@@ -7,6 +7,7 @@ import {
 } from '../../domain/evilTwin/describeSuspect';
 import {findConnectedSuspect} from '../../domain/evilTwin/suspects';
 import {describeFindingStatus} from '../../domain/findings/findingStatus';
+import {formatNumber} from '../../domain/text/numberFormat';
 
 /** The alarm's answer in plain words. `link` is undefined until it has been read. */
 const AlarmVerdict = ({finding, suspect, link, color}) => {
@@ -16,6 +17,7 @@ const AlarmVerdict = ({finding, suspect, link, color}) => {
     findConnectedSuspect([suspect], link) !== undefined,
   );
   const isResolved = finding.status === 'resolved';
+  const suspectCount = finding.evidence.incident.suspects.length;
   const chips = [
     finding.status === 'open'
       ? {icon: 'alert', label: assessment}
@@ -24,6 +26,10 @@ const AlarmVerdict = ({finding, suspect, link, color}) => {
           label: describeFindingStatus(finding),
         },
     !isResolved && link !== undefined && describeConnection(suspect, link),
+    suspectCount > 1 && {
+      icon: 'router-wireless',
+      label: `One of ${formatNumber(suspectCount)} suspects`,
+    },
   ];
 
   return (

@@ -19,8 +19,11 @@ import ComparisonTable from './ComparisonTable';
 
 const SuspectEvidence = ({baseline, suspect}) => {
   const navigation = useNavigation();
-  const canReadSignal = useServices().wifi.canListNetworks();
+  const {wifi} = useServices();
   const now = useNow();
+  // A rogue gateway behind an approved access point has no signal of its own.
+  const canReadSignal =
+    wifi.canListNetworks() && suspect.evidenceTypes[0] !== 'ip_changed';
   const {bssid} = suspect;
   const trustedBssid = findReferenceAccessPoint(baseline, suspect).bssid;
   const isAddressShared = bssid === trustedBssid;

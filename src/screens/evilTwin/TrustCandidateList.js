@@ -2,11 +2,21 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import SectionHeader from '../../components/SectionHeader';
+import {hasOtherVendor} from '../../domain/evilTwin/trustCandidates';
 import {formatNumber} from '../../domain/text/numberFormat';
 import {SPACING} from '../../theme/metrics';
 import AccessPointChoice from './AccessPointChoice';
 
 const COLLAPSED_ROW_COUNT = 5;
+
+const getBadge = (accessPoint, link) => {
+  if (accessPoint.bssid === link.bssid) {
+    return {tone: 'primary', label: 'Connected'};
+  }
+  return hasOtherVendor(accessPoint, link)
+    ? {tone: 'medium', label: 'Other maker'}
+    : null;
+};
 
 /** One group of the trust sheet. A long group shows its first rows until expanded. */
 const TrustCandidateList = ({
@@ -38,7 +48,7 @@ const TrustCandidateList = ({
           <AccessPointChoice
             key={accessPoint.bssid}
             accessPoint={accessPoint}
-            isConnected={accessPoint.bssid === link.bssid}
+            badge={getBadge(accessPoint, link)}
             value={isSelected(accessPoint)}
             onChange={value => onChange(accessPoint, value)}
           />

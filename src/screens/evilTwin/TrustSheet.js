@@ -9,7 +9,7 @@ import {
   explainLikelyAlerts,
   groupTrustCandidates,
 } from '../../domain/evilTwin/trustCandidates';
-import {formatCount} from '../../domain/text/numberFormat';
+import {formatNumber} from '../../domain/text/numberFormat';
 import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {useNow} from '../../hooks/useNow';
 import {useGetAccessPointsInRangeQuery} from '../../store/evilTwinQueries';
@@ -51,11 +51,7 @@ const TrustSheet = ({link, onConfirm, onClose, ...sheetProps}) => {
         <ButtonRow>
           <Button variant="secondary" label="Cancel" onPress={onClose} />
           <Button
-            label={
-              isAwaitingScan
-                ? 'Scanning'
-                : `Trust ${formatCount(accessPoints.length, 'access point')}`
-            }
+            label={isAwaitingScan ? 'Scanning' : 'Trust selected'}
             isLoading={isAwaitingScan}
             disabled={accessPoints.length === 0}
             onPress={() => onConfirm({accessPoints, nearbyAccessPoints})}
@@ -63,8 +59,8 @@ const TrustSheet = ({link, onConfirm, onClose, ...sheetProps}) => {
         </ButtonRow>
       }>
       <AppText color="textMuted">
-        Tick the access points that belong to this network. Picket raises the
-        alarm when any other one uses its name.
+        Tick the access points that belong to it. Picket raises the alarm if any
+        other uses this name.
       </AppText>
       {alertWarning && (
         <Notice
@@ -76,7 +72,7 @@ const TrustSheet = ({link, onConfirm, onClose, ...sheetProps}) => {
       )}
       <TrustCandidateList
         {...listProps}
-        title="Seen in the last 2 minutes"
+        title={`${formatNumber(matching.length)} seen in the last 2 minutes`}
         accessPoints={matching}
       />
       {different.length > 0 && (

@@ -4,8 +4,7 @@ import ListRow from '../../components/ListRow';
 import Toggle from '../../components/Toggle';
 import {
   describeAlarmStatus,
-  describeLastCheck,
-  describeSuspectCount,
+  describeNetworkStatus,
 } from '../../domain/evilTwin/describeAlarmStatus';
 import {getStrongestEvidence} from '../../domain/evilTwin/suspects';
 import {formatSsid} from '../../domain/wifi/wifiLabels';
@@ -13,15 +12,6 @@ import {useNow} from '../../hooks/useNow';
 import {useAlarm} from './useAlarm';
 import {useAlarmHealth} from './useAlarmHealth';
 import {useAlarmToggle} from './useAlarmToggle';
-
-const describeWatchState = (network, health, now) => {
-  if (!network.evilTwinAlarm) {
-    return 'alarm off';
-  }
-  return health?.coverage === 'none'
-    ? 'can’t warn you'
-    : describeLastCheck(health, now);
-};
 
 const getIconProps = (network, alarm, health) => {
   if (alarm?.status === 'open') {
@@ -48,7 +38,7 @@ const TrustedNetworkRow = ({network}) => {
       <ListRow
         {...getIconProps(network, alarm, health)}
         title={name}
-        subtitle={`${describeSuspectCount(alarm)} · ${describeWatchState(network, health, now)}`}
+        subtitle={describeNetworkStatus({network, alarm, health, now})}
         control={
           <Toggle
             label={`Evil-twin alarm for ${name}`}
