@@ -1,3 +1,5 @@
+import {DAY_MS} from '../../../src/domain/time/units';
+
 const LONG_HOST_NAME =
   'conference-room-ceiling-projector-third-floor-east-wing-0042';
 
@@ -15,23 +17,15 @@ const openTools = phone => phone.openTab('Tools');
 const openMonitors = chainSteps(openTools, pressButton(/^Monitors/));
 const openTimeline = chainSteps(openMonitors, pressButton(/^Timeline/));
 
-const trustNetwork = phone =>
-  phone.simulate(async ({platform, services}) => {
-    platform.wifi.simulator.setThrottled(false);
-    await services.wifi.runWifiCheck();
-    const {link} = await services.connection.getConnection();
-    const {ssid} = link;
-    const accessPoints = await services.wifi.getRecentAccessPoints({
-      ssid,
-      since: 0,
-    });
-    await services.trustedNetworks.trustNetwork({
-      ssid,
-      accessPoints: accessPoints.length > 0 ? accessPoints : [link],
-      nearbyAccessPoints: [],
-      link,
-    });
-  });
+const trustNetwork = triggerEvent('Trust the connected network');
+
+const withdrawBackgroundLocation = phone =>
+  phone.simulate(({platform}) =>
+    platform.permissions.simulator.setStatus(
+      'backgroundLocation',
+      'requestable',
+    ),
+  );
 
 const addMonitors = phone =>
   phone.simulate(async ({services}) => {
@@ -82,11 +76,22 @@ const joinOpenNetwork = phone =>
     }),
   );
 
+const closeApp = phone =>
+  phone.simulate(({platform}) => platform.appState.simulator.setActive(false));
+
+const setClockOffset = offsetMs => phone =>
+  phone.simulate(({platform}, offset) => {
+    platform.clock.now = () => Date.now() + offset;
+  }, offsetMs);
+
 const recordChanges = chainSteps(
+  closeApp,
+  setClockOffset(-DAY_MS),
   addLongNamedDevice,
   triggerEvent('A new device joins'),
   triggerEvent('The printer opens Telnet'),
   runSweep,
+  setClockOffset(0),
   changeDns,
   joinOpenNetwork,
 );
@@ -158,6 +163,15 @@ export default [
       openMonitors,
     ),
     expectedText: 'Checks run only while Picket is open.',
+  },
+  {
+    name: 'background-location',
+    prepare: chainSteps(
+      withdrawBackgroundLocation,
+      startWatching,
+      openMonitors,
+    ),
+    expectedText: 'Wi-Fi checks stop after a restart',
   },
   {
     name: 'add',
@@ -251,7 +265,9 @@ export default [
   },
   {
     name: 'home-paused',
-    prepare: chainSteps(startWatching, pauseWatching),
+    prepare: chainSteps(startWatching, pauseWatching, phone =>
+      phone.scrollToText('Guardian is paused'),
+    ),
     expectedText: 'Guardian is paused',
   },
   {

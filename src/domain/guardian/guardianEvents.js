@@ -74,5 +74,5 @@ export const buildOpenNetworkEvent = findingId => ({
   type: 'open_network',
   findingId,
   title: 'You joined open Wi-Fi',
-  detail: 'It has no password, so anyone nearby can join or copy it',
+  detail: 'Anyone nearby can join or copy it',
 });

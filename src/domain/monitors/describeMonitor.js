@@ -1,5 +1,5 @@
 import {formatAge, formatDuration} from '../time/timeFormat';
-import {MINUTE_MS} from '../time/units';
+import {HOUR_MS, MINUTE_MS} from '../time/units';
 import {formatFrequency} from './monitorInterval';
 import {isMonitorOverdue} from './monitorSchedule';
 
@@ -32,10 +32,10 @@ export const getMonitorState = (monitor, {now, isPaused}) => {
 
 /** "in a moment" or "in 12 min". */
 export const formatTimeUntil = (time, now) => {
-  const minutes = Math.round((time - now) / MINUTE_MS);
-  return minutes < 1
-    ? 'in a moment'
-    : `in ${formatDuration(minutes * MINUTE_MS)}`;
+  const remainingMs = time - now;
+  const unitMs = remainingMs < HOUR_MS ? MINUTE_MS : HOUR_MS;
+  const roundedMs = Math.round(remainingMs / unitMs) * unitMs;
+  return roundedMs > 0 ? `in ${formatDuration(roundedMs)}` : 'in a moment';
 };
 
 export const getSkipReason = ({lastOutcome}) =>
@@ -55,7 +55,7 @@ export const describeMonitor = (monitor, {now, isPaused}) => {
     case 'error':
       return `${lastOutcome.status === 'failed' ? 'Failed' : 'Interrupted'} · ${retry}`;
     case 'skipped':
-      return `${getSkipReason(monitor)} · ${retry}`;
+      return getSkipReason(monitor);
     case 'idle':
       return lastRunAt === null
         ? `${frequency} · starts in a moment`

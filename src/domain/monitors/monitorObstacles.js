@@ -13,8 +13,9 @@ export const MONITOR_OBSTACLES = {
     code: 'untrusted_network',
     icon: 'shield-off-outline',
     title: 'This network isn’t trusted',
-    message: 'On its own, Picket looks for devices only on networks you trust.',
-    fix: {label: 'Open Wi-Fi Survey', route: WIFI_ROUTE},
+    message:
+      'On its own, Picket looks for devices only on networks you trust. If this one is yours, trust it in Wi-Fi Survey.',
+    fix: null,
   },
   networkHidden: {
     code: 'network_hidden',

@@ -15,12 +15,20 @@ import {MINUTE_MS, SECOND_MS} from '../time/units';
 
 // A wake-up that comes slightly early must not cost a whole period.
 const DUE_TOLERANCE_MS = 30 * SECOND_MS;
-// The system wakes the app every 15 minutes at best, so a shorter delay is normal.
-const OVERDUE_THRESHOLD_MS = 30 * MINUTE_MS;
+// The system wakes the app every 15 minutes at best, and rarely overnight.
+const MIN_OVERDUE_DELAY_MS = 30 * MINUTE_MS;
+const OVERDUE_INTERVAL_FRACTION = 0.1;
 
 const ERROR_OUTCOME_STATUSES = ['failed', 'cancelled'];
 
 const getIntervalMs = monitor => monitor.intervalMin * MINUTE_MS;
+
+const isExcessiveDelay = (monitor, delayMs) =>
+  delayMs >
+  Math.max(
+    MIN_OVERDUE_DELAY_MS,
+    getIntervalMs(monitor) * OVERDUE_INTERVAL_FRACTION,
+  );
 
 /** A new monitor is due at once. */
 export const createMonitor = ({id, type, intervalMin}, now) => ({
@@ -64,10 +72,10 @@ export const isMonitorDue = (monitor, {now, isTrusted}) => {
 export const isMonitorOverdue = (monitor, now) =>
   monitor.enabled &&
   monitor.status !== 'running' &&
-  now - monitor.nextRunAt > OVERDUE_THRESHOLD_MS;
+  isExcessiveDelay(monitor, now - monitor.nextRunAt);
 
 export const wasLastRunLate = monitor =>
-  monitor.lastDelayMs > OVERDUE_THRESHOLD_MS;
+  isExcessiveDelay(monitor, monitor.lastDelayMs);
 
 /**
  * The next slot counts from this start, so missed slots are never made up for.

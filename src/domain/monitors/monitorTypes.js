@@ -28,7 +28,7 @@ export const MONITOR_TYPES = {
   sweep: {
     icon: 'lan',
     name: 'Network sweep',
-    description: 'Lists the devices on a network you trust',
+    description: 'Finds devices on trusted networks',
     defaultIntervalMin: 60,
     needsWifi: true,
   },

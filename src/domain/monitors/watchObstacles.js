@@ -1,3 +1,4 @@
+import {listAlertObstacles} from '../evilTwin/alarmHealth';
 import {getLocationObstacle, OBSTACLES} from '../system/obstacles';
 import {
   BACKGROUND_OBSTACLES,
@@ -29,8 +30,8 @@ const getGuardianObstacles = facts => [
   facts.watchers.trustedNetworkCount === 0 &&
     facts.hasWifi &&
     MONITOR_OBSTACLES.noTrustedNetwork,
-  facts.areAlertsBlocked && OBSTACLES.notificationsBlocked,
-  !facts.areAlertsEnabled && GUARDIAN_ALERTS_OFF,
+  ...listAlertObstacles({...facts, isAlertEnabled: true}),
+  !facts.areGuardianAlertsEnabled && GUARDIAN_ALERTS_OFF,
 ];
 
 /** Lists what keeps the enabled watchers from running or alerting, the gravest first. */

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
@@ -7,35 +8,51 @@ import {
   getEventRoute,
   GUARDIAN_EVENT_TYPES,
 } from '../../domain/guardian/guardianEventTypes';
-import {formatDateTime} from '../../domain/time/timeFormat';
+import {formatTime} from '../../domain/time/timeFormat';
+import {SPACING} from '../../theme/metrics';
 
-const GuardianEventRow = ({event, now, onDelete}) => {
+const GuardianEventRow = ({event, onDelete}) => {
   const navigation = useNavigation();
   const {icon, tone} = GUARDIAN_EVENT_TYPES[event.type];
   const route = getEventRoute(event);
 
   return (
-    <ListRow
-      icon={icon}
-      tone={tone}
-      title={event.title}
-      subtitle={event.detail}
-      control={
-        <IconButton
-          icon="close"
-          size={20}
-          label={`Delete entry: ${event.title}`}
-          onPress={onDelete}
-        />
-      }
-      onPress={() =>
-        navigation.navigate(route.name, route.params, {pop: true})
-      }>
-      <AppText variant="secondary" color="textMuted">
-        {formatDateTime(event.at, now)} · {event.networkName}
-      </AppText>
-    </ListRow>
+    <>
+      {event.dayHeading !== null && (
+        <AppText
+          role="heading"
+          variant="label"
+          color="primary"
+          style={styles.dayHeading}>
+          {event.dayHeading}
+        </AppText>
+      )}
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={event.title}
+        subtitle={event.detail}
+        control={
+          <IconButton
+            icon="trash-can-outline"
+            size={20}
+            label={`Delete entry: ${event.title}`}
+            onPress={onDelete}
+          />
+        }
+        onPress={() =>
+          navigation.navigate(route.name, route.params, {pop: true})
+        }>
+        <AppText variant="secondary" color="textMuted">
+          {formatTime(event.at)} · {event.networkName}
+        </AppText>
+      </ListRow>
+    </>
   );
 };
+
+const styles = StyleSheet.create({
+  dayHeading: {paddingTop: SPACING.md, paddingHorizontal: SPACING.lg},
+});
 
 export default GuardianEventRow;

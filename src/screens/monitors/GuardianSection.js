@@ -26,7 +26,7 @@ const GuardianSection = ({watchStatus}) => {
           icon={problem ? 'shield-alert-outline' : 'shield-check-outline'}
           tone={isEnabled ? enabledTone : 'neutral'}
           title="Guardian"
-          subtitle={problem ?? 'Alerts you when a network you trust changes'}
+          subtitle={problem ?? 'Alerts you to network changes'}
           value={isEnabled}
           onChange={setEnabled}
         />

@@ -4,6 +4,7 @@ import CardList from '../../components/CardList';
 import QueryView from '../../components/QueryView';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import {addDayHeadings} from '../../domain/guardian/addDayHeadings';
 import {MINUTE_MS} from '../../domain/time/units';
 import {useDeletion} from '../../hooks/useDeletion';
 import {useNow} from '../../hooks/useNow';
@@ -41,15 +42,14 @@ const GuardianTimelineScreen = () => {
 
   return (
     <Screen>
-      <AppHeader title="Guardian" actions={hasEvents ? [clearAction] : []} />
+      <AppHeader title="Timeline" actions={hasEvents ? [clearAction] : []} />
       <QueryView query={eventsQuery}>
         {events => (
           <CardList
-            items={events}
+            items={addDayHeadings(events, now)}
             renderRow={event => (
               <GuardianEventRow
                 event={event}
-                now={now}
                 onDelete={() => confirmDelete(event.id)}
               />
             )}

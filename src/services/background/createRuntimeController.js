@@ -58,8 +58,9 @@ export const createRuntimeController = context => {
       locationStatus: await permissions.checkPermission('location'),
       backgroundLocationStatus:
         await permissions.checkPermission('backgroundLocation'),
-      areAlertsBlocked: await notifications.isCategoryBlocked('guardian'),
-      areAlertsEnabled: isAlertCategoryEnabled(
+      notificationStatus: await permissions.checkPermission('notifications'),
+      isChannelBlocked: await notifications.isCategoryBlocked('guardian'),
+      areGuardianAlertsEnabled: isAlertCategoryEnabled(
         await settings.getSettings(),
         'guardian',
       ),

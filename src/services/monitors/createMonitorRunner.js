@@ -7,7 +7,11 @@ import {
   startRun,
 } from '../../domain/monitors/monitorSchedule';
 import {sortMonitors} from '../../domain/monitors/monitorTypes';
+import {MINUTE_MS} from '../../domain/time/units';
 import {createMonitorChecks} from './createMonitorChecks';
+
+// A monitor whose next slot cannot be stored stays due, and would fail on every timer event.
+const WRITE_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 /** Runs monitors and stores their outcomes. Runs of one monitor never overlap. */
 export const createMonitorRunner = (context, store) => {
@@ -15,6 +19,12 @@ export const createMonitorRunner = (context, store) => {
     context;
   const activeRuns = new Map();
   const enqueueBatch = pLimit(1);
+  let lastWriteErrorAt = -Infinity;
+
+  const handleWriteError = error => {
+    lastWriteErrorAt = clock.now();
+    reportError(error);
+  };
 
   /** A stored "running" with no run in this process was cut off, so it reads as an error. */
   const getMonitors = async () =>
@@ -62,6 +72,9 @@ export const createMonitorRunner = (context, store) => {
   /** Runs due monitors one by one: a Wi-Fi scan would disturb a concurrent sweep. */
   const runDueMonitors = ({signal, wifiOutcome, runnableSince}) =>
     enqueueBatch(async () => {
+      if (Math.abs(clock.now() - lastWriteErrorAt) < WRITE_RETRY_DELAY_MS) {
+        return;
+      }
       const checks = createMonitorChecks(context, {signal, wifiOutcome});
       const {isTrusted} = await connection.getConnection();
       for (const {id} of await getMonitors()) {
@@ -72,11 +85,11 @@ export const createMonitorRunner = (context, store) => {
           isMonitorDue(monitor, {now: clock.now(), isTrusted});
         if (isDue && !signal.aborted) {
           await startOrJoinRun(monitor, {checks, runnableSince}).catch(
-            reportError,
+            handleWriteError,
           );
         }
       }
     });
 
-  return {getMonitors, getMonitor, runMonitor, runDueMonitors};
+  return {getMonitors, runMonitor, runDueMonitors};
 };

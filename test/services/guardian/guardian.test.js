@@ -3,6 +3,7 @@ import {
   buildPrinter,
 } from '../../../dev/fakes/probes/deviceTemplates';
 import {CAPABILITIES} from '../../../dev/fakes/wifi/capabilities';
+import {HOUR_MS} from '../../../src/domain/time/units';
 import {
   createWatchingPhone,
   trustCurrentNetwork,
@@ -45,6 +46,12 @@ const openPrinterPorts = (phone, ports) =>
 const joinOpenNetwork = ({platform}) => {
   platform.wifi.simulator.addAccessPoint(OPEN_ACCESS_POINT);
   return platform.localNetwork.simulator.connectTo(OPEN_ACCESS_POINT.bssid);
+};
+
+const rejoinAfterHours = async ({platform, link}, hours) => {
+  await link.disconnect();
+  platform.clock.advanceBy(hours * HOUR_MS);
+  await link.connectTo(OPEN_ACCESS_POINT.bssid);
 };
 
 describe('device changes', () => {
@@ -240,6 +247,32 @@ describe('open networks', () => {
     expect(restartedPhone.getNotifications('guardian')).toEqual([]);
   });
 
+  it('alerts on Android 11, where the link has no security type', async () => {
+    const phone = await createGuardedPhone();
+    phone.platform.wifi.simulator.addAccessPoint(OPEN_ACCESS_POINT);
+    await phone.platform.wifi.simulator.emitSystemScan();
+
+    await phone.link.updateLink({
+      ...OPEN_ACCESS_POINT,
+      linkId: 'open-link',
+      securityType: 'unknown',
+    });
+
+    expect(phone.getNotifications('guardian')).toHaveLength(1);
+  });
+
+  it.each([
+    ['stays silent on rejoining after 1 hour', 1, 1],
+    ['alerts again on rejoining the next day', 24, 2],
+  ])('%s', async (name, hours, expectedCount) => {
+    const phone = await createGuardedPhone();
+    await joinOpenNetwork(phone);
+
+    await rejoinAfterHours(phone, hours);
+
+    expect(phone.getNotifications('guardian')).toHaveLength(expectedCount);
+  });
+
   it('does not alert again on a network whose finding is ignored', async () => {
     const phone = await createGuardedPhone();
     await joinOpenNetwork(phone);
@@ -249,8 +282,7 @@ describe('open networks', () => {
       status: 'ignored',
     });
 
-    await phone.link.disconnect();
-    await phone.link.connectTo(OPEN_ACCESS_POINT.bssid);
+    await rejoinAfterHours(phone, 24);
 
     expect(phone.getNotifications('guardian')).toHaveLength(1);
   });

@@ -218,6 +218,16 @@ describe('failures', () => {
     ]);
   });
 
+  it('reports a full disk once while the timer keeps firing', async () => {
+    const phone = await createPhoneWithAuditMonitor();
+    phone.platform.keyValueStore.simulator.setWriteError(new Error('ENOSPC'));
+
+    await phone.services.background.runDueMonitors();
+    await phone.services.background.runDueMonitors();
+
+    expect(console.error).toHaveBeenCalledTimes(1);
+  });
+
   it('does not stay running if the outcome cannot be written', async () => {
     const phone = await createPhoneWithAuditMonitor();
     const {finishAudit} = await startPendingRun(phone);
