@@ -17,10 +17,13 @@ export const isIsolated = () =>
  * returns its exit code. It has no route out, and nothing that it starts outlives it.
  */
 export const runIsolated = nodeArguments => {
+  if (process.platform !== 'linux' || process.getuid() !== 0) {
+    console.error('The test LAN needs Linux and root, to create namespaces.');
+    return 1;
+  }
   const {error, status} = spawnSync(
     'unshare',
     [
-      ...(process.getuid() === 0 ? [] : ['--map-root-user']),
       ...['--net', '--mount', '--uts', '--pid', '--mount-proc', '--kill-child'],
       ...['sh', '-c', SETUP_SCRIPT, 'sh', process.execPath, ...nodeArguments],
     ],
@@ -34,7 +37,7 @@ export const runIsolated = nodeArguments => {
     },
   );
   if (error) {
-    console.error(`The test LAN needs Linux and unshare: ${error.message}`);
+    console.error(`Cannot run unshare: ${error.message}`);
   }
   return status ?? 1;
 };
