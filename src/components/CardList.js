@@ -6,7 +6,8 @@ import {RADIUS, SPACING} from '../theme/metrics';
 
 /**
  * A virtualized list drawn as one card. `header` and `footer` scroll with it,
- * and `emptyState` replaces the card while `items` is empty.
+ * and `emptyState` replaces the card while `items` is empty. Other props go to
+ * the `FlatList`.
  */
 const CardList = ({
   items,
@@ -17,7 +18,7 @@ const CardList = ({
   emptyState,
   isRefreshing,
   onRefresh,
-  onEndReached,
+  ...listProps
 }) => {
   const styles = useStyles();
   const scrollProps = useScrollProps({isRefreshing, onRefresh});
@@ -48,7 +49,7 @@ const CardList = ({
       ListEmptyComponent={emptyState}
       initialNumToRender={12}
       windowSize={7}
-      onEndReached={onEndReached}
+      {...listProps}
     />
   );
 };

@@ -2,6 +2,7 @@ import {createAuditAdapters} from './audit/createAuditAdapters';
 import {createBackgroundAdapters} from './background/createBackgroundAdapters';
 import {createCoreAdapters} from './core/createCoreAdapters';
 import {createProbeAdapters} from './probes/createProbeAdapters';
+import {createTrafficAdapters} from './traffic/createTrafficAdapters';
 import {createWifiAdapters} from './wifi/createWifiAdapters';
 
 /**
@@ -14,5 +15,6 @@ export const createNativePlatform = () => ({
   ...createProbeAdapters(),
   ...createAuditAdapters(),
   ...createBackgroundAdapters(),
+  ...createTrafficAdapters(),
   views: {},
 });

@@ -43,4 +43,7 @@ Object.assign(NativeModules, {
       bootTime: 0,
     }),
   },
+  TrafficVpn: {
+    getStatus: async () => ({isRunning: false, privateDnsMode: 'off'}),
+  },
 });
