@@ -5,6 +5,8 @@ import {compilePackage} from '../native/compileNetworkCore';
 
 const JVM_OPTIONS = [
   '--enable-native-access=ALL-UNNAMED',
+  // Lets an entry point wrap a TUN descriptor in a FileDescriptor.
+  '--add-opens=java.base/java.io=ALL-UNNAMED',
   // Its file is named after the PID, which repeats across PID namespaces.
   '-XX:-UsePerfData',
 ];
