@@ -1,140 +1,26 @@
-const CAFE = {scenario: 'cafe'};
-const OFFICE = {scenario: 'office'};
-const IPHONE = {scenario: 'iphone'};
-
-/** Builds a `prepare` function that runs `steps` in order. */
-const chainSteps =
-  (...steps) =>
-  async phone => {
-    for (const step of steps) {
-      await step(phone);
-    }
-  };
-
-const triggerEvent = label => phone => phone.triggerEvent(label);
-const pressButton = name => phone => phone.pressButton(name);
-const scrollToText = text => phone => phone.scrollToText(text);
-const simulate = operation => phone => phone.simulate(operation);
-
-const openTrustedTab = async phone => {
-  await phone.openTab('Wi-Fi');
-  await phone.openTab('Trusted');
-};
-
-const trustNetwork = triggerEvent('Trust the connected network');
-
-// An event in the background raises no banner, which would cover the header.
-const runInBackground = (...steps) =>
-  chainSteps(
-    simulate(({platform}) => platform.appState.simulator.setActive(false)),
-    ...steps,
-    simulate(({platform}) => platform.appState.simulator.setActive(true)),
-  );
-
-const raiseAlarm = (...labels) =>
-  chainSteps(trustNetwork, runInBackground(...labels.map(triggerEvent)));
-
-const openFinding = chainSteps(
-  phone => phone.openTab('Findings'),
-  pressButton(/^Possible evil twin/),
-);
-
-const openAlarm = (...labels) => chainSteps(raiseAlarm(...labels), openFinding);
-const openTrustSheet = chainSteps(
+import {
+  breakAlarm,
+  CAFE,
+  defineState,
+  IPHONE,
+  joinSite,
+  MESH_NODE,
+  OFFICE,
+  OPEN_TWIN,
+  openAlarm,
+  openNetwork,
   openTrustedTab,
-  pressButton('Trust this network'),
-);
-const openNetwork = chainSteps(
-  openTrustedTab,
-  pressButton(/ · checked|Can’t warn you/),
-);
-const startWalk = chainSteps(openNetwork, pressButton('Add by walking'));
-
-// Records 12 minutes of scans, in the last four of which an open twin gets closer.
-const recordApproachingTwin = simulate(async ({platform}) => {
-  const {simulator} = platform.wifi;
-  const twin = {
-    ssid: 'CafeNet',
-    bssid: '02:1a:7e:9c:44:01',
-    capabilities: '[ESS]',
-    frequencyMhz: 2462,
-  };
-  for (let minutesAgo = 12; minutesAgo > 0; minutesAgo--) {
-    platform.clock.now = () => Date.now() - minutesAgo * 60000;
-    if (minutesAgo <= 4) {
-      simulator.removeAccessPoint(twin.bssid);
-      simulator.addAccessPoint({...twin, rssi: -46 - 6 * minutesAgo});
-    }
-    await simulator.emitSystemScan();
-  }
-  platform.clock.now = Date.now;
-  simulator.updateAccessPoint(twin.bssid, {rssi: -42});
-});
-
-const openApproachingTwin = chainSteps(
-  simulate(({platform}) => {
-    platform.clock.now = () => Date.now() - 4 * 3600000;
-  }),
+  openTrustSheet,
+  pressButton,
+  raiseAlarm,
+  scrollToText,
+  simulate,
+  startWalk,
+  triggerEvent,
   trustNetwork,
-  runInBackground(recordApproachingTwin),
-  openFinding,
-);
-
-// Approves one of the 100 access points that share the office's 32-byte name.
-const trustOneOfMany = runInBackground(
-  simulate(async ({platform, services}) => {
-    await platform.wifi.simulator.emitSystemScan();
-    const {accessPoints} = await services.wifi.getLatestSurvey();
-    const row = accessPoints.find(({ssid}) => ssid?.length === 32);
-    await services.trustedNetworks.trustNetwork({
-      ssid: row.ssid,
-      accessPoints: [row],
-      nearbyAccessPoints: accessPoints,
-      link: null,
-    });
-  }),
-);
-
-const turnWifiOff = simulate(({platform}) =>
-  platform.localNetwork.simulator.setWifiEnabled(false),
-);
-
-const breakAlarm = simulate(async ({platform}) => {
-  platform.permissions.simulator.setStatus('notifications', 'blocked');
-  await platform.monitorRuntime.simulator.setBatteryRestricted(true);
-  await platform.monitorRuntime.simulator.pressPause();
-});
-
-const joinSite = site => phone =>
-  phone.simulate(
-    ({platform}, name) => platform.localNetwork.simulator.joinSite(name),
-    site,
-  );
-
-const defineState = (name, query, expectedText, ...steps) => ({
-  name,
-  query,
-  expectedText,
-  prepare: chainSteps(...steps),
-});
-
-const OPEN_TWIN = 'Open twin appears';
-const MESH_NODE = 'Harmless new mesh node';
-
-const VERDICT_STATES = [
-  ['connected', 'Phone joins the open twin', 'You’re connected to it'],
-  ['mismatch', 'Twin with the same security', 'Could be an imitation'],
-  ['sign-in', 'Twin with another sign-in', 'different kind of sign-in'],
-  ['disguised', 'Twin with an invisible character', 'is disguised as'],
-  ['similar', 'Open network with a similar name', 'Look-alike name'],
-  ['clone', 'Cloned address on another channel', 'two channels at once'],
-  ['downgrade', 'Trusted address loses its password', 'has changed'],
-  ['band', 'Trusted address changes band', 'Address on another band'],
-  ['gateway', 'Gateway and DNS are redirected', 'routes your traffic'],
-  ['mesh', MESH_NODE, 'Could be your own'],
-].map(([name, label, expectedText]) =>
-  defineState(`alarm-${name}`, {}, expectedText, openAlarm(label)),
-);
+  trustOneOfMany,
+  turnWifiOff,
+} from '../evilTwinSteps';
 
 export default [
   defineState('home-on', CAFE, 'Evil-twin alarm is on', trustNetwork),
@@ -262,7 +148,7 @@ export default [
   defineState(
     'walk-found',
     {},
-    'Finish and add 2',
+    'Finish and add 1',
     raiseAlarm(MESH_NODE, 'Twin with the same security', OPEN_TWIN),
     startWalk,
   ),
@@ -276,80 +162,16 @@ export default [
   ),
 
   defineState(
-    'alarm-open',
-    CAFE,
-    'Very likely an imitation',
-    openApproachingTwin,
-  ),
-  ...VERDICT_STATES,
-  defineState('alarm-iphone', IPHONE, 'Disconnect now', openAlarm(OPEN_TWIN)),
-  defineState(
-    'alarm-menu',
-    CAFE,
-    'Mark resolved',
-    openAlarm(OPEN_TWIN),
-    pressButton('More actions'),
-  ),
-  defineState(
-    'alarm-ignored',
-    CAFE,
-    'Reopen',
-    openAlarm(OPEN_TWIN),
-    pressButton('More actions'),
-    pressButton(/^Ignore/),
-  ),
-  defineState(
-    'alarm-approve-conflict',
-    CAFE,
-    'Trust it anyway',
-    openAlarm(OPEN_TWIN),
-    pressButton('It’s mine'),
-  ),
-  defineState(
-    'alarm-resolved',
+    'sheet-scanning',
     {},
-    'Reopen',
-    openAlarm(MESH_NODE),
-    pressButton('It’s mine'),
-    pressButton('Trust it'),
+    'Scanning',
+    simulate(({latency}) => latency.pauseAfter(0)),
+    openTrustSheet,
   ),
   defineState(
-    'alarm-long-name',
-    OFFICE,
-    'has a new access point',
-    trustOneOfMany,
-    openFinding,
-  ),
-  defineState(
-    'alarm-many',
-    OFFICE,
-    'other suspects',
-    trustOneOfMany,
-    openFinding,
-    scrollToText('other suspects'),
-  ),
-  defineState(
-    'alarm-approve-many',
-    OFFICE,
-    'Which are yours?',
-    trustOneOfMany,
-    openFinding,
-    pressButton('It’s mine'),
-  ),
-
-  defineState(
-    'signal',
-    CAFE,
-    'Getting stronger',
-    openApproachingTwin,
-    pressButton(/^Find it by signal/),
-  ),
-  defineState(
-    'signal-wifi-off',
-    CAFE,
-    'Wi-Fi is off',
-    openAlarm(OPEN_TWIN),
-    pressButton(/^Find it by signal/),
-    turnWifiOff,
+    'tab-first-run',
+    {permissions: 'unanswered'},
+    'Picket needs location access',
+    openTrustedTab,
   ),
 ];

@@ -72,11 +72,17 @@ const matchIpRule = (linkSighting, trustIndex) => {
   ];
 };
 
-const matchFrequencyRules = ({accessPoints, link}, trustIndex, histories) => {
+const matchFrequencyRules = ({
+  observation,
+  trustIndex,
+  frequencyHistories,
+  now,
+}) => {
+  const {accessPoints, link} = observation;
   const approvedRows = accessPoints.filter(({ssid, bssid}) =>
     trustIndex.get(ssid)?.approvedByBssid.has(bssid),
   );
-  const updatedHistories = {...histories};
+  const histories = removeExpiredHistories(frequencyHistories, now);
   const matches = [];
   for (const [key, rows] of groupBy(approvedRows, getBeaconKey)) {
     const sighting = rows.find(row => row.isNew);
@@ -86,27 +92,17 @@ const matchFrequencyRules = ({accessPoints, link}, trustIndex, histories) => {
     }
     const linkFrequencyMhz =
       link?.bssid === sighting.bssid ? link.frequencyMhz : null;
-    const {history, clonedFrequenciesMhz, isLinkMismatched} = trackFrequencies(
+    const {history, evidence} = trackFrequencies(
       histories[key],
       rows,
       linkFrequencyMhz,
     );
-    const addMatch = (evidenceType, frequenciesMhz) =>
-      matches.push({
-        network,
-        sighting,
-        evidenceType,
-        details: {frequenciesMhz},
-      });
-
-    updatedHistories[key] = history;
-    if (clonedFrequenciesMhz) {
-      addMatch('cloned_bssid', clonedFrequenciesMhz);
-    } else if (isLinkMismatched) {
-      addMatch('frequency_mismatch', [sighting.frequencyMhz, linkFrequencyMhz]);
+    histories[key] = history;
+    if (evidence) {
+      matches.push({network, sighting, ...evidence});
     }
   }
-  return {matches, histories: updatedHistories};
+  return {matches, histories};
 };
 
 /**
@@ -118,21 +114,13 @@ const matchFrequencyRules = ({accessPoints, link}, trustIndex, histories) => {
  * @param {number} options.now
  * @returns {{matchesByNetwork: Map<object, Match[]>, frequencyHistories: object}}
  */
-export const detectSuspects = ({
-  observation,
-  trustIndex,
-  frequencyHistories,
-  now,
-}) => {
+export const detectSuspects = options => {
+  const {observation, trustIndex, now} = options;
   const linkSighting = buildLinkSighting(observation.link, now);
   const sightings = observation.accessPoints
     .filter(row => row.isNew && row.ssid !== null)
     .concat(linkSighting ?? []);
-  const frequencyResult = matchFrequencyRules(
-    observation,
-    trustIndex,
-    removeExpiredHistories(frequencyHistories, now),
-  );
+  const frequencyResult = matchFrequencyRules(options);
   const matches = [
     ...matchBssidRules(sightings, trustIndex),
     ...matchLookalikeRules(sightings, trustIndex),

@@ -81,12 +81,17 @@ const updateOverlap = (overlap, rows, freshestRow) => {
   };
 };
 
+const buildEvidence = (evidenceType, frequenciesMhz) => ({
+  evidenceType,
+  details: {frequenciesMhz},
+});
+
 /**
  * Adds one scan to the history of an approved BSSID.
  * @param {FrequencyHistory | undefined} previousHistory
  * @param {object[]} rows The scan's rows for that BSSID. At least one is new.
  * @param {?number} linkFrequencyMhz Set if the phone is connected to that BSSID.
- * @returns {{history: FrequencyHistory, clonedFrequenciesMhz: ?number[], isLinkMismatched: boolean}}
+ * @returns {{history: FrequencyHistory, evidence: ?{evidenceType: string, details: object}}}
  */
 export const trackFrequencies = (previousHistory, rows, linkFrequencyMhz) => {
   const previous = previousHistory ?? EMPTY_HISTORY;
@@ -101,15 +106,27 @@ export const trackFrequencies = (previousHistory, rows, linkFrequencyMhz) => {
     overlap: updateOverlap(previous.overlap, rows, freshestRow),
     mismatchCount: disagreesWithLink ? previous.mismatchCount + 1 : 0,
   };
-  return {
-    history,
-    clonedFrequenciesMhz:
-      findConcurrentFrequencies(previous.overlap, rows) ??
-      (hasSwitched ? findAlternatingFrequencies(history.sequence) : null),
-    isLinkMismatched: history.mismatchCount >= MISMATCH_SCAN_COUNT,
-  };
+  const clonedFrequenciesMhz =
+    findConcurrentFrequencies(previous.overlap, rows) ??
+    (hasSwitched ? findAlternatingFrequencies(history.sequence) : null);
+
+  if (clonedFrequenciesMhz) {
+    return {
+      history,
+      evidence: buildEvidence('cloned_bssid', clonedFrequenciesMhz),
+    };
+  }
+  if (history.mismatchCount >= MISMATCH_SCAN_COUNT) {
+    const frequenciesMhz = [freshestRow.frequencyMhz, linkFrequencyMhz];
+    return {
+      history,
+      evidence: buildEvidence('frequency_mismatch', frequenciesMhz),
+    };
+  }
+  return {history, evidence: null};
 };
 
+/** Returns a copy of `histories` without those of BSSIDs that left range long ago. */
 export const removeExpiredHistories = (histories, now) =>
   Object.fromEntries(
     Object.entries(histories).filter(

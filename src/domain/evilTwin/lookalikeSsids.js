@@ -20,8 +20,13 @@ const getPrototype = character => {
 };
 
 // Unicode Technical Standard 39, section 4: confusable strings have equal skeletons.
-const buildSkeleton = text =>
-  Array.from(text.normalize('NFKD'), getPrototype).join('');
+const buildSkeleton = text => {
+  let skeleton = '';
+  for (const character of text.normalize('NFKD')) {
+    skeleton += getPrototype(character);
+  }
+  return skeleton;
+};
 
 /** The forms in which `ssid` equals its look-alikes. */
 export const buildSsidForms = ssid => {

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 
 import ActionBar from '../../components/ActionBar';
 import AppHeader from '../../components/AppHeader';
@@ -19,6 +18,7 @@ import AlarmVerdict from './AlarmVerdict';
 import SuspectEvidence from './SuspectEvidence';
 import SuspectRow from './SuspectRow';
 import {useAlarmMenu} from './useAlarmMenu';
+import {useNotificationDismissal} from './useNotificationDismissal';
 import {useSuspectApproval} from './useSuspectApproval';
 
 /**
@@ -51,14 +51,7 @@ const AlarmContent = ({title, finding, suspectKey}) => {
   const [openWifiSettings] = useCommand(({system}) =>
     system.openSettingsPage('wifi'),
   );
-  const [cancelNotification] = useCommand(({evilTwin}) =>
-    evilTwin.cancelNotification(finding.subject),
-  );
-  useEffect(() => {
-    if (status !== 'open') {
-      cancelNotification();
-    }
-  }, [status, cancelNotification]);
+  useNotificationDismissal(finding);
 
   const openSuspect = other =>
     navigation.navigate('EvilTwinAlarm', {

@@ -11,7 +11,7 @@ import {
 } from '../../domain/evilTwin/suspects';
 import {useGetConnectionQuery} from '../../store/wifiQueries';
 
-/** One open alarm, as a notice that leads to its screen. */
+/** One alarm, as a notice that leads to its screen. */
 const AlarmNotice = ({alarm}) => {
   const navigation = useNavigation();
   const {data: connection} = useGetConnectionQuery();
@@ -24,7 +24,12 @@ const AlarmNotice = ({alarm}) => {
     suspect === connectedSuspect,
   );
 
+  const isIgnored = alarm.status === 'ignored';
+
   const getMessage = () => {
+    if (isIgnored) {
+      return 'You ignored this';
+    }
     if (findingId === null) {
       return `${advice} Picket couldn’t save the details. Free up some storage.`;
     }
@@ -41,8 +46,8 @@ const AlarmNotice = ({alarm}) => {
 
   return (
     <Notice
-      tone={getStrongestEvidence(suspects[0]).severity}
-      icon="alert"
+      tone={isIgnored ? 'neutral' : getStrongestEvidence(suspects[0]).severity}
+      icon={isIgnored ? 'eye-off-outline' : 'alert'}
       title={headline}
       message={getMessage()}
       onPress={findingId === null ? undefined : openAlarm}

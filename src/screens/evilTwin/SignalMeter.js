@@ -64,7 +64,7 @@ const SignalMeter = ({signal}) => {
 const styles = StyleSheet.create({
   meter: {
     width: WIDTH,
-    height: HEIGHT,
+    minHeight: HEIGHT,
     alignSelf: 'center',
     alignItems: 'center',
     paddingTop: 72,

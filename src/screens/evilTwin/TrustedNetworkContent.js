@@ -55,7 +55,7 @@ const TrustedNetworkContent = ({network}) => {
       <HeaderExtension>
         <HeaderStats stats={buildStats(network, health, now)} />
       </HeaderExtension>
-      {alarm?.status === 'open' && <AlarmNotice alarm={alarm} />}
+      {alarm && <AlarmNotice alarm={alarm} />}
       <AlarmControls network={network} health={health} />
       <SectionHeader
         title="Known access points"

@@ -1,21 +1,44 @@
+import {useDispatch} from 'react-redux';
+
 import {describeApproval} from '../../domain/evilTwin/describeApproval';
 import {findSimilarSuspects} from '../../domain/evilTwin/suspects';
 import {formatNumber} from '../../domain/text/numberFormat';
 import {useConfirmation} from '../../hooks/useConfirmation';
 import {useOptionSheet} from '../../hooks/useOptionSheet';
+import {setLiveState} from '../../store/liveSlice';
 import {useCommand} from '../../store/useCommand';
+
+const APPROVED_BANNER = {category: 'confirmation', title: 'Trusted'};
+const OUTDATED_BANNER = {
+  category: 'error',
+  title: 'Nothing was trusted',
+  body: 'The evidence has just changed. Have another look first.',
+};
 
 /** "It's mine". Returns modals to render, and `startApproval()` for `suspect`. */
 export const useSuspectApproval = ({finding, suspect, onApproved}) => {
+  const dispatch = useDispatch();
   const [optionSheet, showOptions] = useOptionSheet();
   const [dialog, requestConfirmation] = useConfirmation();
   const {baseline, incident} = finding.evidence;
 
   const [approveSuspects] = useCommand(async ({trustedNetworks}, suspects) => {
-    if (await requestConfirmation(describeApproval(suspects, baseline.ssid))) {
-      await trustedNetworks.approveSuspects({id: finding.subject, suspects});
-      onApproved?.();
+    if (
+      !(await requestConfirmation(describeApproval(suspects, baseline.ssid)))
+    ) {
+      return;
     }
+    const approvedCount = await trustedNetworks.approveSuspects({
+      id: finding.subject,
+      suspects,
+    });
+    dispatch(
+      setLiveState({
+        topic: 'banner',
+        state: approvedCount ? APPROVED_BANNER : OUTDATED_BANNER,
+      }),
+    );
+    onApproved?.();
   });
 
   const startApproval = () => {

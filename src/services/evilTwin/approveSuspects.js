@@ -7,6 +7,7 @@ import {addSuspectsToBaseline} from '../../domain/evilTwin/trustedNetwork';
  * Moves `reviewedSuspects` from a network's finding into its baseline, and resolves
  * the finding if none remain. It skips a suspect that gained evidence since the user
  * reviewed it, and a security conflict that is not approved on its own.
+ * @returns {Promise<number>} How many suspects were approved.
  */
 export const approveSuspects = async (
   {clock, networkStore, alarmStore, notifier},
@@ -21,7 +22,7 @@ export const approveSuspects = async (
     listEvidenceKeys(suspect).every(key => reviewedKeys.has(key));
   const approvedSuspects = suspects.filter(isApprovable);
   if (approvedSuspects.length === 0) {
-    return;
+    return 0;
   }
 
   // The baseline is written first. If the second write fails, the finding stays open.
@@ -44,4 +45,5 @@ export const approveSuspects = async (
     });
   }
   await notifier.cancelNotification(network.id);
+  return approvedSuspects.length;
 };

@@ -18,9 +18,7 @@ export const createTrustedNetworkService = context => {
   const changeNetwork = (id, operation) =>
     enqueue(async () => {
       const network = await networkStore.getNetwork(id);
-      if (network) {
-        await operation(network);
-      }
+      return network && operation(network);
     });
 
   /**

@@ -5,7 +5,11 @@ import {
 } from '../../../src/domain/evilTwin/trustCandidates';
 import {buildAccessPoints} from '../../../src/domain/wifi/accessPoints';
 import {parseLink} from '../../../src/domain/wifi/parseLink';
-import {buildMeshRow, CAFE_ROW} from '../../support/evilTwinHarness';
+import {
+  buildMeshRow,
+  CAFE_ROW,
+  OTHER_VENDOR_ROW,
+} from '../../support/evilTwinHarness';
 
 const {open, wpa, wpa2, wpa2Wpa3, wpa3, wpa2Enterprise} = CAPABILITIES;
 const LINK = parseLink({...CAFE_ROW, securityType: 'psk'});
@@ -55,6 +59,14 @@ describe('groupTrustCandidates', () => {
     const {matching} = groupRows([buildMeshRow(1, {rssi: -30}), CAFE_ROW]);
 
     expect(matching[0].bssid).toBe(CAFE_ROW.bssid);
+  });
+
+  it('lists another vendor before stronger rows of the same one', () => {
+    const derivedRow = {...CAFE_ROW, bssid: '3e:84:6a:1f:20:b5', rssi: -30};
+
+    const {matching} = groupRows([CAFE_ROW, derivedRow, OTHER_VENDOR_ROW]);
+
+    expect(matching[1].bssid).toBe(OTHER_VENDOR_ROW.bssid);
   });
 
   it('offers only the link when no row has its SSID', () => {

@@ -155,3 +155,16 @@ describe('the history', () => {
     expect((await getNetwork()).history).toHaveLength(50);
   });
 });
+
+describe('erasing the stored data', () => {
+  it('leaves no cached network, even if a query ran in between', async () => {
+    const {platform, services, getNetwork} = await trustCafeNet();
+    await services.lifecycle.stopApp();
+    await getNetwork();
+
+    await platform.keyValueStore.clear();
+    await services.lifecycle.startApp();
+
+    expect(await services.trustedNetworks.getTrustedNetworks()).toEqual([]);
+  });
+});

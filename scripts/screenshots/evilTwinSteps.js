@@ -1,0 +1,123 @@
+export const CAFE = {scenario: 'cafe'};
+export const OFFICE = {scenario: 'office'};
+export const IPHONE = {scenario: 'iphone'};
+
+/** Builds a `prepare` function that runs `steps` in order. */
+export const chainSteps =
+  (...steps) =>
+  async phone => {
+    for (const step of steps) {
+      await step(phone);
+    }
+  };
+
+export const triggerEvent = label => phone => phone.triggerEvent(label);
+export const pressButton = name => phone => phone.pressButton(name);
+export const scrollToText = text => phone => phone.scrollToText(text);
+export const simulate = operation => phone => phone.simulate(operation);
+
+export const openTrustedTab = async phone => {
+  await phone.openTab('Wi-Fi');
+  await phone.openTab('Trusted');
+};
+
+export const trustNetwork = triggerEvent('Trust the connected network');
+
+// An event in the background raises no banner, which would cover the header.
+const runInBackground = (...steps) =>
+  chainSteps(
+    simulate(({platform}) => platform.appState.simulator.setActive(false)),
+    ...steps,
+    simulate(({platform}) => platform.appState.simulator.setActive(true)),
+  );
+
+export const raiseAlarm = (...labels) =>
+  chainSteps(trustNetwork, runInBackground(...labels.map(triggerEvent)));
+
+export const openFinding = chainSteps(
+  phone => phone.openTab('Findings'),
+  pressButton(/^Possible evil twin/),
+);
+
+export const openAlarm = (...labels) =>
+  chainSteps(raiseAlarm(...labels), openFinding);
+export const openTrustSheet = chainSteps(
+  openTrustedTab,
+  pressButton('Trust this network'),
+);
+export const openNetwork = chainSteps(
+  openTrustedTab,
+  pressButton(/ · checked|Can’t warn you/),
+);
+export const startWalk = chainSteps(openNetwork, pressButton('Add by walking'));
+
+// Records 12 minutes of scans, in the last four of which an open twin gets closer.
+const recordApproachingTwin = simulate(async ({platform}) => {
+  const {simulator} = platform.wifi;
+  const twin = {
+    ssid: 'CafeNet',
+    bssid: '02:1a:7e:9c:44:01',
+    capabilities: '[ESS]',
+    frequencyMhz: 2462,
+  };
+  for (let minutesAgo = 12; minutesAgo > 0; minutesAgo--) {
+    platform.clock.now = () => Date.now() - minutesAgo * 60000;
+    if (minutesAgo <= 4) {
+      simulator.removeAccessPoint(twin.bssid);
+      simulator.addAccessPoint({...twin, rssi: -46 - 6 * minutesAgo});
+    }
+    await simulator.emitSystemScan();
+  }
+  platform.clock.now = Date.now;
+  simulator.updateAccessPoint(twin.bssid, {rssi: -42});
+});
+
+export const openApproachingTwin = chainSteps(
+  simulate(({platform}) => {
+    platform.clock.now = () => Date.now() - 4 * 3600000;
+  }),
+  trustNetwork,
+  runInBackground(recordApproachingTwin),
+  openFinding,
+);
+
+// Approves one of the 100 access points that share the office's 32-byte name.
+export const trustOneOfMany = runInBackground(
+  simulate(async ({platform, services}) => {
+    await platform.wifi.simulator.emitSystemScan();
+    const {accessPoints} = await services.wifi.getLatestSurvey();
+    const row = accessPoints.find(({ssid}) => ssid?.length === 32);
+    await services.trustedNetworks.trustNetwork({
+      ssid: row.ssid,
+      accessPoints: [row],
+      nearbyAccessPoints: accessPoints,
+      link: null,
+    });
+  }),
+);
+
+export const turnWifiOff = simulate(({platform}) =>
+  platform.localNetwork.simulator.setWifiEnabled(false),
+);
+
+export const breakAlarm = simulate(async ({platform}) => {
+  platform.permissions.simulator.setStatus('notifications', 'blocked');
+  await platform.monitorRuntime.simulator.setBatteryRestricted(true);
+  await platform.monitorRuntime.simulator.pressPause();
+});
+
+export const joinSite = site => phone =>
+  phone.simulate(
+    ({platform}, name) => platform.localNetwork.simulator.joinSite(name),
+    site,
+  );
+
+export const defineState = (name, query, expectedText, ...steps) => ({
+  name,
+  query,
+  expectedText,
+  prepare: chainSteps(...steps),
+});
+
+export const OPEN_TWIN = 'Open twin appears';
+export const MESH_NODE = 'Harmless new mesh node';
