@@ -102,27 +102,14 @@ export const getSignalHistory = (database, {bssid, since}) =>
     [since, bssid, since],
   );
 
-const LATEST_SCAN_ID_WITH_BSSID = `
-  SELECT scanId FROM wifiSurveys CROSS JOIN wifiSightings USING (surveyKey)
-  WHERE beaconKey IN (SELECT beaconKey FROM wifiBeacons WHERE bssid = ?1)
-    AND wifiSurveys.surveyKey <= (SELECT MAX(lastSurveyKey) FROM wifiBeacons WHERE bssid = ?1)
-  ORDER BY wifiSurveys.surveyKey DESC LIMIT 1`;
-
 /** The id of the latest scan that lists `bssid`, or null. */
 export const getLatestScanIdWithBssid = async (database, bssid) => {
-  const [row] = await database.query(LATEST_SCAN_ID_WITH_BSSID, [bssid]);
-  return row?.scanId ?? null;
-};
-
-/** The latest sighting of `bssid`, or null. A named row precedes a hidden one. */
-export const getLatestAccessPoint = async (database, bssid) => {
-  const rows = await database.query(
-    `SELECT ${SIGHTING_COLUMNS} FROM wifiSurveys
-     JOIN wifiSightings USING (surveyKey)
-     JOIN wifiBeacons USING (beaconKey)
-     WHERE scanId = (${LATEST_SCAN_ID_WITH_BSSID}) AND bssid = ?1
-     ORDER BY ssid = '', ageMs LIMIT 1`,
-    [bssid],
+  const [row] = await database.query(
+    `SELECT scanId FROM wifiSurveys CROSS JOIN wifiSightings USING (surveyKey)
+     WHERE beaconKey IN (SELECT beaconKey FROM wifiBeacons WHERE bssid = ?)
+       AND wifiSurveys.surveyKey <= (SELECT MAX(lastSurveyKey) FROM wifiBeacons WHERE bssid = ?)
+     ORDER BY wifiSurveys.surveyKey DESC LIMIT 1`,
+    [bssid, bssid],
   );
-  return parseSightingRows(rows)[0] ?? null;
+  return row?.scanId ?? null;
 };

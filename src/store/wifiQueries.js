@@ -6,7 +6,6 @@ export const {
   useGetSurveyQuery,
   useGetSurveySummariesQuery,
   useGetSurveyWithBssidQuery,
-  useGetLatestAccessPointQuery,
   useGetRecentSignalHistoriesQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -40,10 +39,6 @@ export const {
           ? wifi.getSurvey(surveyId)
           : wifi.getLatestSurveyWithBssid(bssid),
       ),
-      providesTags: ['WifiScan'],
-    }),
-    getLatestAccessPoint: build.query({
-      queryFn: callService(({wifi}, bssid) => wifi.getLatestAccessPoint(bssid)),
       providesTags: ['WifiScan'],
     }),
     getRecentSignalHistories: build.query({

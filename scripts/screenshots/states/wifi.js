@@ -4,6 +4,7 @@ const IPHONE = {scenario: 'iphone'};
 
 const openWifi = phone => phone.openTab('Wi-Fi');
 const openChannels = phone => phone.openTab('Channels');
+const openFindings = phone => phone.openTab('Findings');
 const waitForSurvey = phone => phone.waitForText(/nearby · updated/);
 const pressButton = name => phone => phone.pressButton(name);
 const chooseBand = name => phone => phone.pressByRole('radio', name);
@@ -59,6 +60,18 @@ const buildState = ({steps, ...state}) => ({
 });
 
 export default [
+  {
+    name: 'finding',
+    query: CAFE,
+    steps: [
+      triggerEvent('Set the router to WEP'),
+      openWifi,
+      waitForSurvey,
+      openFindings,
+      pressButton(/broken encryption/),
+    ],
+    expectedText: '3c:84:6a:1f:20:b4',
+  },
   {name: 'twin', query: CAFE, steps: TWIN_STEPS, expectedText: 'Possible twin'},
   {
     name: 'twin-channels',

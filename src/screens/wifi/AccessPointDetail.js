@@ -30,8 +30,8 @@ import {useRepeatedWifiScan} from './useRepeatedWifiScan';
 const buildStats = ({rssi, band, channel}) => [
   {value: formatRssi(rssi), label: `${getSignalLevel(rssi).label} signal`},
   {
-    value: channel === null ? 'No channel' : `Channel ${channel}`,
-    label: formatBand(band),
+    value: formatBand(band),
+    label: `Channel ${channel ?? 'unknown'}`,
   },
 ];
 

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -65,30 +65,42 @@ const AccessPointRow = ({accessPoint, mark, isStale = false, onOpen}) => {
           {formatSsid(ssid)}
         </Text>
       }
-      titleBadge={markBadge && <Badge {...markBadge} />}
-      trailing={
+      titleBadge={
         <>
+          {markBadge && <Badge {...markBadge} />}
           {rssi !== null && (
-            <DetailLine>
+            <DetailLine style={styles.signal}>
               <AppText variant="label">{formatNumber(rssi)}</AppText> dBm
             </DetailLine>
           )}
-          <Badge
-            tone={getSecurityTone(profile, mark)}
-            label={formatShortSecurity(profile)}
-          />
         </>
       }
       accessibilityHint="Long press to copy the address"
       onPress={onOpen && (() => onOpen(accessPoint))}
       onLongPress={() => copyText(bssid)}>
-      <DetailLine isMonospace>{bssid}</DetailLine>
+      <View style={styles.addressLine}>
+        <DetailLine isMonospace>{bssid}</DetailLine>
+        <Badge
+          tone={getSecurityTone(profile, mark)}
+          label={formatShortSecurity(profile)}
+        />
+      </View>
       {details.length > 0 && <DetailLine>{details.join(' · ')}</DetailLine>}
       {isStale && <DetailLine>Last seen at {formatTime(seenAt)}</DetailLine>}
     </ListRow>
   );
 };
 
-const styles = StyleSheet.create({hiddenName: {fontStyle: 'italic'}});
+const styles = StyleSheet.create({
+  hiddenName: {fontStyle: 'italic'},
+  signal: {marginLeft: 'auto'},
+  // With large text the badge wraps, so that the address stays in one piece.
+  addressLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});
 
 export default memo(AccessPointRow);

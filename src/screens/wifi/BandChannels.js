@@ -38,9 +38,13 @@ const BandChannels = ({
     rogueNames: getRogueNames(load),
   }));
   const ownLoad = loads.find(load => load.isOwn);
-  const otherUsedLoads = loads.filter(
-    load => !load.isOwn && load.directCount > 0,
-  );
+  const otherUsedLoads = loads
+    .filter(load => !load.isOwn && load.directCount > 0)
+    .sort(
+      (first, second) =>
+        second.rogueNames.length - first.rogueNames.length ||
+        first.channel - second.channel,
+    );
   const quietestChannel = findQuietestChannel(
     accessPoints,
     band,

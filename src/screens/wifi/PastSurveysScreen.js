@@ -1,8 +1,11 @@
+import {useState} from 'react';
+
 import AppHeader from '../../components/AppHeader';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
+import LoadingState from '../../components/LoadingState';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {formatDateTime} from '../../domain/time/timeFormat';
@@ -17,6 +20,7 @@ const PastSurveysScreen = ({navigation}) => {
   const now = useNow(MINUTE_MS);
   const [limit, raiseLimit] = usePageLimit();
   const surveysQuery = useGetSurveySummariesQuery(limit);
+  const [isDeletingAll, setIsDeletingAll] = useState(false);
 
   const [deleteDialog, confirmDelete] = useDeletion(
     {title: 'Delete this survey?'},
@@ -28,7 +32,10 @@ const PastSurveysScreen = ({navigation}) => {
       message:
         'Signal history goes with them. Your trusted networks and findings stay.',
     },
-    ({wifi}) => wifi.deleteAllSurveys(),
+    ({wifi}) => {
+      setIsDeletingAll(true);
+      return wifi.deleteAllSurveys().finally(() => setIsDeletingAll(false));
+    },
   );
   const deleteAllAction = {
     icon: 'delete-sweep-outline',
@@ -59,22 +66,26 @@ const PastSurveysScreen = ({navigation}) => {
         actions={surveysQuery.data?.length > 0 ? [deleteAllAction] : []}
       />
       <QueryView query={surveysQuery}>
-        {surveys => (
-          <CardList
-            items={surveys}
-            renderRow={renderRow}
-            onEndReached={() => raiseLimit(surveys.length)}
-            emptyState={
-              <EmptyState
-                icon="history"
-                title="No past surveys"
-                message="Each Wi-Fi scan is kept here, so you can look back at what was in range."
-                actionLabel="Back to Wi-Fi Survey"
-                onAction={() => navigation.goBack()}
-              />
-            }
-          />
-        )}
+        {surveys =>
+          isDeletingAll ? (
+            <LoadingState message="Deleting surveys…" />
+          ) : (
+            <CardList
+              items={surveys}
+              renderRow={renderRow}
+              onEndReached={() => raiseLimit(surveys.length)}
+              emptyState={
+                <EmptyState
+                  icon="history"
+                  title="No past surveys"
+                  message="Each Wi-Fi scan is kept here, so you can look back at what was in range."
+                  actionLabel="Back to Wi-Fi Survey"
+                  onAction={() => navigation.goBack()}
+                />
+              }
+            />
+          )
+        }
       </QueryView>
       {deleteDialog}
       {deleteAllDialog}

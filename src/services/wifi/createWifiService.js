@@ -73,8 +73,6 @@ export const createWifiService = context => {
       surveyRepository.getSurveySummaries(database, limit),
     getLatestSurveyWithBssid: bssid =>
       surveyRepository.getLatestSurveyWithBssid(database, bssid),
-    getLatestAccessPoint: bssid =>
-      sightingRepository.getLatestAccessPoint(database, bssid),
     getRecentAccessPoints: filter =>
       sightingRepository.getRecentAccessPoints(database, filter),
     getSignalHistory: filter =>

@@ -29,7 +29,7 @@ describe('the Networks tab', () => {
     await openSurvey();
 
     expect(screen.getByRole('button', {name: /Flat 2B/})).toHaveTextContent(
-      /Flat 2B.*a0:63:91:77:03:c8.*2\.4 GHz · channel 1 · Netgear.*−82 dBm.*WEP/,
+      /Flat 2B.*−82 dBm.*a0:63:91:77:03:c8.*WEP.*2\.4 GHz · channel 1 · Netgear/,
     );
   });
 

@@ -187,7 +187,9 @@ describe('deletion', () => {
       (await services.wifi.getLatestSurvey()).id,
     );
 
-    expect((await services.wifi.getLatestAccessPoint(BSSID)).rssi).toBe(-41);
+    expect(
+      (await services.wifi.getLatestSurveyWithBssid(BSSID)).accessPoints,
+    ).toMatchObject([{rssi: -41}]);
   });
 
   it('removes the access points that only the deleted survey saw', async () => {
