@@ -1,0 +1,105 @@
+import {createFlagger} from '../../domain/traffic/createFlagger';
+import {createFlowTracker} from '../../domain/traffic/createFlowTracker';
+import {getDestinationKey} from '../../domain/traffic/destinations';
+import {PRIVATE_DNS_PORT} from '../../domain/traffic/standardPorts';
+import {
+  markPrivateDns,
+  recordSessionActivity,
+} from '../../storage/captureSessionRepository';
+import {
+  insertConnections,
+  replaceConnection,
+} from '../../storage/connectionRepository';
+import {
+  getKnownDestinations,
+  saveKnownDestinations,
+} from '../../storage/knownDestinationRepository';
+
+/** Names, flags and stores the records of one session. Calls must not overlap. */
+export const createRecorder = (
+  {platform: {trafficVpn}, database, clock},
+  {sessionId, isBaseline},
+) => {
+  const flowTracker = createFlowTracker();
+  const flagger = createFlagger({sessionId, isBaseline});
+  const appLabelsByUid = new Map([[null, null]]);
+
+  const describeConnections = async connections => {
+    for (const {uid} of connections) {
+      if (!appLabelsByUid.has(uid)) {
+        appLabelsByUid.set(uid, await trafficVpn.getAppLabel(uid));
+      }
+    }
+    return connections.map(connection => ({
+      ...connection,
+      appLabel: appLabelsByUid.get(connection.uid),
+      destinationKey: getDestinationKey(connection),
+    }));
+  };
+
+  const applyFlags = async (transaction, connections) => {
+    if (connections.length === 0) {
+      return [];
+    }
+    const knownDestinations = await getKnownDestinations(
+      transaction,
+      connections.map(connection => connection.destinationKey),
+    );
+    await saveKnownDestinations(transaction, {sessionId, connections});
+    return flagger.flagConnections(connections, knownDestinations);
+  };
+
+  const checkPrivateDns = async () => {
+    const {privateDnsMode} = await trafficVpn.getStatus();
+    if (privateDnsMode !== 'off') {
+      await markPrivateDns(database, sessionId);
+    }
+  };
+
+  const storeChanges = async (changes, droppedCount) => {
+    const added = await describeConnections(changes.added);
+    const renamed = await describeConnections(changes.renamed);
+    if (added.length + renamed.length + droppedCount === 0) {
+      return;
+    }
+    await database.runTransaction(async transaction => {
+      const connections = await applyFlags(transaction, added);
+      await insertConnections(transaction, {sessionId, connections});
+      for (const connection of await applyFlags(transaction, renamed)) {
+        await replaceConnection(transaction, {sessionId, connection});
+      }
+      await recordSessionActivity(transaction, {
+        id: sessionId,
+        at: clock.now(),
+        droppedCount,
+      });
+    });
+    // Private DNS can begin mid-session, after a change of network or setting.
+    if (added.some(connection => connection.destPort === PRIVATE_DNS_PORT)) {
+      await checkPrivateDns();
+    }
+  };
+
+  /** Stores one batch. Resolves with `{isEmpty, hasDelayedFlows}`. */
+  const recordBatch = async () => {
+    const {records, droppedCount} = await trafficVpn.takeRecords();
+    records.forEach(flowTracker.addRecord);
+    const changes = flowTracker.takeChanges(clock.now());
+    await storeChanges(changes, droppedCount);
+    return {
+      isEmpty: records.length === 0,
+      hasDelayedFlows: changes.hasDelayedFlows,
+    };
+  };
+
+  /** Stores everything that a closed tunnel left behind. */
+  const recordRemainder = async () => {
+    let batch;
+    do {
+      batch = await recordBatch();
+    } while (!batch.isEmpty);
+    await storeChanges(flowTracker.takeChanges(Infinity), 0);
+  };
+
+  return {sessionId, checkPrivateDns, recordBatch, recordRemainder};
+};

@@ -1,0 +1,87 @@
+import {parseSearchWords} from '../domain/traffic/connectionSearch';
+
+const parseConnectionRow = row => ({
+  ...row,
+  flagged: row.flagged === 1,
+  flagReasons: row.flagReason?.split(',') ?? [],
+});
+
+/** Returns the `sql` condition, with its `parameters`, for the flows of the matching endpoints. */
+const buildFlowCondition = ({sessionId, appLabel, query = ''}) => {
+  const words = parseSearchWords(query);
+  const conditions = [
+    'sessionId = ?',
+    ...words.map(() => 'INSTR(searchText, ?)'),
+  ];
+  const parameters = [sessionId, ...words];
+  if (appLabel !== undefined) {
+    conditions.push('appLabel = ?');
+    parameters.push(appLabel ?? '');
+  }
+  const sql =
+    conditions.length === 1
+      ? conditions[0]
+      : `endpointKey IN (SELECT endpointKey FROM trafficEndpoints WHERE ${conditions.join(' AND ')})`;
+  return {sql, parameters};
+};
+
+/**
+ * Returns a session's connections, newest first.
+ * @param {object} filter
+ * @param {string} filter.sessionId
+ * @param {number} filter.limit
+ * @param {string} [filter.query] Matches the app, names, IP, port and protocol.
+ * @param {?string} [filter.appLabel] Null selects the connections of unknown apps.
+ * @param {boolean} [filter.isFlaggedOnly]
+ * @param {?number} [filter.maxId] Leaves out connections that were stored later.
+ */
+export const getConnections = async (database, filter) => {
+  const {sql, parameters} = buildFlowCondition(filter);
+  const rows = await database.query(
+    `SELECT * FROM connections WHERE id IN (
+       SELECT id FROM trafficFlows
+       WHERE ${sql} AND id <= ? ${filter.isFlaggedOnly ? 'AND flagReason IS NOT NULL' : ''}
+       ORDER BY at DESC, id DESC LIMIT ?
+     ) ORDER BY at DESC, id DESC`,
+    [...parameters, filter.maxId ?? Number.MAX_SAFE_INTEGER, filter.limit],
+  );
+  return rows.map(parseConnectionRow);
+};
+
+/** The connection with its destination's `firstSeenAt` (null once forgotten), or null. */
+export const getConnection = async (database, id) => {
+  const rows = await database.query(
+    `SELECT connections.*, firstSeenAt FROM connections
+     LEFT JOIN knownDestinations USING (destinationKey) WHERE id = ?`,
+    [id],
+  );
+  return rows.map(parseConnectionRow)[0] ?? null;
+};
+
+/** Each app's totals over the connections that match `query`, busiest first. */
+export const getAppTotals = (database, {sessionId, query}) => {
+  const {sql, parameters} = buildFlowCondition({sessionId, query});
+  return database.query(
+    `SELECT NULLIF(appLabel, '') AS appLabel, SUM(connectionCount) AS connectionCount,
+       SUM(flaggedCount) AS flaggedCount, COUNT(DISTINCT destinationKey) AS destinationCount
+     FROM trafficEndpoints WHERE ${sql}
+     GROUP BY trafficEndpoints.appLabel ORDER BY connectionCount DESC, appLabel`,
+    parameters,
+  );
+};
+
+/** Returns `{connectionCount, flaggedCount}` for the `bucketMs` that follow each of `startTimes`. */
+export const countConnectionsByTime = (
+  database,
+  {sessionId, startTimes, bucketMs},
+) =>
+  database.query(
+    `SELECT
+       (SELECT COUNT(*) FROM trafficFlows
+        WHERE sessionId = ?1 AND at >= value AND at < value + ?2) AS connectionCount,
+       (SELECT COUNT(*) FROM trafficFlows
+        WHERE sessionId = ?1 AND at >= value AND at < value + ?2
+          AND flagReason IS NOT NULL) AS flaggedCount
+     FROM json_each(?3)`,
+    [sessionId, bucketMs, JSON.stringify(startTimes)],
+  );
