@@ -28,7 +28,7 @@ export const createRecordBuilder = ({clock, getResolverIp}) => {
       protocol: 'udp',
       destIp: getResolverIp(),
       destPort: 53,
-      uid: APP_UIDS.resolver,
+      uid: APP_UIDS.system,
     });
     const reply = buildDnsReply({
       hostname,

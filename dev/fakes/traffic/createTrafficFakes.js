@@ -6,7 +6,7 @@ import {APP_LABELS} from './sampleTraffic';
 const START_LATENCY_MS = 400;
 const STOP_LATENCY_MS = 50;
 const MAX_QUEUED_RECORDS = 8192;
-const MAX_BATCH_RECORDS = 1024;
+const MAX_BATCH_RECORDS = 512;
 const CELLULAR_RESOLVER_IP = '100.64.0.1';
 
 export const createTrafficFakes = ({
@@ -36,6 +36,7 @@ export const createTrafficFakes = ({
       throw startError ?? new Error('VpnService is not prepared');
     }
     status.isRunning = true;
+    queuedRecords.length = 0;
     // This tunnel replaces any other VPN, and Picket itself is exempt from it.
     if ((await localNetwork.getNetworkState()).isVpnActive) {
       await localNetwork.simulator.setVpnActive(false);

@@ -1,5 +1,4 @@
 export const APP_UIDS = {
-  resolver: 1051,
   system: 1000,
   browser: 10101,
   mail: 10102,
@@ -12,7 +11,6 @@ export const APP_UIDS = {
 };
 
 export const APP_LABELS = {
-  [APP_UIDS.resolver]: 'Android DNS',
   [APP_UIDS.system]: 'Android system',
   [APP_UIDS.browser]: 'Browser',
   [APP_UIDS.mail]: 'Mail',

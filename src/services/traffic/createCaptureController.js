@@ -60,18 +60,18 @@ export const createCaptureController = context => {
 
   const closeSession = async closeReason => {
     if (recorder !== null) {
-      await recorder.recordRemainder();
+      await recorder.flushRecords();
       await storeOutcome(OUTCOMES_BY_CLOSE_REASON[closeReason]);
       setRecorder(null);
     }
   };
 
-  const recordBatch = async () => {
+  const storeRecords = async () => {
     if (recorder === null) {
       return;
     }
     clearTimeout(delayedFlowTimer);
-    const {hasDelayedFlows} = await recorder.recordBatch();
+    const {hasDelayedFlows} = await recorder.storeRecords();
     // Timers stop in the background, where the next batch releases these flows.
     if (platform.appState.isActive()) {
       onRecordsChanged(TRAFFIC_RECORD_TYPES);
@@ -84,7 +84,7 @@ export const createCaptureController = context => {
   // The event repeats while records wait, so a busy queue can skip it.
   const handleRecords = async () => {
     if (enqueue.pendingCount === 0) {
-      await enqueue(closeOnFailure, recordBatch).catch(reportError);
+      await enqueue(closeOnFailure, storeRecords).catch(reportError);
     }
   };
 

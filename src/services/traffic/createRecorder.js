@@ -15,6 +15,9 @@ import {
   saveKnownDestinations,
 } from '../../storage/knownDestinationRepository';
 
+// Bounds one transaction when records arrive as fast as they are taken.
+const MAX_BATCHES_PER_WRITE = 4;
+
 /** Names, flags and stores the records of one session. Calls must not overlap. */
 export const createRecorder = (
   {platform: {trafficVpn}, database, clock},
@@ -80,26 +83,35 @@ export const createRecorder = (
     }
   };
 
-  /** Stores one batch. Resolves with `{isEmpty, hasDelayedFlows}`. */
-  const recordBatch = async () => {
-    const {records, droppedCount} = await trafficVpn.takeRecords();
-    records.forEach(flowTracker.addRecord);
+  const takeBatches = async () => {
+    let droppedCount = 0;
+    for (let index = 0; index < MAX_BATCHES_PER_WRITE; index++) {
+      const batch = await trafficVpn.takeRecords();
+      droppedCount += batch.droppedCount;
+      if (batch.records.length === 0) {
+        return {droppedCount, isDrained: true};
+      }
+      batch.records.forEach(flowTracker.addRecord);
+    }
+    return {droppedCount, isDrained: false};
+  };
+
+  /** Stores the records that wait in the tunnel. Resolves with `{isDrained, hasDelayedFlows}`. */
+  const storeRecords = async () => {
+    const {droppedCount, isDrained} = await takeBatches();
     const changes = flowTracker.takeChanges(clock.now());
     await storeChanges(changes, droppedCount);
-    return {
-      isEmpty: records.length === 0,
-      hasDelayedFlows: changes.hasDelayedFlows,
-    };
+    return {isDrained, hasDelayedFlows: changes.hasDelayedFlows};
   };
 
   /** Stores everything that a closed tunnel left behind. */
-  const recordRemainder = async () => {
-    let batch;
+  const flushRecords = async () => {
+    let result;
     do {
-      batch = await recordBatch();
-    } while (!batch.isEmpty);
+      result = await storeRecords();
+    } while (!result.isDrained);
     await storeChanges(flowTracker.takeChanges(Infinity), 0);
   };
 
-  return {sessionId, checkPrivateDns, recordBatch, recordRemainder};
+  return {sessionId, checkPrivateDns, storeRecords, flushRecords};
 };

@@ -7,16 +7,7 @@ import {
 } from '../../storage/captureSessionRepository';
 import {countKnownDestinations} from '../../storage/knownDestinationRepository';
 
-// A session that ended in a failure leaves its last records in the native queue.
-const discardRecords = async trafficVpn => {
-  let batch;
-  do {
-    batch = await trafficVpn.takeRecords();
-  } while (batch.records.length > 0);
-};
-
 const establishTunnel = async trafficVpn => {
-  await discardRecords(trafficVpn);
   // Android refuses a tunnel with several exception types and no usable cause.
   const [{status}] = await Promise.allSettled([trafficVpn.startTunnel()]);
   return status === 'fulfilled' ? 'running' : 'error';
