@@ -15,6 +15,7 @@ import {createLatencySimulator} from './preview/createLatencySimulator';
 import {loadDisk, persistDisk} from './preview/diskPersistence';
 import {readPreviewOptions} from './preview/previewOptions';
 import SimulatedScreen from './preview/SimulatedScreen';
+import SimulatedVpn from './preview/SimulatedVpn';
 
 const options = readPreviewOptions(window.location.search);
 const latency = createLatencySimulator(options.latencyScale);
@@ -47,6 +48,10 @@ window.simulation = {
 AppRegistry.registerComponent('Picket', () => () => (
   <SimulatedScreen>
     <App runtime={runtime} />
+    <SimulatedVpn
+      trafficVpn={platform.trafficVpn}
+      hasTraffic={options.latencyScale > 0}
+    />
   </SimulatedScreen>
 ));
 AppRegistry.runApplication('Picket', {

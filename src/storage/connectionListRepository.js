@@ -6,8 +6,8 @@ const parseConnectionRow = row => ({
   flagReasons: row.flagReason?.split(',') ?? [],
 });
 
-/** Returns the `sql` condition, with its `parameters`, for the flows of the matching endpoints. */
-const buildFlowCondition = ({sessionId, appLabel, query = ''}) => {
+/** Returns `{sql, parameters}`: a condition that selects the matching endpoints, or their flows. */
+const buildEndpointCondition = ({sessionId, appLabel, query = ''}) => {
   const words = parseSearchWords(query);
   const conditions = [
     'sessionId = ?',
@@ -36,7 +36,7 @@ const buildFlowCondition = ({sessionId, appLabel, query = ''}) => {
  * @param {?number} [filter.maxId] Leaves out connections that were stored later.
  */
 export const getConnections = async (database, filter) => {
-  const {sql, parameters} = buildFlowCondition(filter);
+  const {sql, parameters} = buildEndpointCondition(filter);
   const rows = await database.query(
     `SELECT * FROM connections WHERE id IN (
        SELECT id FROM trafficFlows
@@ -58,9 +58,9 @@ export const getConnection = async (database, id) => {
   return rows.map(parseConnectionRow)[0] ?? null;
 };
 
-/** Each app's totals over the connections that match `query`, busiest first. */
-export const getAppTotals = (database, {sessionId, query}) => {
-  const {sql, parameters} = buildFlowCondition({sessionId, query});
+/** Each app's totals for `{sessionId, query?, appLabel?}`, busiest first. */
+export const getAppTotals = (database, filter) => {
+  const {sql, parameters} = buildEndpointCondition(filter);
   return database.query(
     `SELECT NULLIF(appLabel, '') AS appLabel, SUM(connectionCount) AS connectionCount,
        SUM(flaggedCount) AS flaggedCount, COUNT(DISTINCT destinationKey) AS destinationCount

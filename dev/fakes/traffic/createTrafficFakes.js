@@ -6,7 +6,7 @@ import {APP_LABELS} from './sampleTraffic';
 const START_LATENCY_MS = 400;
 const STOP_LATENCY_MS = 50;
 const MAX_QUEUED_RECORDS = 8192;
-const MAX_BATCH_RECORDS = 512;
+const MAX_BATCH_RECORDS = 1024;
 const CELLULAR_RESOLVER_IP = '100.64.0.1';
 
 export const createTrafficFakes = ({

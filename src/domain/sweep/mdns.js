@@ -1,14 +1,12 @@
-import {decode, encode} from '@dnsquery/dns-packet';
+import {encode} from '@dnsquery/dns-packet';
 import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
 
+import {decodeDnsResponse} from '../network/decodeDnsResponse';
 import {normalizeField} from './normalizeField';
 
 export const MDNS_GROUP = '224.0.0.251';
 export const MDNS_PORT = 5353;
 
-// RFC 1035, section 4.1.
-const SECTION_COUNT_OFFSETS = [4, 6, 8, 10];
-const MIN_ENTRY_LENGTH = 5;
 const INSTANCE_NAME_PATTERN = /^(.+)\.(_[^.]+\._(?:tcp|udp))\.local$/i;
 
 export const getReverseName = ip =>
@@ -20,24 +18,6 @@ export const buildPointerQuery = name =>
 
 export const removeLocalDomain = hostname =>
   normalizeField(hostname?.replace(/\.local\.?$/i, ''));
-
-const decodeRecords = bytes => {
-  // The decoder allocates each section at its declared size.
-  const entryCount = SECTION_COUNT_OFFSETS.reduce(
-    (sum, offset) => sum + bytes[offset] * 256 + bytes[offset + 1],
-    0,
-  );
-  if (entryCount * MIN_ENTRY_LENGTH > bytes.length) {
-    return null;
-  }
-  try {
-    const {type, answers, additionals} = decode(bytes);
-    return type === 'response' ? [...answers, ...additionals] : null;
-  } catch {
-    // The decoder throws a plain Error for every kind of malformed message.
-    return null;
-  }
-};
 
 const parseTxtStrings = strings =>
   Object.fromEntries(
@@ -53,10 +33,11 @@ const parseTxtStrings = strings =>
  * for other devices, so a service that resolves to another address is left out.
  */
 export const parseMdnsResponse = ({sourceIp, bytes}) => {
-  const records = decodeRecords(bytes);
-  if (records === null) {
+  const message = decodeDnsResponse(bytes);
+  if (message === null) {
     return null;
   }
+  const records = [...message.answers, ...message.additionals];
   const findData = (type, name) =>
     records
       .filter(record => record.type === type)

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '../time/units';
 
 export const BUCKET_COUNT = 40;
-const LIVE_BUCKET_MS = 3 * SECOND_MS;
+export const LIVE_BUCKET_MS = 3 * SECOND_MS;
 
 const buildBuckets = (startTime, bucketMs) => ({
   bucketMs,

@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import ArticleRow from '../../components/ArticleRow';
+import HeaderExtension from '../../components/HeaderExtension';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import RowGroup from '../../components/RowGroup';
+import ScrollContent from '../../components/ScrollContent';
+import {formatDay, formatTimeWithSeconds} from '../../domain/time/timeFormat';
+import {
+  FLAGS,
+  formatAppLabel,
+  getConnectionTitle,
+} from '../../domain/traffic/trafficLabels';
+import {useNow} from '../../hooks/useNow';
+import ConnectionDetails from './ConnectionDetails';
+
+const ConnectionContent = ({connection}) => {
+  const navigation = useNavigation();
+  const now = useNow();
+  const {sessionId, at, appLabel, flagged, flagReasons} = connection;
+
+  return (
+    <ScrollContent>
+      <HeaderExtension>
+        <View>
+          <AppText role="heading" variant="headline" color="onHeader">
+            {getConnectionTitle(connection)}
+          </AppText>
+          <AppText color="onHeaderMuted">
+            {formatAppLabel(appLabel)} · {formatDay(at, now)},{' '}
+            {formatTimeWithSeconds(at)}
+          </AppText>
+        </View>
+      </HeaderExtension>
+      {flagReasons.map(reason => {
+        const {icon, label, describeFlag} = FLAGS[reason];
+        return (
+          <Notice
+            key={reason}
+            icon={icon}
+            title={label}
+            message={describeFlag(connection)}
+          />
+        );
+      })}
+      <ConnectionDetails connection={connection} now={now} />
+      <RowGroup>
+        <ListRow
+          icon="apps"
+          title={formatAppLabel(appLabel)}
+          subtitle="All its connections in this session"
+          hasChevron
+          onPress={() =>
+            navigation.navigate(
+              'TrafficApp',
+              {sessionId, appLabel},
+              {pop: true},
+            )
+          }
+        />
+        <ArticleRow articleId={flagged ? 'traffic_flags' : 'traffic_monitor'} />
+      </RowGroup>
+    </ScrollContent>
+  );
+};
+
+export default ConnectionContent;

@@ -1,0 +1,76 @@
+import {useDeferredValue, useState} from 'react';
+
+import AppHeader from '../../components/AppHeader';
+import FilterChips from '../../components/FilterChips';
+import Notice from '../../components/Notice';
+import SearchField from '../../components/SearchField';
+import {formatNumber} from '../../domain/text/numberFormat';
+import {getSessionNotices} from '../../domain/traffic/sessionNotices';
+import AppList from './AppList';
+import ConnectionList from './ConnectionList';
+import NoConnectionsState from './NoConnectionsState';
+import SessionSummary from './SessionSummary';
+
+const buildViewOptions = ({flaggedCount}) => [
+  {value: 'all', label: 'All'},
+  {value: 'flagged', label: `Flagged ${formatNumber(flaggedCount)}`},
+  {value: 'apps', label: 'By app'},
+];
+
+/** The header and lists of one running or finished session. `action` follows Search in the header. */
+const SessionView = ({title, session, action}) => {
+  const [view, setView] = useState('all');
+  const [searchText, setSearchText] = useState(null);
+  const isSearching = searchText !== null;
+  const query = useDeferredValue(searchText?.trim() ?? '');
+
+  const searchAction = isSearching
+    ? {icon: 'close', label: 'Close search', onPress: () => setSearchText(null)}
+    : {
+        icon: 'magnify',
+        label: 'Search connections',
+        onPress: () => setSearchText(''),
+      };
+
+  const header = (
+    <>
+      {!isSearching && <SessionSummary session={session} />}
+      <FilterChips
+        label="Show"
+        options={buildViewOptions(session)}
+        value={view}
+        onChange={setView}
+      />
+      {!isSearching &&
+        getSessionNotices(session).map(notice => (
+          <Notice key={notice.icon} {...notice} />
+        ))}
+    </>
+  );
+  const List = view === 'apps' ? AppList : ConnectionList;
+
+  return (
+    <>
+      <AppHeader title={title} actions={[searchAction, action]}>
+        {isSearching && (
+          <SearchField
+            autoFocus
+            label="Site, app, address or port"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )}
+      </AppHeader>
+      <List
+        session={session}
+        filter={{query, isFlaggedOnly: view === 'flagged'}}
+        header={header}
+        emptyState={
+          <NoConnectionsState session={session} view={view} query={query} />
+        }
+      />
+    </>
+  );
+};
+
+export default SessionView;
