@@ -1,1 +1,5 @@
-export const createQrServices = () => ({});
+import {createLinkService} from '../links/createLinkService';
+
+export const createQrServices = context => ({
+  links: createLinkService(context),
+});
