@@ -1,0 +1,77 @@
+import {BACKGROUND_OBSTACLES} from '../monitors/backgroundObstacles';
+import {MONITOR_OBSTACLES} from '../monitors/monitorObstacles';
+import {OBSTACLES} from '../system/obstacles';
+
+const OPEN_HONEYPOT = {label: 'Open Honeypot', route: {name: 'Honeypot'}};
+
+export const HONEYPOT_OBSTACLES = {
+  wifiMissing: {
+    ...OBSTACLES.wifiMissing,
+    message: 'Decoys wait for other devices on a Wi-Fi network.',
+  },
+  notOnWifi: {
+    ...MONITOR_OBSTACLES.notOnWifi,
+    message: 'Decoys start by themselves when you join a network.',
+  },
+  appClosed: {
+    code: 'app_closed',
+    icon: 'sleep',
+    title: 'Picket was closed',
+    message: 'On an iPhone, decoys listen only while Picket is open.',
+    fix: null,
+  },
+  noDecoys: {
+    code: 'no_decoys',
+    icon: 'beehive-off-outline',
+    title: 'No decoy is on',
+    message: 'Switch on a decoy so that there is something to check.',
+    fix: OPEN_HONEYPOT,
+  },
+  portUnavailable: {
+    code: 'port_unavailable',
+    icon: 'alert-circle-outline',
+    title: 'A decoy couldn’t start',
+    message: 'Another app may be using its port.',
+    fix: OPEN_HONEYPOT,
+  },
+  alertsOff: {
+    code: 'honeypot_alerts_off',
+    icon: 'bell-off-outline',
+    title: 'Honeypot alerts are switched off',
+    message: 'Connections are logged, but you aren’t notified.',
+    fix: {label: 'Open Settings', route: {name: 'Settings'}},
+  },
+  // The permission is granted, so only the system's settings can unblock the channel.
+  channelBlocked: {
+    ...OBSTACLES.notificationsBlocked,
+    fix: {label: 'Notification settings', settingsPage: 'notifications'},
+  },
+};
+
+/** Returns what keeps every decoy closed, or null. */
+export const getListeningObstacle = facts => {
+  if (!facts.hasWifi) {
+    return HONEYPOT_OBSTACLES.wifiMissing;
+  }
+  if (facts.isPaused) {
+    return BACKGROUND_OBSTACLES.paused;
+  }
+  if (facts.os === 'ios' && !facts.isAppActive) {
+    return HONEYPOT_OBSTACLES.appClosed;
+  }
+  return facts.ip === null ? HONEYPOT_OBSTACLES.notOnWifi : null;
+};
+
+/** Lists what keeps the alert of a listening decoy from reaching the user. */
+export const getAlertObstacles = facts =>
+  [
+    facts.os === 'android' &&
+      !facts.isPaused &&
+      !facts.isServiceRunning &&
+      BACKGROUND_OBSTACLES.serviceStopped,
+    facts.areAlertsBlocked &&
+      (facts.notificationStatus === 'granted'
+        ? HONEYPOT_OBSTACLES.channelBlocked
+        : OBSTACLES.notificationsBlocked),
+    !facts.areAlertsEnabled && HONEYPOT_OBSTACLES.alertsOff,
+  ].filter(Boolean);
