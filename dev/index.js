@@ -2,6 +2,7 @@
 import './preview/phone.css';
 
 import {AppRegistry} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
@@ -16,6 +17,9 @@ import {loadDisk, persistDisk} from './preview/diskPersistence';
 import {readPreviewOptions} from './preview/previewOptions';
 import SimulatedScreen from './preview/SimulatedScreen';
 import SimulatedVpn from './preview/SimulatedVpn';
+
+// Phones detach inactive screens by default.
+enableScreens();
 
 const options = readPreviewOptions(window.location.search);
 const latency = createLatencySimulator(options.latencyScale);

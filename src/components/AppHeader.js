@@ -33,7 +33,7 @@ const AppHeader = ({title, actions = [], color = 'header', tabs, children}) => {
           role="heading"
           variant="title"
           color="onHeader"
-          numberOfLines={1}
+          numberOfLines={2}
           style={[styles.title, !hasBackButton && styles.leadingTitle]}>
           {title}
         </AppText>

@@ -23,19 +23,6 @@ const TabBarItem = ({label, icon, openCount, isSelected, onPress}) => {
       style={styles.item}>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon name={icon} color={color} />
-        {openCount > 0 && (
-          <View style={styles.count}>
-            <AppText
-              variant="captionStrong"
-              color="onPrimary"
-              allowFontScaling={false}
-              isCentered>
-              {openCount > MAX_DISPLAYED_COUNT
-                ? `${MAX_DISPLAYED_COUNT}+`
-                : openCount}
-            </AppText>
-          </View>
-        )}
       </View>
       <AppText
         variant={isSelected ? 'captionStrong' : 'caption'}
@@ -44,6 +31,19 @@ const TabBarItem = ({label, icon, openCount, isSelected, onPress}) => {
         maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
+      {openCount > 0 && (
+        <View style={styles.count}>
+          <AppText
+            variant="captionStrong"
+            color="onPrimary"
+            allowFontScaling={false}
+            isCentered>
+            {openCount > MAX_DISPLAYED_COUNT
+              ? `${MAX_DISPLAYED_COUNT}+`
+              : openCount}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 };
@@ -61,8 +61,8 @@ const useStyles = createThemedStyles(palette => ({
   selectedIndicator: {backgroundColor: palette.primaryTint},
   count: {
     position: 'absolute',
-    top: -1,
-    right: 4,
+    top: 5,
+    left: '54%',
     minWidth: 16,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
