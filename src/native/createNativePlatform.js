@@ -1,6 +1,7 @@
 import {createAuditAdapters} from './audit/createAuditAdapters';
 import {createBackgroundAdapters} from './background/createBackgroundAdapters';
 import {createCoreAdapters} from './core/createCoreAdapters';
+import {createHoneypotAdapters} from './honeypot/createHoneypotAdapters';
 import {createProbeAdapters} from './probes/createProbeAdapters';
 import {createTrafficAdapters} from './traffic/createTrafficAdapters';
 import {createWifiAdapters} from './wifi/createWifiAdapters';
@@ -16,5 +17,6 @@ export const createNativePlatform = () => ({
   ...createAuditAdapters(),
   ...createBackgroundAdapters(),
   ...createTrafficAdapters(),
+  ...createHoneypotAdapters(),
   views: {},
 });

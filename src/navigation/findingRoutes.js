@@ -27,10 +27,10 @@ const SOURCE_LINKS = {
     label: 'Open Device Audit',
     route: {name: 'DeviceAudit'},
   }),
-  honeypot: () => ({
+  honeypot: finding => ({
     icon: 'beehive-outline',
     label: 'Open the honeypot log',
-    route: {name: 'Honeypot'},
+    route: {name: 'HoneypotLog', params: {sourceKey: finding.subject}},
   }),
   portal: () => ({
     icon: 'login-variant',

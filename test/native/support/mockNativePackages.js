@@ -24,6 +24,10 @@ jest.mock(
 jest.mock('react-native-share', () => ({}));
 
 Object.assign(NativeModules, {
+  Honeypot: {
+    setAddresses: async () => [],
+    takeBatch: async () => ({connections: [], previews: {}}),
+  },
   LocalNetwork: {
     getNetworkState: async () => ({
       isWifiEnabled: false,
