@@ -1,0 +1,43 @@
+/** The wording of each verdict. `label` fits a list row or a tool card. */
+export const VERDICTS = {
+  no_portal: {
+    tone: 'pass',
+    icon: 'check-circle-outline',
+    label: 'No portal',
+    headline: 'No portal',
+  },
+  unknown: {
+    tone: 'neutral',
+    icon: 'help-circle-outline',
+    label: 'Couldn’t tell',
+    headline: 'Couldn’t tell',
+  },
+  incomplete: {
+    tone: 'medium',
+    icon: 'progress-question',
+    label: 'Page not reached',
+    headline: 'Couldn’t reach the page',
+    advice: 'This network has a portal, but its sign-in page wasn’t checked.',
+  },
+  encrypted: {
+    tone: 'pass',
+    icon: 'lock-check-outline',
+    label: 'Encrypted sign-in',
+    headline: 'Sign-in is encrypted',
+    advice: 'Portal found. Make sure the site is one you expect here.',
+  },
+  caution: {
+    tone: 'medium',
+    icon: 'alert-outline',
+    label: 'Sign in with care',
+    headline: 'Sign in with care',
+    advice: 'Portal found. Type nothing that you want to keep private.',
+  },
+  unsafe: {
+    tone: 'high',
+    icon: 'alert-octagon-outline',
+    label: 'Unsafe sign-in',
+    headline: 'Don’t sign in here',
+    advice: 'Portal found. Someone else could read what you type.',
+  },
+};
