@@ -1,3 +1,4 @@
+import {SEVERITIES} from '../findings/severity';
 import {escapeUntrustedText} from '../text/untrustedText';
 import {describeLink, formatHost} from './describeLink';
 
@@ -9,8 +10,6 @@ import {describeLink, formatHost} from './describeLink';
  * @property {string} title
  * @property {string} message
  */
-
-const SEVERITY_RANKS = {high: 0, medium: 1, low: 2};
 
 const describeNotHttps = link =>
   link.scheme === 'http'
@@ -90,7 +89,7 @@ const WARNING_DESCRIBERS = {
 export const sortWarnings = warnings =>
   [...warnings].sort(
     (first, second) =>
-      SEVERITY_RANKS[first.severity] - SEVERITY_RANKS[second.severity],
+      SEVERITIES.indexOf(first.severity) - SEVERITIES.indexOf(second.severity),
   );
 
 /**

@@ -1,0 +1,58 @@
+import {SECRET_MASK} from '../links/redactLinks';
+import {buildTextPayload, buildWifiPayload} from './buildPayload';
+import {getFieldValues, parseFields} from './fields';
+
+// "WiFi: ask at the desk" is a sentence, not a network configuration.
+const WIFI_PREFIX_PATTERN = /WIFI:(?!\s)|WIFI:\s+[A-Z]:/i;
+
+const OPEN_AUTHENTICATION_TYPES = ['', 'NOPASS', 'NONE', 'OPEN'];
+
+// Any other field is the password, or the rest of one with an unescaped ";".
+const PUBLIC_KEYS = ['S', 'T', 'H', 'R', 'E', 'PH2', 'A', 'I', 'K'];
+
+// Quotes mark a value that would otherwise be read as hexadecimal.
+const QUOTED_HEX_PATTERN = /^"([\da-f]+)"$/i;
+
+const normalizeAuthentication = (value = '') => {
+  const type = value.trim().toUpperCase();
+  return OPEN_AUTHENTICATION_TYPES.includes(type) ? 'nopass' : type;
+};
+
+export const isWifiText = text =>
+  text.trimStart().search(WIFI_PREFIX_PATTERN) === 0;
+
+/** Parses "WIFI:T:WPA;S:name;P:password;;" into a `Payload`. */
+export const parseWifiText = text => {
+  const fields = parseFields(text);
+  const getValue = key =>
+    getFieldValues(fields, key)[0]?.replace(QUOTED_HEX_PATTERN, '$1');
+
+  const ssid = getValue('S');
+  if (ssid === undefined) {
+    return buildTextPayload(text, ['invalid_wifi']);
+  }
+  return buildWifiPayload({
+    ssid,
+    authentication: normalizeAuthentication(getValue('T')),
+    password: getValue('P') ?? null,
+    hidden: getValue('H')?.trim().toLowerCase() === 'true',
+  });
+};
+
+const isSecretField = ({key, value}) =>
+  !PUBLIC_KEYS.includes(key) && value.trim() !== '';
+
+const maskField = ({key}) => (key === 'P' ? `P:${SECRET_MASK}` : SECRET_MASK);
+
+/** Masks the password of a Wi-Fi configuration anywhere in `text`, valid or not. */
+export const redactWifiText = text => {
+  const startIndex = text.search(WIFI_PREFIX_PATTERN);
+  const fields = startIndex === -1 ? [] : parseFields(text.slice(startIndex));
+  if (!fields.some(isSecretField)) {
+    return text;
+  }
+  const sources = fields.map(field =>
+    isSecretField(field) ? maskField(field) : field.source,
+  );
+  return `${text.slice(0, startIndex)}WIFI:${sources.join(';')};;`;
+};

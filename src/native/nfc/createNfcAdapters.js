@@ -1,0 +1,3 @@
+import {createNfcReader} from './createNfcReader';
+
+export const createNfcAdapters = () => ({nfc: createNfcReader()});
