@@ -5,7 +5,12 @@ import {useCheckPermissionQuery} from '../store/systemQueries';
 import EmptyState from './EmptyState';
 
 /** An obstacle (see domain/system/obstacles.js) in place of a screen's content. */
-const ObstacleState = ({obstacle, onGranted, children}) => {
+const ObstacleState = ({
+  obstacle,
+  tone = obstacle.fix ? 'medium' : 'neutral',
+  onGranted,
+  children,
+}) => {
   const [dialog, applyFix] = useObstacleFix(onGranted);
   const {icon, title, message, fix} = obstacle;
   const {currentData: permissionStatus} = useCheckPermissionQuery(
@@ -15,7 +20,7 @@ const ObstacleState = ({obstacle, onGranted, children}) => {
   return (
     <EmptyState
       icon={icon}
-      tone={fix ? 'medium' : 'neutral'}
+      tone={tone}
       title={title}
       message={message}
       actionLabel={

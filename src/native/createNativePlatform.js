@@ -2,7 +2,9 @@ import {createAuditAdapters} from './audit/createAuditAdapters';
 import {createBackgroundAdapters} from './background/createBackgroundAdapters';
 import {createCoreAdapters} from './core/createCoreAdapters';
 import {createHoneypotAdapters} from './honeypot/createHoneypotAdapters';
+import {createNfcAdapters} from './nfc/createNfcAdapters';
 import {createProbeAdapters} from './probes/createProbeAdapters';
+import CameraView from './qr/CameraView';
 import {createTrafficAdapters} from './traffic/createTrafficAdapters';
 import {createWifiAdapters} from './wifi/createWifiAdapters';
 
@@ -18,5 +20,6 @@ export const createNativePlatform = () => ({
   ...createBackgroundAdapters(),
   ...createTrafficAdapters(),
   ...createHoneypotAdapters(),
-  views: {},
+  ...createNfcAdapters(),
+  views: {CameraView},
 });

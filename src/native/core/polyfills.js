@@ -1,5 +1,5 @@
 // Installs the globals that Hermes lacks and libraries expect.
-import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {install as installCrypto} from 'react-native-quick-crypto';
 
 // fontkit decodes UTF-16 and single-byte encodings.

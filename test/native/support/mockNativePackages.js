@@ -13,6 +13,12 @@ jest.mock('react-native-device-info', () => ({
   ...require('react-native-device-info/jest/react-native-device-info-mock'),
   getSystemAvailableFeatures: async () => ['android.hardware.wifi'],
 }));
+jest.mock('react-native-nfc-manager', () => ({
+  __esModule: true,
+  default: {setEventListener: jest.fn()},
+  NfcAdapter: {},
+  NfcEvents: {},
+}));
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
@@ -22,6 +28,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-vision-camera', () => ({}));
 
 Object.assign(NativeModules, {
   Honeypot: {
