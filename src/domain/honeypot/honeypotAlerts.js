@@ -8,7 +8,7 @@ export const ALERT_WINDOW_MS = HOUR_MS;
 // Android limits an app's active notifications, and an evil-twin alarm must still fit.
 export const MAX_ALERTS_PER_WINDOW = 10;
 
-const COMMON_FIELDS = {category: 'honeypot', route: {name: 'HoneypotLog'}};
+const COMMON_FIELDS = {category: 'honeypot', isAudible: true};
 
 /** A source alerts when its finding opens, and when it returns after `ALERT_WINDOW_MS` without a connection. */
 export const shouldAlert = ({storedFinding, detection}, now) => {
@@ -31,7 +31,7 @@ export const buildSourceAlert = (source, alertCount) => {
       id: 'honeypot:overflow',
       title: 'Many devices are probing this phone',
       body: 'Picket keeps logging them, without an alert for each one.',
-      isAudible: true,
+      route: {name: 'HoneypotLog'},
     };
   }
   return {
@@ -39,6 +39,6 @@ export const buildSourceAlert = (source, alertCount) => {
     id: `honeypot:${getSourceKey(source)}`,
     title: `${source.host ? getSourceName(source) : 'A device'} probed this phone`,
     body: `${source.remoteIp} connected to decoy ${formatPorts(source.ports)}.`,
-    isAudible: true,
+    route: {name: 'HoneypotLog', params: {sourceKey: getSourceKey(source)}},
   };
 };

@@ -45,7 +45,7 @@ export const createEventHandlers = (context, {runtime, syncRuntime}) => {
       syncListeners,
       runScheduledChecks,
     ),
-    periodic: chainSteps(syncRuntime, runScheduledChecks, () =>
+    periodic: chainSteps(syncRuntime, syncListeners, runScheduledChecks, () =>
       retention.purgeIfDue(),
     ),
     link_changed: chainSteps(refreshConnection, runDueMonitors),

@@ -1,0 +1,208 @@
+const LONG_HOST_NAME =
+  'conference-room-ceiling-projector-third-floor-east-wing-0042';
+
+const pressButton = name => phone => phone.pressButton(name);
+const triggerEvent = label => phone => phone.triggerEvent(label);
+const openTools = phone => phone.openTab('Tools');
+
+const addDecoys = ports => phone =>
+  phone.simulate(
+    ({services}, portTexts) =>
+      Promise.all(portTexts.map(services.honeypot.addDecoy)),
+    ports,
+  );
+
+const disableFirstDecoy = phone =>
+  phone.simulate(async ({services: {honeypot}}) => {
+    const [{id}] = (await honeypot.getStatus()).decoys;
+    await honeypot.setDecoyEnabled({id, isEnabled: false});
+  });
+
+const runSweep = phone =>
+  phone.simulate(async ({services: {connection, sweep}}) => {
+    await sweep.grantConsent((await connection.getConnection()).networkId);
+    await sweep.runSweep();
+  });
+
+const renameSource = phone =>
+  phone.simulate(async ({services: {honeypot, hosts}}, label) => {
+    const {host} = (await honeypot.getSources(3)).find(source => source.host);
+    await hosts.renameHost({id: host.id, label});
+  }, LONG_HOST_NAME);
+
+const setAppActive = isActive => phone =>
+  phone.simulate(
+    ({platform}, value) => platform.appState.simulator.setActive(value),
+    isActive,
+  );
+
+const refusePort2323 = phone =>
+  phone.simulate(({platform}) =>
+    platform.honeypot.simulator.setBindFailure(2323, 'failed'),
+  );
+
+const disableAlerts = phone =>
+  phone.simulate(({services}) =>
+    services.settings.updateSettings({notifyHoneypot: false}),
+  );
+
+const requestPage = triggerEvent('A device requests a page from a decoy');
+
+const OPEN = [openTools, pressButton(/^Honeypot/)];
+const ADD_DECOYS = addDecoys(['8080', '8081']);
+const LISTEN = [ADD_DECOYS, ...OPEN];
+// In the background no banner covers the screen.
+const CONNECT = [
+  ADD_DECOYS,
+  runSweep,
+  setAppActive(false),
+  triggerEvent('A device connects 10,000 times'),
+  triggerEvent('A stranger scans every decoy'),
+  requestPage,
+  setAppActive(true),
+  ...OPEN,
+];
+const OPEN_LOG = [...CONNECT, pressButton('Full log')];
+const OPEN_EVENT = [...OPEN_LOG, pressButton(/GET \/admin/)];
+
+const typePort = portText => [
+  ...LISTEN,
+  pressButton(/^Add port$/),
+  phone => phone.typeText('Port number', portText),
+];
+const submitPort = portText => [
+  ...typePort(portText),
+  pressButton('Add decoy'),
+];
+
+const buildState = (name, steps, expectedText, query) => ({
+  name,
+  query,
+  expectedText,
+  prepare: async phone => {
+    for (const step of steps) {
+      await step(phone);
+    }
+  },
+});
+
+export default [
+  buildState('first-use', OPEN, 'Choose your first decoy'),
+  buildState(
+    'permission',
+    [...OPEN, pressButton(/^Add Port 8080/)],
+    'Allow alerts',
+    {permissions: 'unanswered'},
+  ),
+  buildState('listening', LISTEN, 'No connections logged'),
+  buildState('alert', [...LISTEN, requestPage], 'A device probed this phone'),
+  buildState('connections', CONNECT, 'Who connected'),
+  buildState('long-names', [...CONNECT, renameSource], LONG_HOST_NAME, {
+    scenario: 'office',
+  }),
+  buildState(
+    'port-busy',
+    [
+      triggerEvent('Another app takes port 5900'),
+      refusePort2323,
+      addDecoys(['2222', '2323', '5900']),
+      disableFirstDecoy,
+      ...LISTEN,
+    ],
+    'Port busy',
+  ),
+  buildState(
+    'off',
+    [addDecoys(['8080']), disableFirstDecoy, ...OPEN],
+    'Your decoys',
+  ),
+  buildState(
+    'paused',
+    [...LISTEN, triggerEvent('Pause from the notification')],
+    'Waiting',
+  ),
+  buildState('off-wifi', LISTEN, 'Waiting', {scenario: 'airplane'}),
+  buildState(
+    'service-stopped',
+    [...LISTEN, triggerEvent('The system stops the service')],
+    'Only while Picket is open',
+  ),
+  buildState('notifications-blocked', LISTEN, 'Notifications are blocked', {
+    scenario: 'denied',
+  }),
+  buildState(
+    'alerts-off',
+    [...LISTEN, disableAlerts],
+    /alerts are switched off/,
+  ),
+  buildState('iphone', LISTEN, 'Keep Picket open', {scenario: 'iphone'}),
+  buildState('no-hardware', OPEN, /^Decoys wait for/, {
+    scenario: 'no-hardware',
+  }),
+  buildState('add', [...LISTEN, pressButton(/^Add port$/)], 'Add a decoy'),
+  buildState('add-range', submitPort('80'), /^Choose a port/),
+  buildState('add-not-a-number', submitPort('ssh'), /whole number/),
+  buildState('add-duplicate', submitPort('8081'), /already a decoy/),
+  buildState(
+    'add-storage-full',
+    [
+      ...typePort('9000'),
+      triggerEvent('Fill the storage'),
+      pressButton('Add decoy'),
+    ],
+    /^Couldn’t save/,
+  ),
+  buildState('menu', [...LISTEN, pressButton(/^Port 8081/)], 'Copy address'),
+  buildState(
+    'delete-decoy',
+    [...LISTEN, pressButton(/^Port 8081/), pressButton('Delete decoy')],
+    'Delete this decoy?',
+  ),
+  buildState('log', OPEN_LOG, /GET \/admin/),
+  buildState(
+    'log-filtered',
+    [...CONNECT, pressButton(/^192.168.4.252/)],
+    '9,985 times',
+  ),
+  buildState('log-long-names', [...OPEN_LOG, renameSource], LONG_HOST_NAME, {
+    scenario: 'office',
+  }),
+  buildState(
+    'log-empty',
+    [...LISTEN, pressButton(/^No connections/)],
+    'http://192.168.4.105:8080',
+  ),
+  buildState(
+    'log-not-listening',
+    [...LISTEN, pressButton(/^No connections/)],
+    'See your decoys',
+    {scenario: 'airplane'},
+  ),
+  buildState(
+    'log-clear',
+    [...OPEN_LOG, pressButton('Clear log')],
+    'Clear the whole log?',
+  ),
+  buildState('event', OPEN_EVENT, 'It asked for a web page'),
+  buildState(
+    'event-silent',
+    [...OPEN_LOG, pressButton(/Sent nothing/)],
+    /^Sweep the network/,
+  ),
+  buildState(
+    'event-burst',
+    [...OPEN_LOG, pressButton(/9,985 times/)],
+    /in one burst/,
+  ),
+  buildState(
+    'event-delete',
+    [...OPEN_EVENT, pressButton('Delete entry')],
+    'Delete this entry?',
+  ),
+  buildState(
+    'finding',
+    [...OPEN_EVENT, pressButton(/^See the finding/)],
+    'Decoy ports',
+  ),
+  buildState('tool-card', [ADD_DECOYS, openTools], '2 decoys listening'),
+];

@@ -1,0 +1,17 @@
+import CodeBlock from '../../components/CodeBlock';
+import SectionHeader from '../../components/SectionHeader';
+import {
+  describePreviewSize,
+  formatPreviewHex,
+  formatPreviewText,
+} from '../../domain/honeypot/preview';
+
+const EventPreview = ({hex}) => (
+  <>
+    <SectionHeader title={`What it sent · ${describePreviewSize(hex)}`} />
+    <CodeBlock label="Text" text={formatPreviewText(hex)} />
+    <CodeBlock label="Hex" text={formatPreviewHex(hex)} copiedText={hex} />
+  </>
+);
+
+export default EventPreview;
