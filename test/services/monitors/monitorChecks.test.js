@@ -33,13 +33,14 @@ describe('monitor checks', () => {
     },
   );
 
-  it('rebinds the listeners in the honeypot check', async () => {
+  it('reports the listeners in the honeypot check', async () => {
     const phone = await createWatchingPhone();
-    const syncListeners = jest.spyOn(phone.services.honeypot, 'syncListeners');
+    await phone.services.honeypot.addDecoy('8081');
 
-    await runMonitor(phone, 'honeypot');
-
-    expect(syncListeners).toHaveBeenCalledTimes(1);
+    expect(await runMonitor(phone, 'honeypot')).toMatchObject({
+      status: 'done',
+      summary: '1 decoy listening',
+    });
   });
 
   it.each([
