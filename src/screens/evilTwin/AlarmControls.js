@@ -5,8 +5,8 @@ import {describeAlarmStatus} from '../../domain/evilTwin/describeAlarmStatus';
 import {useConfirmation} from '../../hooks/useConfirmation';
 import {useObstacleFix} from '../../hooks/useObstacleFix';
 import {useCommand} from '../../store/useCommand';
-import AlarmObstacles from './AlarmObstacles';
 import {useAlarmToggle} from './useAlarmToggle';
+import WatchObstacles from './WatchObstacles';
 
 /** A network's alarm switch, its test, and what stands in the alarm's way. */
 const AlarmControls = ({network, health}) => {
@@ -54,7 +54,7 @@ const AlarmControls = ({network, health}) => {
           />
         )}
       </RowGroup>
-      {isEnabled && health && <AlarmObstacles health={health} />}
+      {isEnabled && health && <WatchObstacles obstacles={health.obstacles} />}
       {permissionDialog}
       {failureDialog}
       {fixDialog}

@@ -8,11 +8,11 @@ import SectionHeader from '../../components/SectionHeader';
 import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {useGetTrustedNetworksQuery} from '../../store/evilTwinQueries';
 import AlarmNotices from './AlarmNotices';
-import AlarmObstacles from './AlarmObstacles';
 import NoTrustedNetworksState from './NoTrustedNetworksState';
 import TrustedNetworkRow from './TrustedNetworkRow';
 import {useAlarmHealth} from './useAlarmHealth';
 import {useTrustFlow} from './useTrustFlow';
+import WatchObstacles from './WatchObstacles';
 
 const TrustedTab = () => {
   const networksQuery = useGetTrustedNetworksQuery();
@@ -36,7 +36,7 @@ const TrustedTab = () => {
         <>
           <AlarmNotices />
           {health && networks.some(network => network.evilTwinAlarm) && (
-            <AlarmObstacles health={health} />
+            <WatchObstacles obstacles={health.obstacles} />
           )}
           <SectionHeader title="Evil-twin alarm" />
         </>

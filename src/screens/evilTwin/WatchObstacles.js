@@ -8,14 +8,14 @@ const RESUMABLE_CODES = [
   BACKGROUND_OBSTACLES.serviceStopped.code,
 ];
 
-/** Everything that stands in the way of an enabled alarm, each with its fix. */
-const AlarmObstacles = ({health}) => {
+/** Obstacles to background checks, each with its fix. A stopped service resumes in place. */
+const WatchObstacles = ({obstacles}) => {
   const [resumeWatching] = useCommand(({background}) =>
     background.resumeWatching(),
   );
   const [syncRuntime] = useCommand(({background}) => background.syncRuntime());
 
-  return health.obstacles.map(obstacle =>
+  return obstacles.map(obstacle =>
     RESUMABLE_CODES.includes(obstacle.code) ? (
       <Notice
         key={obstacle.code}
@@ -35,4 +35,4 @@ const AlarmObstacles = ({health}) => {
   );
 };
 
-export default AlarmObstacles;
+export default WatchObstacles;
