@@ -2,7 +2,7 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {install as installCrypto} from 'react-native-quick-crypto';
 
-// fontkit decodes UTF-16 and single-byte encodings.
+// fontkit decodes UTF-16 and single-byte encodings, and qr Shift JIS.
 globalThis.TextDecoder = TextDecoder;
 
 // uuid reads the global crypto.
