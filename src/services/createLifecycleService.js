@@ -8,7 +8,12 @@ export const createLifecycleService = ({database, getServices}) => {
 
   const stopServices = async () => {
     for (const service of [...getServices()].reverse()) {
-      await service.stop?.();
+      try {
+        await service.stop?.();
+      } catch (error) {
+        // On a full disk a service cannot store its last state. The rest must still stop.
+        console.error(error);
+      }
     }
   };
 
@@ -24,13 +29,25 @@ export const createLifecycleService = ({database, getServices}) => {
     }
   };
 
-  /** The UI and the headless task share one startup. A failed one can be retried. */
-  const startApp = () => {
-    startup ??= startServices().catch(error => {
+  const trackStartup = completion => {
+    startup = completion.catch(error => {
       startup = null;
       throw error;
     });
     return startup;
+  };
+
+  /** The UI and the headless task share one startup. A failed one can be retried. */
+  const startApp = () => startup ?? trackStartup(startServices());
+
+  /**
+   * Stops every service, awaits `whileStopped()` and starts them again, even if it
+   * rejects. Until then `startApp` waits, so a background event starts no work.
+   */
+  const restartApp = async whileStopped => {
+    const stoppedWork = stopServices().then(whileStopped);
+    await trackStartup(Promise.allSettled([stoppedWork]).then(startServices));
+    await stoppedWork;
   };
 
   const stopApp = async () => {
@@ -44,5 +61,5 @@ export const createLifecycleService = ({database, getServices}) => {
     await startApp();
   };
 
-  return {startApp, stopApp, resetDatabase};
+  return {startApp, stopApp, restartApp, resetDatabase};
 };

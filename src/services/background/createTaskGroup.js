@@ -1,18 +1,18 @@
-/** Tracks work that no screen awaits, so that it can be cancelled and waited for. */
+/** Tracks running work, so that it can be cancelled and waited for. */
 export const createTaskGroup = () => {
   const completionsByController = new Map();
   let isStarted = false;
 
-  /** Runs `operation(signal)`, unless the group is stopped. */
+  /** Resolves with the result of `operation(signal)`. A stopped group does not run it. */
   const runTask = async operation => {
     if (!isStarted) {
-      return;
+      return undefined;
     }
     const controller = new AbortController();
     const completion = operation(controller.signal);
     completionsByController.set(controller, completion);
     try {
-      await completion;
+      return await completion;
     } finally {
       completionsByController.delete(controller);
     }
