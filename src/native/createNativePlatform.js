@@ -1,7 +1,9 @@
 import {createAuditAdapters} from './audit/createAuditAdapters';
 import {createBackgroundAdapters} from './background/createBackgroundAdapters';
 import {createCoreAdapters} from './core/createCoreAdapters';
+import {createExposureAdapters} from './exposure/createExposureAdapters';
 import {createHoneypotAdapters} from './honeypot/createHoneypotAdapters';
+import {createLibraryAdapters} from './library/createLibraryAdapters';
 import {createNfcAdapters} from './nfc/createNfcAdapters';
 import {createProbeAdapters} from './probes/createProbeAdapters';
 import CameraView from './qr/CameraView';
@@ -21,5 +23,7 @@ export const createNativePlatform = () => ({
   ...createTrafficAdapters(),
   ...createHoneypotAdapters(),
   ...createNfcAdapters(),
+  ...createExposureAdapters(),
+  ...createLibraryAdapters(),
   views: {CameraView},
 });

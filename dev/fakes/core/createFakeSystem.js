@@ -7,6 +7,7 @@ export const createFakeSystem = ({hardware}) => {
 
   return {
     getHardware: async () => hardware,
+    getAppVersion: () => ({version: '1.0.0', buildNumber: '1'}),
     copyText: createRecorder('copyText'),
     shareText: createRecorder('shareText'),
     shareFile: createRecorder('shareFile'),

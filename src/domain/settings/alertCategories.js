@@ -1,8 +1,24 @@
-const CATEGORY_SETTING_KEYS = {
-  evilTwin: 'notifyEvilTwin',
-  guardian: 'notifyGuardian',
-  honeypot: 'notifyHoneypot',
+/** Each kind of alert, with the setting that switches it. */
+export const ALERT_CATEGORIES = {
+  evilTwin: {
+    settingKey: 'notifyEvilTwin',
+    icon: 'wifi-alert',
+    label: 'Evil-twin alarm',
+    description: 'Something imitates a network you trust',
+  },
+  guardian: {
+    settingKey: 'notifyGuardian',
+    icon: 'shield-alert-outline',
+    label: 'Guardian',
+    description: 'Something changes on your network',
+  },
+  honeypot: {
+    settingKey: 'notifyHoneypot',
+    icon: 'beehive-outline',
+    label: 'Honeypot',
+    description: 'A device connects to a decoy port',
+  },
 };
 
 export const isAlertCategoryEnabled = (settings, category) =>
-  settings.notify && settings[CATEGORY_SETTING_KEYS[category]];
+  settings.notify && settings[ALERT_CATEGORIES[category].settingKey];

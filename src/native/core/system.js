@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {Linking} from 'react-native';
+import DeviceInfo from 'react-native-device-info';
 import Share from 'react-native-share';
 
 import {getHardware} from './getHardware';
@@ -11,6 +12,10 @@ const openShareSheet = async content => {
 
 export const system = {
   getHardware,
+  getAppVersion: () => ({
+    version: DeviceInfo.getVersion(),
+    buildNumber: DeviceInfo.getBuildNumber(),
+  }),
   copyText: async text => Clipboard.setString(text),
   shareText: text => openShareSheet({message: text}),
   /** `path` must be under `files.cacheDirectory`, which Android's file provider covers. */

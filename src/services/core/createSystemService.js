@@ -21,6 +21,7 @@ export const createSystemService = ({platform, onRecordsChanged}) => {
     os: platform.os,
     appState: platform.appState,
     getHardware: platform.system.getHardware,
+    getAppVersion: platform.system.getAppVersion,
     copyText: platform.system.copyText,
     shareText: platform.system.shareText,
     openSettingsPage: platform.system.openSettingsPage,
