@@ -6,6 +6,23 @@ const openLibrary = async phone => {
 export default [
   {name: 'list', prepare: openLibrary, expectedText: 'Library'},
   {
+    name: 'updated',
+    prepare: async phone => {
+      await phone.triggerEvent('Set the article source');
+      await openLibrary(phone);
+    },
+    expectedText: /^Updated /,
+  },
+  {
+    name: 'update-failed',
+    prepare: async phone => {
+      await phone.triggerEvent('Set the article source');
+      await phone.triggerEvent('Fail article updates');
+      await openLibrary(phone);
+    },
+    expectedText: 'Couldn’t update',
+  },
+  {
     name: 'no-match',
     prepare: async phone => {
       await openLibrary(phone);

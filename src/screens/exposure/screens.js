@@ -1,1 +1,9 @@
-export const EXPOSURE_SCREENS = {};
+import ExposureHistoryScreen from './ExposureHistoryScreen';
+import ExposureResultScreen from './ExposureResultScreen';
+import ExposureScreen from './ExposureScreen';
+
+export const EXPOSURE_SCREENS = {
+  Exposure: ExposureScreen,
+  ExposureHistory: ExposureHistoryScreen,
+  ExposureResult: ExposureResultScreen,
+};

@@ -11,11 +11,19 @@ import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import {splitParagraphs} from '../../domain/library/articleText';
 import {searchArticles} from '../../domain/library/searchArticles';
-import {useGetArticlesQuery} from '../../store/libraryQueries';
+import {
+  useGetArticleFeedQuery,
+  useGetArticlesQuery,
+} from '../../store/libraryQueries';
+import UpdateStatus from './UpdateStatus';
+import {useArticleUpdates} from './useArticleUpdates';
 
 const LibraryScreen = ({navigation}) => {
   const [query, setQuery] = useState('');
   const articlesQuery = useGetArticlesQuery();
+  const {data: feed} = useGetArticleFeedQuery();
+  const {status, isRefreshing, refreshArticles} = useArticleUpdates();
+  const hasSource = Boolean(feed?.sourceUrl);
 
   const renderRow = article => (
     <ListRow
@@ -43,6 +51,13 @@ const LibraryScreen = ({navigation}) => {
           <CardList
             items={searchArticles(articles, query)}
             renderRow={renderRow}
+            header={
+              hasSource && (
+                <UpdateStatus status={status} checkedAt={feed.checkedAt} />
+              )
+            }
+            isRefreshing={isRefreshing}
+            onRefresh={hasSource ? refreshArticles : undefined}
             emptyState={
               <EmptyState
                 icon="book-search-outline"

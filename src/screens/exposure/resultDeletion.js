@@ -1,0 +1,4 @@
+export const RESULT_DELETION = {
+  title: 'Delete this result?',
+  message: 'This can’t be undone. Your findings stay.',
+};
