@@ -1,0 +1,44 @@
+import {PREVIEW_ORIGIN} from '../../scripts/screenshots/previewBrowser';
+import {setUpBrowser} from './setUpBrowser';
+
+const session = setUpBrowser({width: 1200, height: 900});
+
+const openCafePreview = async () => {
+  const {page} = session;
+  await page.goto(
+    `${PREVIEW_ORIGIN}/index.html?scenario=cafe&permissions=answered&latency=0`,
+  );
+  const phone = page.frameLocator('iframe');
+  const pressOnPhone = name => phone.getByRole('button', {name}).last().click();
+  return {page, phone, pressOnPhone};
+};
+
+it('keeps a grade across a reload', async () => {
+  const {page, phone, pressOnPhone} = await openCafePreview();
+  await pressOnPhone('Run grade');
+  await pressOnPhone('Yes, sweep');
+  await phone.getByText('How the score adds up').waitFor();
+  await page.evaluate(() => window.frames[0].simulation.persistence.saveDisk());
+
+  await page.reload();
+
+  expect(await phone.getByText(/ \/ 100$/).textContent()).toBe('87 / 100');
+});
+
+it('raises the alarm for a twin that the panel triggers', async () => {
+  const {page, phone, pressOnPhone} = await openCafePreview();
+  await phone.getByRole('tab', {name: 'Wi-Fi'}).click();
+  await pressOnPhone('Trust this network');
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', {name: /^Trust/})
+    .click();
+  await phone.getByRole('dialog').waitFor({state: 'detached'});
+
+  await page.getByRole('button', {name: /open/i}).first().click();
+  await page.getByRole('button', {name: /With sound/}).click();
+
+  expect(
+    await phone.getByRole('heading', {name: /imitating/}).textContent(),
+  ).toBe('A network is imitating CafeNet');
+});
