@@ -35,7 +35,7 @@ it('raises the alarm for a twin that the panel triggers', async () => {
     .click();
   await phone.getByRole('dialog').waitFor({state: 'detached'});
 
-  await page.getByRole('button', {name: /open/i}).first().click();
+  await page.getByRole('button', {name: 'Open twin appears'}).click();
   await page.getByRole('button', {name: /With sound/}).click();
 
   expect(
