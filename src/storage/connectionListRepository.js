@@ -70,6 +70,17 @@ export const getAppTotals = (database, filter) => {
   );
 };
 
+/** The totals of the `limit` busiest destinations for `{sessionId, appLabel}`. */
+export const getDestinationTotals = (database, {limit, ...filter}) => {
+  const {sql, parameters} = buildEndpointCondition(filter);
+  return database.query(
+    `SELECT destinationKey, SUM(connectionCount) AS connectionCount, SUM(flaggedCount) AS flaggedCount
+     FROM trafficEndpoints WHERE ${sql}
+     GROUP BY destinationKey ORDER BY connectionCount DESC, destinationKey LIMIT ?`,
+    [...parameters, limit],
+  );
+};
+
 /** Returns `{connectionCount, flaggedCount}` for the `bucketMs` that follow each of `startTimes`. */
 export const countConnectionsByTime = (
   database,

@@ -5,6 +5,7 @@ export const getKnownDestinations = (database, destinationKeys) =>
     [JSON.stringify(destinationKeys)],
   );
 
+/** Saves each IP too, because an app may later reach it with no visible name. */
 export const saveKnownDestinations = (database, {sessionId, connections}) =>
   database.execute(
     `INSERT INTO knownDestinations (destinationKey, firstSeenAt, firstSessionId, lastSessionId)
@@ -13,7 +14,10 @@ export const saveKnownDestinations = (database, {sessionId, connections}) =>
     [
       sessionId,
       JSON.stringify(
-        connections.map(({destinationKey, at}) => ({destinationKey, at})),
+        connections.flatMap(({destinationKey, destIp, at}) => [
+          {destinationKey, at},
+          {destinationKey: destIp, at},
+        ]),
       ),
     ],
   );

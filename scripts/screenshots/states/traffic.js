@@ -153,7 +153,7 @@ export default [
   ),
   buildState(
     'by-app',
-    /\d destinations/,
+    /\d\sdestinations/,
     recordSession,
     triggerEvent('Contact a long host name'),
     selectView('By app'),
@@ -240,7 +240,7 @@ export default [
     recordSession,
     pressButton('Stop monitoring'),
     pressButton('Past sessions'),
-    pressButton(/2 flagged/),
+    pressButton(/2\sflagged/),
   ),
   buildState(
     'delete-session',
@@ -251,7 +251,7 @@ export default [
   ),
   buildState(
     'tool-card',
-    /^On · \d+ connections/,
+    /^On · \d+\sconnections/,
     recordSession,
     pressButton('Back'),
   ),

@@ -1,6 +1,6 @@
 import {SECOND_MS} from '../time/units';
 
-export const BUCKET_COUNT = 40;
+const BUCKET_COUNT = 40;
 export const LIVE_BUCKET_MS = 3 * SECOND_MS;
 
 const buildBuckets = (startTime, bucketMs) => ({

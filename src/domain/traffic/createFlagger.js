@@ -39,14 +39,14 @@ export const createFlagger = ({sessionId, isBaseline}) => {
     const sessionKeys = collectKeys(row => row.lastSessionId === sessionId);
 
     return connections.map(connection => {
-      const {destinationKey, at} = connection;
+      const {destinationKey, destIp, at} = connection;
       const isNeverSeen =
         !isBaseline &&
         !earlierKeys.has(destinationKey) &&
         !isLocalResolver(connection);
       const isInBurst =
         !sessionKeys.has(destinationKey) && countNewDestination(at);
-      sessionKeys.add(destinationKey);
+      sessionKeys.add(destinationKey).add(destIp);
       const flagReasons = [
         hasUnusualPort(connection) && 'unusual_port',
         isInBurst && 'burst',

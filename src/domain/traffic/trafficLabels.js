@@ -9,7 +9,7 @@ const MAX_APP_LABEL_LENGTH = 64;
 export const FLAGS = {
   unusual_port: {
     label: 'Unusual port',
-    icon: 'door-open',
+    icon: 'lan-pending',
     describeFlag: ({destPort}) =>
       `Port ${destPort} isn’t one that the web, mail or notifications use. Games and calls often pick their own. Other apps rarely need to.`,
   },
@@ -54,6 +54,13 @@ export const HOST_SOURCES = {
   },
 };
 
+/** Joins `facts` so that a line breaks only between them. */
+const joinFacts = facts =>
+  facts
+    .filter(Boolean)
+    .map(fact => fact.replaceAll(' ', '\u00a0'))
+    .join(' · ');
+
 export const formatAppLabel = appLabel =>
   appLabel === null
     ? 'Unknown app'
@@ -65,6 +72,13 @@ export const getConnectionTitle = ({dnsQuery, destHost, destIp}) =>
 
 export const getConnectionIcon = ({flagged, destPort}) =>
   flagged ? 'flag-outline' : (getStandardService(destPort)?.icon ?? 'lan');
+
+export const getConnectionTone = ({flagged, dnsQuery}) => {
+  if (flagged) {
+    return 'medium';
+  }
+  return dnsQuery === null ? 'primary' : 'neutral';
+};
 
 /** For example "Browser · TCP 443 · from SNI". */
 export const describeConnection = ({
@@ -78,19 +92,21 @@ export const describeConnection = ({
     `${protocol.toUpperCase()} ${destPort}`,
     dnsQuery === null ? HOST_SOURCES[hostSource].shortLabel : 'lookup',
   ];
-  const unbreakableFacts = facts
-    .filter(Boolean)
-    .map(fact => fact.replace(' ', '\u00a0'));
-  return [formatAppLabel(appLabel), ...unbreakableFacts].join(' · ');
+  return `${formatAppLabel(appLabel)} · ${joinFacts(facts)}`;
 };
 
 /** For example "214 connections · 2 flagged". */
-export const describeCounts = ({connectionCount, flaggedCount}) => {
-  const connections = formatCount(connectionCount, 'connection');
-  return flaggedCount === 0
-    ? connections
-    : `${connections} · ${formatNumber(flaggedCount)} flagged`;
-};
+export const describeCounts = ({connectionCount, flaggedCount}) =>
+  joinFacts([
+    formatCount(connectionCount, 'connection'),
+    flaggedCount > 0 && `${formatNumber(flaggedCount)} flagged`,
+  ]);
+
+export const describeAppTotals = ({connectionCount, destinationCount}) =>
+  joinFacts([
+    formatCount(connectionCount, 'connection'),
+    formatCount(destinationCount, 'destination'),
+  ]);
 
 /** "4:12", or "1:04:12" from an hour on. */
 export const formatElapsedTime = durationMs => {

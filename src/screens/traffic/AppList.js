@@ -4,10 +4,14 @@ import Badge from '../../components/Badge';
 import CardList from '../../components/CardList';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
-import {formatCount, formatNumber} from '../../domain/text/numberFormat';
-import {formatAppLabel} from '../../domain/traffic/trafficLabels';
+import {formatNumber} from '../../domain/text/numberFormat';
+import {
+  describeAppTotals,
+  formatAppLabel,
+} from '../../domain/traffic/trafficLabels';
 import {useGetTrafficAppTotalsQuery} from '../../store/trafficQueries';
 import OwnTrafficFootnote from './OwnTrafficFootnote';
+import ShareBar from './ShareBar';
 
 const AppList = ({session, filter, header, emptyState}) => {
   const navigation = useNavigation();
@@ -17,29 +21,34 @@ const AppList = ({session, filter, header, emptyState}) => {
     {skip: !useIsFocused()},
   );
 
-  const renderRow = ({
-    appLabel,
-    connectionCount,
-    destinationCount,
-    flaggedCount,
-  }) => (
-    <ListRow
-      icon={appLabel === null ? 'help' : 'apps'}
-      tone={flaggedCount > 0 ? 'medium' : 'primary'}
-      title={formatAppLabel(appLabel)}
-      titleBadge={
-        flaggedCount > 0 && (
-          <Badge
-            tone="medium"
-            label={`${formatNumber(flaggedCount)} flagged`}
-          />
-        )
-      }
-      subtitle={`${formatCount(connectionCount, 'connection')} · ${formatCount(destinationCount, 'destination')}`}
-      hasChevron
-      onPress={() => navigation.push('TrafficApp', {sessionId, appLabel})}
-    />
-  );
+  const renderRow = totals => {
+    const {appLabel, flaggedCount} = totals;
+    return (
+      <ListRow
+        icon={flaggedCount > 0 ? 'flag-outline' : 'apps'}
+        tone={flaggedCount > 0 ? 'medium' : 'primary'}
+        title={formatAppLabel(appLabel)}
+        titleBadge={
+          flaggedCount > 0 && (
+            <Badge
+              tone="medium"
+              label={`${formatNumber(flaggedCount)} flagged`}
+            />
+          )
+        }
+        subtitle={describeAppTotals(totals)}
+        hasChevron
+        onPress={() =>
+          navigation.navigate('TrafficApp', {sessionId, appLabel})
+        }>
+        <ShareBar
+          fraction={
+            totals.connectionCount / totalsQuery.data[0].connectionCount
+          }
+        />
+      </ListRow>
+    );
+  };
 
   return (
     <QueryView query={totalsQuery}>

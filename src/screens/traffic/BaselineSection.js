@@ -29,7 +29,11 @@ const BaselineSection = () => {
           <RowGroup>
             <ListRow
               icon="school-outline"
-              title={formatCount(destinationCount, 'known destination')}
+              title={formatCount(
+                destinationCount,
+                'known address',
+                'known sites and addresses',
+              )}
               subtitle="Kept when sessions are deleted, so that Picket can tell what is new."
             />
           </RowGroup>

@@ -17,21 +17,27 @@ import {
 import {useNow} from '../../hooks/useNow';
 import ConnectionDetails from './ConnectionDetails';
 
+const MAX_HEADLINE_LENGTH = 24;
+
 const ConnectionContent = ({connection}) => {
   const navigation = useNavigation();
   const now = useNow();
   const {sessionId, at, appLabel, flagged, flagReasons} = connection;
+  const title = getConnectionTitle(connection);
 
   return (
     <ScrollContent>
       <HeaderExtension>
         <View>
-          <AppText role="heading" variant="headline" color="onHeader">
-            {getConnectionTitle(connection)}
+          <AppText
+            role="heading"
+            variant={title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+            color="onHeader">
+            {title}
           </AppText>
-          <AppText color="onHeaderMuted">
-            {formatAppLabel(appLabel)} · {formatDay(at, now)},{' '}
-            {formatTimeWithSeconds(at)}
+          <AppText color="onHeaderMuted">{formatAppLabel(appLabel)}</AppText>
+          <AppText variant="secondary" color="onHeaderMuted">
+            {formatDay(at, now)}, {formatTimeWithSeconds(at)}
           </AppText>
         </View>
       </HeaderExtension>

@@ -23,7 +23,11 @@ const ConnectionDetails = ({connection, now}) => {
       <RowGroup>
         {isLookup && <DetailRow label="Looked up" value={dnsQuery} />}
         {destHost !== null && <DetailRow label="Host" value={destHost} />}
-        <DetailRow label="IP address" value={destIp} isMonospace />
+        <DetailRow
+          label={isLookup ? 'Name server' : 'IP address'}
+          value={destIp}
+          isMonospace
+        />
         <DetailRow
           label="Port"
           value={`${protocol.toUpperCase()} ${destPort}`}
@@ -33,7 +37,7 @@ const ConnectionDetails = ({connection, now}) => {
           label="Goes to"
           value={isPublicIp(destIp) ? 'The internet' : 'A private network'}
         />
-        {firstSeenAt !== null && (
+        {!isLookup && firstSeenAt !== null && (
           <DetailRow
             label="First seen"
             value={formatDateTime(firstSeenAt, now)}

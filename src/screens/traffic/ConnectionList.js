@@ -13,6 +13,8 @@ import OwnTrafficFootnote from './OwnTrafficFootnote';
 
 const PAUSE_SCROLL_OFFSET = 24;
 const SCROLL_THROTTLE_MS = 50;
+// In screen heights. Heavy traffic replaces every live row four times a second.
+const WINDOW_SIZES = {live: 1.5, static: 7};
 
 const renderRow = connection => <ConnectionRow connection={connection} />;
 
@@ -23,6 +25,7 @@ const ConnectionList = ({session, filter, header, emptyState}) => {
   const [pause, setPause] = useState(null);
   const filterKey = JSON.stringify(filter);
   const isPaused = pause?.filterKey === filterKey;
+  const isLive = session.state === 'running' && !isPaused;
   const connectionsQuery = useGetTrafficConnectionsQuery(
     {
       ...filter,
@@ -36,10 +39,10 @@ const ConnectionList = ({session, filter, header, emptyState}) => {
     isPaused && session.connectionCount > pause.connectionCount;
 
   const handleScroll = ({nativeEvent: {contentOffset}}) => {
-    const ids = connectionsQuery.data.map(connection => connection.id);
+    const ids = connectionsQuery.currentData?.map(({id}) => id) ?? [];
     if (contentOffset.y <= PAUSE_SCROLL_OFFSET) {
       setPause(null);
-    } else if (!isPaused && ids.length > 0) {
+    } else if (isLive && ids.length > 0) {
       setPause({
         filterKey,
         maxId: Math.max(...ids),
@@ -64,6 +67,7 @@ const ConnectionList = ({session, filter, header, emptyState}) => {
             header={header}
             footer={<OwnTrafficFootnote />}
             emptyState={emptyState}
+            windowSize={isLive ? WINDOW_SIZES.live : WINDOW_SIZES.static}
             scrollEventThrottle={SCROLL_THROTTLE_MS}
             onScroll={handleScroll}
             onEndReached={() => raiseLimit(connections.length)}

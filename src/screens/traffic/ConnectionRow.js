@@ -12,6 +12,7 @@ import {
   FLAGS,
   getConnectionIcon,
   getConnectionTitle,
+  getConnectionTone,
 } from '../../domain/traffic/trafficLabels';
 import {useCopyText} from '../../hooks/useCopyText';
 import {SPACING} from '../../theme/metrics';
@@ -24,12 +25,14 @@ const ConnectionRow = ({connection}) => {
 
   return (
     <Touchable
-      onPress={() => navigation.push('TrafficConnection', {connectionId: id})}
+      onPress={() =>
+        navigation.navigate('TrafficConnection', {connectionId: id})
+      }
       onLongPress={() => copyText(title)}
       style={styles.row}>
       <IconTile
         icon={getConnectionIcon(connection)}
-        tone={flagged ? 'medium' : 'primary'}
+        tone={getConnectionTone(connection)}
       />
       <View style={styles.text}>
         <View style={styles.titleLine}>

@@ -15,7 +15,7 @@ const describeEmptyList = ({session, view, query}) => {
       tone: 'pass',
       title: 'Nothing flagged',
       message: session.isBaseline
-        ? 'No unusual port or sudden burst.'
+        ? 'No unusual port or sudden burst. New destinations are flagged from your next session on.'
         : 'No new destination, unusual port or sudden burst.',
     };
   }

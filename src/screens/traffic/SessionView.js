@@ -32,6 +32,10 @@ const SessionView = ({title, session, action}) => {
         onPress: () => setSearchText(''),
       };
 
+  // Warnings qualify every view. Explanations are shown once, above All.
+  const notices = getSessionNotices(session).filter(
+    notice => view === 'all' || notice.tone === 'medium',
+  );
   const header = (
     <>
       {!isSearching && <SessionSummary session={session} />}
@@ -42,9 +46,7 @@ const SessionView = ({title, session, action}) => {
         onChange={setView}
       />
       {!isSearching &&
-        getSessionNotices(session).map(notice => (
-          <Notice key={notice.icon} {...notice} />
-        ))}
+        notices.map(notice => <Notice key={notice.icon} {...notice} />)}
     </>
   );
   const List = view === 'apps' ? AppList : ConnectionList;

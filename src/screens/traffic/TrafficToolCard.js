@@ -1,28 +1,31 @@
 import {useNavigation} from '@react-navigation/native';
 
 import ToolCard from '../../components/ToolCard';
+import {STOP_NOTICES} from '../../domain/traffic/sessionNotices';
 import {describeCounts} from '../../domain/traffic/trafficLabels';
-import {useLiveState} from '../../store/liveSlice';
 import {useServices} from '../../store/RuntimeProvider';
 import {useGetCaptureSessionsQuery} from '../../store/trafficQueries';
+
+const describeSession = session => {
+  if (session?.state === 'running') {
+    return {tone: 'pass', status: `On · ${describeCounts(session)}`};
+  }
+  if (session?.state === 'error') {
+    return {tone: 'medium', status: STOP_NOTICES[session.stopReason].title};
+  }
+  return {tone: 'primary', status: 'See where apps connect'};
+};
 
 const TrafficToolCard = () => {
   const navigation = useNavigation();
   const {isSupported} = useServices().traffic;
-  const capture = useLiveState('traffic');
   const {data: sessions} = useGetCaptureSessionsQuery(1);
-  const runningSession = sessions?.find(({id}) => id === capture?.sessionId);
 
   return (
     <ToolCard
       icon="swap-vertical"
-      tone={runningSession ? 'pass' : 'primary'}
+      {...describeSession(sessions?.[0])}
       title="Traffic Monitor"
-      status={
-        runningSession
-          ? `On · ${describeCounts(runningSession)}`
-          : 'See where apps connect'
-      }
       unavailableReason={isSupported ? null : 'iPhone doesn’t allow this'}
       onPress={() => navigation.navigate('Traffic')}
     />

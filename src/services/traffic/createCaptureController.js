@@ -74,7 +74,7 @@ export const createCaptureController = context => {
     const {hasDelayedFlows} = await recorder.storeRecords();
     // Timers stop in the background, where the next batch releases these flows.
     if (platform.appState.isActive()) {
-      onRecordsChanged(TRAFFIC_RECORD_TYPES);
+      onRecordsChanged(['CaptureSession']);
       if (hasDelayedFlows) {
         delayedFlowTimer = setTimeout(handleRecords, NAMING_DELAY_MS);
       }
@@ -138,7 +138,8 @@ export const createCaptureController = context => {
     if ((await trafficVpn.getStatus()).isRunning) {
       await trafficVpn.stopTunnel();
     }
-    await closeOpenSessions(database, 'interrupted');
+    // A capture can end because the disk is full, which must not also block start-up.
+    await closeOpenSessions(database, 'interrupted').catch(reportError);
     unsubscribeFunctions = [
       trafficVpn.subscribeToRecords(handleRecords),
       trafficVpn.subscribeToTunnelClosed(handleTunnelClosed),

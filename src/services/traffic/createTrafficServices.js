@@ -5,6 +5,7 @@ import {
   getAppTotals,
   getConnection,
   getConnections,
+  getDestinationTotals,
 } from '../../storage/connectionListRepository';
 import {
   deleteConnection,
@@ -72,13 +73,6 @@ export const createTrafficServices = context => {
         });
   };
 
-  const deleteSession = async id => {
-    if (id === getRunningSessionId()) {
-      await capture.stopCapture();
-    }
-    await changeRecords(sessionRepository.deleteSession, id);
-  };
-
   /** Ends any capture and makes the next session a new baseline. */
   const forgetDestinations = async () => {
     await capture.stopCapture();
@@ -100,8 +94,9 @@ export const createTrafficServices = context => {
       getConnections: filter => getConnections(database, filter),
       getConnection: id => getConnection(database, id),
       getAppTotals: filter => getAppTotals(database, filter),
+      getDestinationTotals: filter => getDestinationTotals(database, filter),
       countKnownDestinations: () => countKnownDestinations(database),
-      deleteSession,
+      deleteSession: id => changeRecords(sessionRepository.deleteSession, id),
       deleteConnection: id => changeRecords(deleteConnection, id),
       forgetDestinations,
       purgeRecordsBefore: cutoffTime =>

@@ -62,7 +62,9 @@ it('opens one app’s connections from the by-app view', async () => {
   await pressByRole('radio', 'By app');
   await pressButton('Flashlight');
 
-  expect(screen.getByText(UNUSUAL_PORT_REQUEST.destIp)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: UNUSUAL_PORT_REQUEST.destIp}),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(NEWS_HOST)).toBeNull();
 });
 
@@ -120,11 +122,22 @@ it('shows the running counts on the tool card', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByText(/2 connections · 1 flagged/)).toBeOnTheScreen();
+  expect(screen.getByText(/2\sconnections · 1\sflagged/)).toBeOnTheScreen();
 });
 
 it('deletes a connection after confirmation', async () => {
   await listConnections();
+  await pressButton(NEWS_HOST);
+
+  await pressButton('Delete connection');
+  await pressButton('Delete');
+
+  expect(screen.queryByText(NEWS_HOST)).toBeNull();
+});
+
+it('removes a deleted connection from a scrolled list', async () => {
+  await listConnections();
+  await scrollList();
   await pressButton(NEWS_HOST);
 
   await pressButton('Delete connection');

@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
+  advanceTime,
   openTab,
   pressButton,
   renderApp,
@@ -22,6 +23,15 @@ it('gives the reason on the tool card of an iPhone', async () => {
   ).toHaveTextContent(/iPhone doesn’t allow this/);
 });
 
+it('shows a failed session on the tool card', async () => {
+  const {tunnel} = await startMonitoring();
+  await pressButton('Back');
+
+  await runInApp(tunnel.failForwarder);
+
+  expect(screen.getByText('Stopped after a problem')).toBeOnTheScreen();
+});
+
 it('explains declined consent', async () => {
   await startMonitoring({scenarioId: 'denied'});
 
@@ -35,6 +45,17 @@ it('starts when consent is given on the second try', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('Waiting for connections')).toBeOnTheScreen();
+});
+
+it('offers no Start under the second tap of a double tap on Stop', async () => {
+  await startMonitoring();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Stop monitoring'}));
+  await advanceTime(300);
+
+  expect(
+    screen.queryByRole('button', {name: 'Start a new session'}),
+  ).toBeNull();
 });
 
 it.each([

@@ -2,7 +2,7 @@ import {BURST_REQUESTS} from '../../../dev/fakes/traffic/sampleTraffic';
 import {DAY_MS, MINUTE_MS} from '../../../src/domain/time/units';
 import {startTestCapture} from '../../support/createTrafficHarness';
 
-const KNOWN_REQUEST = {hostname: 'news.example.com'};
+const KNOWN_REQUEST = {hostname: 'news.example.com', destIp: '203.0.113.24'};
 const NEW_REQUEST = {hostname: 'metrics.example.org'};
 
 const sendAndGetFlags = async ({tunnel, getConnections}, request) => {
@@ -37,6 +37,7 @@ describe('never seen', () => {
       {hostname: 'mail.example.com', destIp: '192.0.2.9'},
       [],
     ],
+    ['the bare address of a known domain', {destIp: KNOWN_REQUEST.destIp}, []],
     ['a known unnamed address', {destIp: '192.0.2.1'}, []],
     [
       'the local resolver of a new network',

@@ -69,6 +69,25 @@ it('totals each app, busiest first', async () => {
   ]);
 });
 
+it('totals an app’s destinations by registrable domain', async () => {
+  const {traffic, tunnel, sessionId} = await recordSession();
+  await tunnel.sendRequests([
+    {hostname: 'images.example.com'},
+    {hostname: 'example.org'},
+  ]);
+
+  expect(
+    await traffic.getDestinationTotals({
+      sessionId,
+      appLabel: 'Browser',
+      limit: 5,
+    }),
+  ).toMatchObject([
+    {destinationKey: 'example.com', connectionCount: 2},
+    {destinationKey: 'example.org', connectionCount: 1},
+  ]);
+});
+
 describe('the activity chart', () => {
   it('leaves out what is older than two minutes while the session runs', async () => {
     const {traffic, tunnel, clock, sessionId} = await recordSession();

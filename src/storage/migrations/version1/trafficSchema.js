@@ -44,6 +44,8 @@ export const TRAFFIC_SCHEMA = [
   'CREATE INDEX trafficFlowsByEndpoint ON trafficFlows (endpointKey, at)',
   `CREATE INDEX flaggedTrafficFlowsByTime ON trafficFlows (sessionId, at)
     WHERE flagReason IS NOT NULL`,
+  `CREATE INDEX flaggedTrafficFlowsByEndpoint ON trafficFlows (endpointKey, at)
+    WHERE flagReason IS NOT NULL`,
   `CREATE VIEW connections AS
     SELECT id, trafficFlows.sessionId, at, NULLIF(appLabel, '') AS appLabel,
       NULLIF(destHost, '') AS destHost, destIp, destPort, protocol, hostSource,
