@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // htmlparser2 uses `export * as`, which the preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  // Syntax that asn1js and htmlparser2 use and the preset does not transform.
+  plugins: [
+    '@babel/plugin-transform-class-static-block',
+    '@babel/plugin-transform-export-namespace-from',
+  ],
 };

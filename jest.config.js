@@ -6,6 +6,8 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs/toolkit',
   '@dr.pogodin',
   '@exodus/bytes',
+  '@peculiar',
+  'asn1js',
   'react-redux',
   'immer',
   'uuid',
