@@ -21,7 +21,7 @@ import {createTrafficVpn} from './createTrafficVpn';
  * @property {() => Promise<void>} stopTunnel Resolves once it is closed.
  * @property {() => Promise<{isRunning: boolean, privateDnsMode: 'off'|'automatic'|'strict'}>} getStatus
  * @property {() => Promise<{records: TrafficRecord[], droppedCount: number}>} takeRecords
- *   Removes up to 512 records. Those of a closed tunnel remain until the next start.
+ *   Removes up to 1024 records. Those of a closed tunnel remain until the next start.
  * @property {(uid: number) => Promise<?string>} getAppLabel
  * @property {(listener: () => void) => Function} subscribeToRecords Fires 4 times a
  *   second while records wait, also in the background.
