@@ -20,13 +20,11 @@ const buildConfirmation = link => {
 /**
  * Returns a dialog element to render, and `openLink(link)`, which asks for
  * confirmation and then opens a `checkLink` result whose `canOpen` is true.
- * `onConfirmed` runs between the two.
  */
-export const useOpenLink = onConfirmed => {
+export const useOpenLink = () => {
   const [dialog, requestConfirmation] = useConfirmation();
   const [openLink] = useCommand(async ({links}, link) => {
     if (await requestConfirmation(buildConfirmation(link))) {
-      onConfirmed?.();
       await links.openLink(link.url);
     }
   });

@@ -1,1 +1,7 @@
-export const QR_SCREENS = {};
+import QrHistoryScreen from './QrHistoryScreen';
+import QrScannerScreen from './QrScannerScreen';
+
+export const QR_SCREENS = {
+  QrScanner: QrScannerScreen,
+  QrHistory: QrHistoryScreen,
+};
