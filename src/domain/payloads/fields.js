@@ -7,10 +7,15 @@
 
 const FIELD_PATTERN = /(?:\\[\s\S]?|[^;\\])+/g;
 const KEY_PATTERN = /^\s*([a-z\d-]+):/i;
+// Unescaped quotes mark a value that would otherwise be read as hexadecimal.
+const QUOTED_HEX_PATTERN = /^"([\da-f]+)"$/i;
 
 const parseField = source => ({
   key: KEY_PATTERN.exec(source)?.[1].toUpperCase() ?? null,
-  value: source.replace(KEY_PATTERN, '').replace(/\\([\s\S])/g, '$1'),
+  value: source
+    .replace(KEY_PATTERN, '')
+    .replace(QUOTED_HEX_PATTERN, '$1')
+    .replace(/\\([\s\S])/g, '$1'),
   source,
 });
 

@@ -10,9 +10,6 @@ const OPEN_AUTHENTICATION_TYPES = ['', 'NOPASS', 'NONE', 'OPEN'];
 // Any other field is the password, or the rest of one with an unescaped ";".
 const PUBLIC_KEYS = ['S', 'T', 'H', 'R', 'E', 'PH2', 'A', 'I', 'K'];
 
-// Quotes mark a value that would otherwise be read as hexadecimal.
-const QUOTED_HEX_PATTERN = /^"([\da-f]+)"$/i;
-
 const normalizeAuthentication = (value = '') => {
   const type = value.trim().toUpperCase();
   return OPEN_AUTHENTICATION_TYPES.includes(type) ? 'nopass' : type;
@@ -24,8 +21,7 @@ export const isWifiText = text =>
 /** Parses "WIFI:T:WPA;S:name;P:password;;" into a `Payload`. */
 export const parseWifiText = text => {
   const fields = parseFields(text);
-  const getValue = key =>
-    getFieldValues(fields, key)[0]?.replace(QUOTED_HEX_PATTERN, '$1');
+  const getValue = key => getFieldValues(fields, key)[0];
 
   const ssid = getValue('S');
   if (ssid === undefined) {

@@ -37,10 +37,15 @@ const QrResultSheet = ({
       label="What this code holds"
       onClose={onClose}
       footer={
-        <ButtonRow>
-          {action && !isRedacted && <Button variant="secondary" {...action} />}
-          <Button label={closeLabel} onPress={onClose} />
-        </ButtonRow>
+        <>
+          <ButtonRow>
+            {action && !isRedacted && (
+              <Button variant="secondary" {...action} />
+            )}
+            <Button label={closeLabel} onPress={onClose} />
+          </ButtonRow>
+          {openDialog}
+        </>
       }>
       <PayloadHeading heading={describePayload(payload)} />
       <WarningList warnings={warnings} />
@@ -62,7 +67,6 @@ const QrResultSheet = ({
         copiedText={text}
       />
       <StorageNotes saveError={saveError} isRedacted={isRedacted} />
-      {openDialog}
     </BottomSheet>
   );
 };

@@ -1,0 +1,38 @@
+import {redactSecrets} from '../../../src/domain/payloads/redactSecrets';
+import {buildQrRead} from '../../../src/domain/qr/buildQrRead';
+
+it.each([
+  'WIFI:T:WPA;S:Net;P:s3cr3t;;',
+  'wifi:p:a\\;s3cr3t;s:Net',
+  'WIFI:T:WPA;P:s3cr3t;;',
+  'WIFI:S:Net;P:a;s3cr3t;;',
+  'Join us WIFI:S:Net;P:s3cr3t;;',
+  'otpauth://totp/Example?issuer=Example&SECRET=s3cr3t',
+  'otpauth-migration://offline?data=s3cr3t',
+  'https://user:s3cr3t@example.test/',
+  'https:\\\\user:a@b s3cr3t@example.test/',
+  'https://user:a#s3cr3t@example.test/',
+  'https://user:s3cr3t@example.test:70000/',
+  'https://example.test/?password=s3cr3t',
+  'Files are at ftp://user:s3cr3t@example.test/',
+  'MECARD:N:Desk;URL:https\\://user\\:s3cr3t@example.test;;',
+  'BEGIN:VCARD\nURL:https://user:\n s3cr3t@example.test\nEND:VCARD',
+])('keeps the secret of %j out of the stored read', text => {
+  expect(JSON.stringify(buildQrRead(text))).not.toContain('s3cr3t');
+});
+
+it('keeps the other fields of a Wi-Fi code', () => {
+  expect(redactSecrets('WIFI:T:WPA;P:s3cr3t;S:Lab\\;East;H:true;;')).toBe(
+    'WIFI:T:WPA;P:********;S:Lab\\;East;H:true;;',
+  );
+});
+
+it.each([
+  'https://bank.test@other.test/',
+  'https://example.test:8443/@profile',
+  'WIFI:T:nopass;S:Net;P:;;',
+  'MECARD:URL:https://example.test;EMAIL:desk@example.test;;',
+  'BEGIN:VCARD\r\nURL:https://example.test\r\nEMAIL:desk@example.test\r\nEND:VCARD',
+])('leaves %j unchanged', text => {
+  expect(redactSecrets(text)).toBe(text);
+});
