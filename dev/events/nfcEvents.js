@@ -15,6 +15,7 @@ export const NFC_EVENTS = [
   createTagEvent('Tap a script tag', SAMPLE_TAGS.script),
   createTagEvent('Tap a Wi-Fi tag', SAMPLE_TAGS.wifi),
   createTagEvent('Tap a text tag', SAMPLE_TAGS.text),
+  createTagEvent('Tap a binary tag', SAMPLE_TAGS.binary),
   createTagEvent('Tap an empty tag', SAMPLE_TAGS.empty),
   createTagEvent('Tap a damaged tag', SAMPLE_TAGS.damaged),
   createTagEvent('Tap a bank card', SAMPLE_TAGS.bankCard),

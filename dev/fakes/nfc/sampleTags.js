@@ -1,8 +1,10 @@
 import {fromHex} from '@exodus/bytes/hex.js';
 
+import {TNF} from '../../../src/domain/nfc/ndefFraming';
 import {SAMPLE_CODES} from '../qr/sampleCodes';
 import {
   buildApplicationRecord,
+  buildRecord,
   buildSmartPoster,
   buildTag,
   buildTextRecord,
@@ -16,7 +18,7 @@ export const SAMPLE_TAGS = {
     [
       buildSmartPoster([
         buildTextRecord('Bus timetable'),
-        buildUriRecord('http://transit.example.com/stop/12'),
+        buildUriRecord('http://bus.example.com/stop/12'),
       ]),
       buildApplicationRecord('com.example.transit'),
     ],
@@ -32,6 +34,10 @@ export const SAMPLE_TAGS = {
     uid: '0455c0127e3981',
   }),
   text: buildTag([buildTextRecord(SAMPLE_CODES.text)], {uid: '04e8732a915f80'}),
+  binary: buildTag(
+    [buildRecord(TNF.external, 'example.com:asset', fromHex('00118f3c'))],
+    {uid: '046a90c1d72e81'},
+  ),
   empty: buildTag([], {uid: '040b6fd2a47180'}),
   damaged: buildTag([], {
     uid: '04f1249a3c6880',

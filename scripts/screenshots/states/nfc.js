@@ -49,6 +49,7 @@ export default [
     ['blocked', 'Tap a script tag', 'Picket won’t open this link'],
     ['wifi', 'Tap a Wi-Fi tag', 'Copy password'],
     ['text', 'Tap a text tag', 'Full text'],
+    ['binary', 'Tap a binary tag', '1 record not checked'],
     ['empty', 'Tap an empty tag', 'This tag is empty'],
     ['damaged', 'Tap a damaged tag', 'This tag’s data is cut short'],
     ['not-ndef', 'Tap a bank card', 'No readable records'],

@@ -28,6 +28,9 @@ const SHORTENER_DOMAINS = [
   'tinyurl.com',
 ];
 
+// An inner label that reads as the end of a name, as in "bank.com.example.net".
+const INNER_SUFFIX_PATTERN = /\.(?:com|net|org|gov|edu|co\.[a-z]{2})[.-]/;
+
 // Supplementary service (USSD) codes contain "*" or "#".
 const SERVICE_CODE_PATTERN = /[*#]|%2a|%23/i;
 
@@ -62,7 +65,12 @@ const buildRejectedLink = (scheme, warning) => ({
 });
 
 const buildLink = ({url, scheme, unicodeHost}) => {
-  const {domain, isIp} = parseHost(url.hostname, {allowPrivateDomains: true});
+  const {domain, publicSuffix, isIp} = parseHost(url.hostname, {
+    allowPrivateDomains: true,
+  });
+  const hostWithoutSuffix = publicSuffix
+    ? url.hostname.slice(0, url.hostname.lastIndexOf(publicSuffix))
+    : '';
   const isMixedScript = hasMixedScripts(unicodeHost);
   return {
     url: url.href,
@@ -80,6 +88,8 @@ const buildLink = ({url, scheme, unicodeHost}) => {
     }),
     advisories: listCodes({
       international_host: unicodeHost !== url.hostname && !isMixedScript,
+      misleading_subdomain:
+        isWebScheme(scheme) && INNER_SUFFIX_PATTERN.test(hostWithoutSuffix),
       service_code: scheme === 'tel' && SERVICE_CODE_PATTERN.test(url.href),
       shortened_link: SHORTENER_DOMAINS.includes(domain),
     }),

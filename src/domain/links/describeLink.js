@@ -1,3 +1,5 @@
+import {URL} from 'whatwg-url-minimum';
+
 import {escapeUntrustedText} from '../text/untrustedText';
 import {isWebScheme} from './schemes';
 
@@ -21,7 +23,7 @@ const MESSAGE_LINK = {
 const APP_LINK = {
   icon: 'application-outline',
   label: 'App link',
-  caption: 'App link · of the type',
+  caption: 'App link · starts with',
   effect:
     'It tells another app what to do. Picket can’t check that, so it won’t open it.',
 };
@@ -29,7 +31,7 @@ const APP_LINK = {
 const AUTHENTICATOR_LINK = {
   icon: 'two-factor-authentication',
   label: 'Two-step sign-in key',
-  caption: 'Two-step sign-in key · of the type',
+  caption: 'Two-step sign-in key · for',
   effect:
     'It holds a secret for sign-in codes. Scan it only with your authenticator app, and never share it.',
 };
@@ -78,13 +80,18 @@ const formatTarget = ({url, scheme, host, canOpen}) => {
   if (isWebScheme(scheme)) {
     return formatHost(host);
   }
+  if (LINK_TYPES.get(scheme) === AUTHENTICATOR_LINK) {
+    return escapeUntrustedText(
+      new URL(url).searchParams.get('issuer') || 'An authenticator app',
+    );
+  }
   const [, recipient] = url.split(/[:?]/);
-  return escapeUntrustedText(canOpen && recipient ? recipient : scheme);
+  return escapeUntrustedText(canOpen && recipient ? recipient : `${scheme}:`);
 };
 
 /**
  * Words a `checkLink` result that has a `url`. `caption` introduces `target`: the
- * host, the recipient or the scheme. `effect` says what opening the link does.
+ * host, recipient, issuer or scheme. `effect` says what opening the link does.
  * @returns {{icon: string, label: string, caption: string, target: string, effect: string}}
  */
 export const describeLink = link => ({

@@ -70,6 +70,12 @@ const WARNING_DESCRIBERS = {
     title: 'The name has letters outside A to Z',
     message: `It reads as “${escapeUntrustedText(unicodeHost)}”. If that looks like a plain English name, it is an imitation.`,
   }),
+  misleading_subdomain: ({domain}) => ({
+    severity: 'medium',
+    icon: 'drama-masks',
+    title: 'The name starts like another site’s',
+    message: `Only its end counts. This site is ${domain}.`,
+  }),
   service_code: () => ({
     severity: 'high',
     icon: 'dialpad',

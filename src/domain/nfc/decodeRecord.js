@@ -7,7 +7,8 @@ import {
   buildTextPayload,
   buildWifiPayload,
 } from '../payloads/buildPayload';
-import {isVCard, parseVCard} from '../payloads/contactText';
+import {isVCard} from '../payloads/contactText';
+import {parseQrPayload} from '../qr/parseQrPayload';
 import {getRecordKind} from './getRecordKind';
 import {splitNdefMessage} from './ndefFraming';
 import {decodeTextPayload, decodeUriPayload} from './wellKnownRecords';
@@ -53,7 +54,7 @@ const decodeMimeText = ({payload}) => {
   const text = legacyHookDecode(payload, 'utf-8');
   return {
     decoded: text,
-    content: isVCard(text) ? parseVCard(text) : buildTextPayload(text),
+    content: isVCard(text) ? parseQrPayload(text) : buildTextPayload(text),
   };
 };
 

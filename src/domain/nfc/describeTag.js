@@ -53,20 +53,26 @@ export const describeTagVerdict = ({status, records, warnings}) => {
   if (status !== 'decoded') {
     return UNDECODED_VERDICTS[status];
   }
-  const message = `${formatCount(records.length, 'record')} checked. Nothing was opened.`;
-  return warnings.length === 0
-    ? {
-        tone: 'pass',
-        icon: 'check-circle-outline',
-        title: 'No warning signs',
-        message,
-      }
-    : {
-        tone: warnings[0].severity,
-        icon: 'alert-outline',
-        title: `${formatCount(warnings.length, 'warning')} on this tag`,
-        message,
-      };
+  const message = `${formatCount(records.length, 'record')} read. Nothing was opened.`;
+  if (warnings.length > 0) {
+    const title = `${formatCount(warnings.length, 'warning')} on this tag`;
+    return {tone: warnings[0].severity, icon: 'alert-outline', title, message};
+  }
+  const binaryCount = records.filter(({kind}) => kind === 'binary').length;
+  if (binaryCount > 0) {
+    return {
+      tone: 'neutral',
+      icon: 'help-circle-outline',
+      title: `${formatCount(binaryCount, 'record')} not checked`,
+      message: 'Picket doesn’t know the format. Another app may act on it.',
+    };
+  }
+  return {
+    tone: 'pass',
+    icon: 'check-circle-outline',
+    title: 'No warning signs',
+    message,
+  };
 };
 
 /** Words the heading of a decoded record, in the shape of `describePayload`. */

@@ -23,7 +23,7 @@ const PAYLOAD_WARNINGS = {
     severity: 'medium',
     icon: 'text-long',
     title: 'This is too long to check',
-    message: 'It is longer than any QR code.',
+    message: 'Picket didn’t look at the links in it.',
   },
   invalid_record: {
     severity: 'medium',

@@ -3,7 +3,8 @@ import {buildTextPayload, buildWifiPayload} from './buildPayload';
 import {getFieldValues, parseFields} from './fields';
 
 // "WiFi: ask at the desk" is a sentence, not a network configuration.
-const WIFI_PREFIX_PATTERN = /WIFI:(?!\s)|WIFI:\s+[A-Z]:/i;
+const WIFI_PREFIX_PATTERN = /^\s*WIFI:(?:(?!\s)|\s+[A-Z]:)/i;
+const EMBEDDED_WIFI_PATTERN = /WIFI:[A-Z]:/i;
 
 const OPEN_AUTHENTICATION_TYPES = ['', 'NOPASS', 'NONE', 'OPEN'];
 
@@ -15,8 +16,7 @@ const normalizeAuthentication = (value = '') => {
   return OPEN_AUTHENTICATION_TYPES.includes(type) ? 'nopass' : type;
 };
 
-export const isWifiText = text =>
-  text.trimStart().search(WIFI_PREFIX_PATTERN) === 0;
+export const isWifiText = text => WIFI_PREFIX_PATTERN.test(text);
 
 /** Parses "WIFI:T:WPA;S:name;P:password;;" into a `Payload`. */
 export const parseWifiText = text => {
@@ -42,7 +42,7 @@ const maskField = ({key}) => (key === 'P' ? `P:${SECRET_MASK}` : SECRET_MASK);
 
 /** Masks the password of a Wi-Fi configuration anywhere in `text`, valid or not. */
 export const redactWifiText = text => {
-  const startIndex = text.search(WIFI_PREFIX_PATTERN);
+  const startIndex = isWifiText(text) ? 0 : text.search(EMBEDDED_WIFI_PATTERN);
   const fields = startIndex === -1 ? [] : parseFields(text.slice(startIndex));
   if (!fields.some(isSecretField)) {
     return text;

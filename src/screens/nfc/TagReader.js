@@ -14,7 +14,7 @@ const buildPrompt = usesSystemSheet => ({
   title: 'Hold tag near phone',
   message: usesSystemSheet
     ? 'Start a scan, then hold the top edge of your iPhone against the tag. Nothing opens until you say so.'
-    : 'Rest it against the back of your phone. While this screen is open, a tag can’t open anything by itself.',
+    : 'Rest it against the back of your phone. Nothing opens until you say so.',
 });
 
 const TagReader = () => {

@@ -84,7 +84,7 @@ const ReadHistory = ({
             footer={
               reads.length > 0 && (
                 <Footnote icon="eye-off-outline">
-                  Wi-Fi passwords, link passwords and sign-in keys are left out.
+                  Wi-Fi and link passwords are never saved.
                 </Footnote>
               )
             }

@@ -15,7 +15,7 @@ const StorageNotes = ({saveError, isRedacted}) => (
     )}
     {isRedacted && (
       <Footnote icon="eye-off-outline">
-        Picket didn’t save the password or key. Scan again to use it.
+        Picket didn’t save the password or key.
       </Footnote>
     )}
   </>

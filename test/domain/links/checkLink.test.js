@@ -33,6 +33,7 @@ it.each([
 
 it.each([
   ['https://пример.test/', 'international_host'],
+  ['https://bank.com.example.net/', 'misleading_subdomain'],
   ['https://bit.ly/example', 'shortened_link'],
   ['tel:**21*2025550100%23', 'service_code'],
 ])('gives %s the advisory %s', (text, expectedAdvisory) => {
@@ -51,6 +52,10 @@ it.each([
     warnings: ['blocked_scheme'],
     canOpen: false,
   });
+});
+
+it('does not take a two-label public suffix for a misleading subdomain', () => {
+  expect(checkLink('https://shop.example.com.au/').advisories).toEqual([]);
 });
 
 it('does not open an unknown scheme', () => {

@@ -30,6 +30,7 @@ it('keeps the other fields of a Wi-Fi code', () => {
 it.each([
   'https://bank.test@other.test/',
   'https://example.test:8443/@profile',
+  'http://cafewifi:8080/',
   'WIFI:T:nopass;S:Net;P:;;',
   'MECARD:URL:https://example.test;EMAIL:desk@example.test;;',
   'BEGIN:VCARD\r\nURL:https://example.test\r\nEMAIL:desk@example.test\r\nEND:VCARD',

@@ -19,6 +19,7 @@ it('shows the type, UID, records and raw hex of a tag', async () => {
 
 it.each([
   ['poster', 'This link is not https'],
+  ['binary', '1 record not checked'],
   ['empty', 'This tag is empty'],
   ['bankCard', 'No readable records'],
   ['damaged', 'This tag’s data is cut short'],
