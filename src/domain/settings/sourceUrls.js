@@ -4,6 +4,8 @@ const MAX_URL_LENGTH = 500;
 // The colon of "host:8443" precedes a port, and does not end a scheme.
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:(?!\d)/i;
 const MISSING_COLON_PATTERN = /^https?\//i;
+// The URL standard also accepts punctuation, such as a comma, that DNS does not.
+const HOST_PATTERN = /^[\w.:[\]-]*$/;
 
 const ERROR_MESSAGES = {
   tooLong: `An address can have at most ${MAX_URL_LENGTH} characters.`,
@@ -33,7 +35,11 @@ export const parseSourceUrl = input => {
     return {error: ERROR_MESSAGES.hasSpace};
   }
   const url = URL.parse(SCHEME_PATTERN.test(text) ? text : `https://${text}`);
-  if (url === null || MISSING_COLON_PATTERN.test(text)) {
+  if (
+    url === null ||
+    !HOST_PATTERN.test(url.host) ||
+    MISSING_COLON_PATTERN.test(text)
+  ) {
     return {error: ERROR_MESSAGES.malformed};
   }
   if (url.protocol === 'http:') {

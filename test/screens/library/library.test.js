@@ -4,11 +4,16 @@ import {
   openTab,
   pressButton,
   renderApp,
+  runInApp,
   typeText,
 } from '../../support/renderApp';
+import {triggerPreviewEvent} from '../../support/triggerPreviewEvent';
 
-const searchLibrary = async query => {
-  await renderApp();
+const searchLibrary = async (query, eventLabels = []) => {
+  const app = await renderApp();
+  for (const label of eventLabels) {
+    await runInApp(() => triggerPreviewEvent(app, label));
+  }
   await openTab('Tools');
   await pressButton(/^Library/);
   await typeText('Search the library', query);
@@ -34,4 +39,20 @@ it('shows the fix steps of an article', async () => {
   expect(
     screen.getByText('Follow the steps in each finding.'),
   ).toBeOnTheScreen();
+});
+
+it('lists an article from the source when it opens', async () => {
+  await searchLibrary('passkeys', ['Set the article source']);
+
+  expect(screen.getByText('Sign in with passkeys')).toBeOnTheScreen();
+});
+
+it('notes a failed update above the bundled articles', async () => {
+  await searchLibrary('grade works', [
+    'Set the article source',
+    'Fail article updates',
+  ]);
+
+  expect(screen.getByText('Couldn’t update')).toBeOnTheScreen();
+  expect(screen.getByText('How your grade works')).toBeOnTheScreen();
 });
