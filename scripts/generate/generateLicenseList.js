@@ -7,6 +7,9 @@ import path from 'node:path';
 const OUTPUT_PATH = 'src/assets/generated/licenseList.json';
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice|third.party)/i;
 
+// The app bundles data that is generated from these development dependencies.
+const DATA_PACKAGES = ['dejavu-fonts-ttf', 'oui-data'];
+
 // Libraries list these as dependencies, but they run only on the build machine.
 const BUILD_TOOL_PATTERN =
   /^(@types\/|@expo\/|@react-native\/(codegen|community-cli-plugin|gradle-plugin)$|babel-|hermes-compiler$|metro-source-map$|yargs$)/;
@@ -43,13 +46,13 @@ const readParagraphs = directory =>
     .filter(Boolean);
 
 const describePackage = directory => {
-  const {name, version, license = 'See text'} = readManifest(directory);
+  const {name, version, license} = readManifest(directory);
   const paragraphs = readParagraphs(directory);
   return {
     id: `${name}@${version}`,
     name,
     version,
-    license,
+    license: license.startsWith('SEE LICENSE') ? 'Own licence' : license,
     paragraphs:
       paragraphs.length > 0
         ? paragraphs
@@ -59,8 +62,11 @@ const describePackage = directory => {
   };
 };
 
+const dataDirectories = DATA_PACKAGES.map(name =>
+  findPackageDirectory(name, '.'),
+);
 const packagesById = new Map(
-  [...collectDependencies('.')]
+  [...collectDependencies('.'), ...dataDirectories]
     .map(describePackage)
     .map(entry => [entry.id, entry]),
 );

@@ -1,8 +1,9 @@
-/** Returns everything that the phone stores, the raw database file included, as lowercase text. */
+/** Returns everything that the app stores, the raw database file included, as lowercase text. */
 export const readDiskText = platform => {
-  const {databaseFile, ...otherData} = platform.simulator.exportDisk();
+  const {databaseFile, files, keyValueEntries} =
+    platform.simulator.exportDisk();
   const databaseText = Buffer.from(databaseFile).toString('utf8');
-  return `${databaseText}${JSON.stringify(otherData)}`.toLowerCase();
+  return `${databaseText}${JSON.stringify([files, keyValueEntries])}`.toLowerCase();
 };
 
 export const countRows = async (platform, table) =>

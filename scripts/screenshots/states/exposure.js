@@ -130,6 +130,9 @@ export default [
   buildState('password-not-found', 'No known leak', phone =>
     checkPassword(phone, 'an unlisted passphrase'),
   ),
+  buildState('password-not-found-common', 'still easy to guess', phone =>
+    checkPassword(phone, 'sunshine'),
+  ),
   buildState('history-empty', 'No past checks', phone =>
     phone.pressButton('Past checks'),
   ),

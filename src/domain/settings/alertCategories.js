@@ -4,7 +4,7 @@ export const ALERT_CATEGORIES = {
     settingKey: 'notifyEvilTwin',
     icon: 'wifi-alert',
     label: 'Evil-twin alarm',
-    description: 'Something imitates a network you trust',
+    description: 'A trusted network is imitated',
   },
   guardian: {
     settingKey: 'notifyGuardian',

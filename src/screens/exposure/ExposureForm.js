@@ -1,3 +1,4 @@
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ObstacleNotice from '../../components/ObstacleNotice';
@@ -53,6 +54,16 @@ const ExposureForm = ({targetKind, sourceUrl, input, onChangeInput}) => {
           isLoading={check.isChecking}
           onPress={submitInput}
         />
+        {check.notCheckedMessage && (
+          <AppText
+            role="alert"
+            aria-live="polite"
+            variant="secondaryStrong"
+            color="severityMedium"
+            isCentered>
+            {check.notCheckedMessage}
+          </AppText>
+        )}
       </Card>
     </>
   );

@@ -1,9 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
 import AppText from '../../components/AppText';
 import CardList from '../../components/CardList';
-import EmptyState from '../../components/EmptyState';
 import HeaderExtension from '../../components/HeaderExtension';
 import SectionHeader from '../../components/SectionHeader';
 import {
@@ -16,17 +14,15 @@ import {formatDateTime} from '../../domain/time/timeFormat';
 import {useNow} from '../../hooks/useNow';
 import BreachRow from './BreachRow';
 import ExposureAdvice from './ExposureAdvice';
+import NotFoundState from './NotFoundState';
 
-const NOT_FOUND_CAUTIONS = {
-  email:
-    'Many breaches come to light years later, so check again now and then.',
-  password:
-    'That doesn’t make it strong. Keep it long, and use it for one account only.',
-};
-
-/** `occurrenceCount` is above 0 only directly after a password was found. */
-const ExposureResultContent = ({result, occurrenceCount, headerColor}) => {
-  const navigation = useNavigation();
+/** `occurrenceCount` and `isCommon` are known only directly after a password check. */
+const ExposureResultContent = ({
+  result,
+  occurrenceCount,
+  isCommon,
+  headerColor,
+}) => {
   const now = useNow();
   const {targetKind, found, breaches} = result;
   const headline =
@@ -51,17 +47,6 @@ const ExposureResultContent = ({result, occurrenceCount, headerColor}) => {
     </>
   );
 
-  const notFoundState = (
-    <EmptyState
-      icon="shield-check-outline"
-      tone="pass"
-      title="No known leak"
-      message={NOT_FOUND_CAUTIONS[targetKind]}
-      actionLabel="Check another"
-      onAction={() => navigation.popTo('Exposure')}
-    />
-  );
-
   return (
     <CardList
       items={breaches}
@@ -69,7 +54,11 @@ const ExposureResultContent = ({result, occurrenceCount, headerColor}) => {
       renderRow={breach => <BreachRow breach={breach} />}
       header={header}
       footer={found ? <ExposureAdvice targetKind={targetKind} /> : null}
-      emptyState={found ? null : notFoundState}
+      emptyState={
+        found ? null : (
+          <NotFoundState targetKind={targetKind} isCommon={isCommon} />
+        )
+      }
     />
   );
 };

@@ -8,7 +8,7 @@ import ExposureResultContent from './ExposureResultContent';
 import {RESULT_DELETION} from './resultDeletion';
 
 const ExposureResultScreen = ({navigation, route}) => {
-  const {resultId, occurrenceCount = 0} = route.params;
+  const {resultId, occurrenceCount = 0, isCommon = false} = route.params;
   const resultQuery = useGetExposureResultQuery(resultId);
   const verdict = resultQuery.data && getExposureVerdict(resultQuery.data);
   const headerColor = verdict?.tone === 'high' ? 'alarmHeader' : 'header';
@@ -38,6 +38,7 @@ const ExposureResultScreen = ({navigation, route}) => {
           <ExposureResultContent
             result={result}
             occurrenceCount={occurrenceCount}
+            isCommon={isCommon}
             headerColor={headerColor}
           />
         )}

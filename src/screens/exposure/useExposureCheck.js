@@ -13,7 +13,7 @@ import {useGetConnectionQuery} from '../../store/wifiQueries';
 const NOT_CHECKED_MESSAGES = {
   needs_internet: 'Not checked, because this phone is offline.',
   no_source: 'Not checked, because there is no source to ask.',
-  error: 'Not checked, so this says nothing about leaks.',
+  error: 'Not checked. Nothing was saved.',
 };
 
 /** Runs a check and opens its result. Leaving the form cancels a running check. */
@@ -29,14 +29,18 @@ export const useExposureCheck = ({targetKind, sourceUrl, onChecked}) => {
   const [runCheck, isChecking] = useCommand(async ({exposure}, input) => {
     setOutcome({});
     Keyboard.dismiss();
-    const {resultId, occurrenceCount, ...nextOutcome} =
+    const {resultId, occurrenceCount, isCommon, ...nextOutcome} =
       targetKind === 'email'
         ? await exposure.checkEmail(input)
         : await exposure.checkPassword(input);
     setOutcome(nextOutcome);
     if (nextOutcome.status === 'done') {
       onChecked();
-      navigation.navigate('ExposureResult', {resultId, occurrenceCount});
+      navigation.navigate('ExposureResult', {
+        resultId,
+        occurrenceCount,
+        isCommon,
+      });
     }
   });
 
@@ -44,7 +48,8 @@ export const useExposureCheck = ({targetKind, sourceUrl, onChecked}) => {
     runCheck,
     isChecking,
     hasFailed: outcome.status === 'error',
-    inputError: outcome.message ?? NOT_CHECKED_MESSAGES[outcome.status],
+    inputError: outcome.message,
+    notCheckedMessage: NOT_CHECKED_MESSAGES[outcome.status],
     obstacle:
       getExposureObstacle(outcome.reason ?? outcome.status) ??
       getExposureObstacle(getBlockingStatus({isOnline, sourceUrl})),

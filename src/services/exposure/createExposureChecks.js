@@ -9,6 +9,7 @@ import {
 } from '../../domain/exposure/exposureInput';
 import {getBlockingStatus} from '../../domain/exposure/exposureObstacles';
 import {EXPOSURE_TARGETS} from '../../domain/exposure/exposureTargets';
+import {isCommonPassword} from '../../domain/exposure/isCommonPassword';
 import {splitDigest} from '../../domain/exposure/passwordRange';
 import {insertExposureResult} from '../../storage/exposureRepository';
 
@@ -17,6 +18,7 @@ import {insertExposureResult} from '../../storage/exposureRepository';
  * @property {'done' | 'invalid_input' | 'needs_internet' | 'no_source' | 'error' | 'cancelled'} status
  * @property {string} [resultId] With "done".
  * @property {number} [occurrenceCount] With "done", for a password. It is never stored.
+ * @property {boolean} [isCommon] Likewise: whether the bundled list has the password.
  * @property {string} [message] With "invalid_input", for the user.
  * @property {string} [reason] With "error"; see exposureObstacles.js.
  */
@@ -104,7 +106,12 @@ export const createExposureChecks = context => {
       {targetKind: 'password', targetLabel: 'password', found, breaches: []},
       buildPasswordDetection,
     );
-    return {status: 'done', resultId, occurrenceCount};
+    return {
+      status: 'done',
+      resultId,
+      occurrenceCount,
+      isCommon: isCommonPassword(password),
+    };
   };
 
   return {checkEmail, checkPassword};

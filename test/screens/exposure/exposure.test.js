@@ -93,6 +93,14 @@ it('warns about a common password with no source and no record', async () => {
   expect(await countRows(platform, 'findings')).toBe(0);
 });
 
+it('does not pass a common password that the source lacks', async () => {
+  await openWithSource();
+
+  await checkPassword('sunshine');
+
+  expect(screen.getByText('It’s still easy to guess')).toBeOnTheScreen();
+});
+
 it('clears the password after its check', async () => {
   await openWithSource();
   await checkPassword(BREACHED_PASSWORD);

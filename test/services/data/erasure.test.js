@@ -14,7 +14,7 @@ const createUsedPhone = async options => {
   await trustCurrentNetwork(services);
   await services.grades.runGrade();
   await services.monitors.saveMonitor({type: 'sweep', intervalText: '15'});
-  await services.honeypot.addPort('8081');
+  await services.honeypot.addDecoy('8081');
   await services.traffic.startCapture();
   await services.exposure.checkEmail(BREACHED_EMAIL);
   await files.writeFile(
