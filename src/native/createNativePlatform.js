@@ -1,5 +1,6 @@
 import {createAuditAdapters} from './audit/createAuditAdapters';
 import {createBackgroundAdapters} from './background/createBackgroundAdapters';
+import {createBluetoothAdapters} from './bluetooth/createBluetoothAdapters';
 import {createCoreAdapters} from './core/createCoreAdapters';
 import {createExposureAdapters} from './exposure/createExposureAdapters';
 import {createHoneypotAdapters} from './honeypot/createHoneypotAdapters';
@@ -25,5 +26,6 @@ export const createNativePlatform = () => ({
   ...createNfcAdapters(),
   ...createExposureAdapters(),
   ...createLibraryAdapters(),
+  ...createBluetoothAdapters(),
   views: {CameraView},
 });

@@ -1,4 +1,5 @@
 // Replaces native code, and nothing else, as on an Android phone in airplane mode.
+import '../bluetooth/bluetoothModules';
 import './notifyKitModule';
 
 import {NativeModules} from 'react-native';
