@@ -1,1 +1,3 @@
-export const createFakePortalView = () => () => null;
+import FakePortalView from './FakePortalView';
+
+export const createFakePortalView = () => FakePortalView;

@@ -1,1 +1,109 @@
-export const createPortalServices = () => ({});
+import {buildPreviewHtml} from '../../domain/portal/buildPreviewHtml';
+import {parseTypedAddress} from '../../domain/portal/parseTypedAddress';
+import {getPortalObstacle} from '../../domain/portal/portalObstacles';
+import {listProbeTargets} from '../../domain/portal/probeTargets';
+import * as checkRepository from '../../storage/portalCheckRepository';
+import {deleteScan} from '../../storage/scanRepository';
+import {executePortalCheck} from './executePortalCheck';
+
+/**
+ * @typedef {object} PortalOutcome Has one property, or none if the check was cancelled.
+ * @property {object} [check] The stored check.
+ * @property {import('../../domain/system/obstacles').Obstacle} [obstacle]
+ * @property {string} [addressError] What is wrong with a typed address, worded for the user.
+ */
+
+/** Checks the Wi-Fi network's sign-in page on request, and serves the stored checks. */
+export const createPortalServices = context => {
+  const {database, connection, system, scans, onProgress, onRecordsChanged} =
+    context;
+  let activeRun = null;
+
+  const getNetwork = async () => {
+    const {hasWifi} = await system.getHardware();
+    const {isWifiEnabled, link, networkId} = await connection.getConnection();
+    const obstacle = getPortalObstacle({hasWifi, isWifiEnabled, link});
+    return {link, networkId, obstacle};
+  };
+
+  const checkNetwork = async (listTargets, signal) => {
+    const {link, networkId, obstacle} = await getNetwork();
+    if (obstacle) {
+      return {obstacle};
+    }
+    const targets = listTargets(link);
+    return scans.runScan({kind: 'portal', networkId, signal}, scan =>
+      executePortalCheck(context, {...scan, link, networkId, targets}),
+    );
+  };
+
+  /** A call made during a check shares that check's outcome. */
+  const startRun = listTargets => {
+    if (activeRun === null) {
+      const controller = new AbortController();
+      const outcome = checkNetwork(listTargets, controller.signal).finally(
+        () => {
+          activeRun = null;
+          onRecordsChanged(['PortalCheck']);
+          onProgress('portal', null);
+        },
+      );
+      activeRun = {controller, outcome};
+    }
+    return activeRun.outcome;
+  };
+
+  /** @returns {Promise<PortalOutcome>} */
+  const runCheck = () => startRun(listProbeTargets);
+
+  /** @returns {Promise<PortalOutcome>} */
+  const checkAddress = async typedText => {
+    const {urls, error} = parseTypedAddress(typedText);
+    return error
+      ? {addressError: error}
+      : startRun(() => urls.map(url => ({source: 'typed', url})));
+  };
+
+  /** Describes the current network and its latest check. It sends no request. */
+  const getStatus = async () => {
+    const network = await getNetwork();
+    const check = await checkRepository.getLatestPortalCheck(
+      database,
+      network.networkId,
+    );
+    return {...network, check};
+  };
+
+  const getPreviewHtml = async id => {
+    const html = await checkRepository.getPortalHtml(database, id);
+    return html === null ? null : buildPreviewHtml(html);
+  };
+
+  const changeChecks = async operation => {
+    await database.runTransaction(operation);
+    onRecordsChanged(['PortalCheck']);
+  };
+
+  return {
+    portal: {
+      runCheck,
+      checkAddress,
+      cancelCheck: () => activeRun?.controller.abort(),
+      getStatus,
+      getPreviewHtml,
+      getCheck: id => checkRepository.getPortalCheck(database, id),
+      getRecentChecks: limit =>
+        checkRepository.getRecentPortalChecks(database, limit),
+      deleteCheck: id =>
+        changeChecks(transaction => deleteScan(transaction, id)),
+      deleteAllChecks: () =>
+        changeChecks(checkRepository.deleteAllPortalChecks),
+      // The checks were deleted with their scans, so only the screens need to know.
+      purgeRecordsBefore: () => onRecordsChanged(['PortalCheck']),
+      stop: async () => {
+        activeRun?.controller.abort();
+        await Promise.allSettled([activeRun?.outcome]);
+      },
+    },
+  };
+};
