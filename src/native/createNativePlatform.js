@@ -6,6 +6,8 @@ import {createExposureAdapters} from './exposure/createExposureAdapters';
 import {createHoneypotAdapters} from './honeypot/createHoneypotAdapters';
 import {createLibraryAdapters} from './library/createLibraryAdapters';
 import {createNfcAdapters} from './nfc/createNfcAdapters';
+import {createPortalAdapters} from './portal/createPortalAdapters';
+import PortalView from './portal/PortalView';
 import {createProbeAdapters} from './probes/createProbeAdapters';
 import CameraView from './qr/CameraView';
 import {createTrafficAdapters} from './traffic/createTrafficAdapters';
@@ -27,5 +29,6 @@ export const createNativePlatform = () => ({
   ...createExposureAdapters(),
   ...createLibraryAdapters(),
   ...createBluetoothAdapters(),
-  views: {CameraView},
+  ...createPortalAdapters(),
+  views: {CameraView, PortalView},
 });

@@ -30,6 +30,7 @@ jest.mock(
 );
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('react-native-webview', () => ({WebView: () => null}));
 
 Object.assign(NativeModules, {
   Honeypot: {
