@@ -37,7 +37,7 @@ export const createTrafficFakes = ({
     }
     status.isRunning = true;
     queuedRecords.length = 0;
-    // This tunnel replaces any other VPN, and Picket itself is exempt from it.
+    // Android runs one VPN at a time, so this tunnel replaces any other.
     if ((await localNetwork.getNetworkState()).isVpnActive) {
       await localNetwork.simulator.setVpnActive(false);
     }

@@ -221,6 +221,14 @@ export default [
     triggerEvent('Crash the forwarder'),
   ),
   buildState(
+    'interrupted',
+    'Picket was closed or the phone restarted',
+    recordSession,
+    phone => phone.simulate(({persistence}) => persistence.saveDisk()),
+    phone => phone.page.reload(),
+    openTraffic,
+  ),
+  buildState(
     'history',
     'Your baseline',
     recordSession,

@@ -209,3 +209,24 @@ describe('at the next start', () => {
     expect(tunnel.isTunnelUp()).toBe(false);
   });
 });
+
+describe('erasing all data during a capture', () => {
+  const eraseDuringCapture = async () => {
+    const harness = await startTestCapture();
+    await harness.tunnel.sendRequests(REQUESTS);
+    await harness.services.erasure.eraseAllData();
+    return harness;
+  };
+
+  it('closes the tunnel', async () => {
+    const {tunnel} = await eraseDuringCapture();
+
+    expect(tunnel.isTunnelUp()).toBe(false);
+  });
+
+  it('forgets the baseline', async () => {
+    const {traffic} = await eraseDuringCapture();
+
+    expect(await traffic.countKnownDestinations()).toBe(0);
+  });
+});
