@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-class-static-block',
     '@babel/plugin-transform-export-namespace-from',
   ],
+  // Metro implements import() itself; Jest needs it as require().
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

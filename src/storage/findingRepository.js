@@ -92,14 +92,15 @@ export const updateFindingStatus = (
     [status, resolutionReason, changedAt, id],
   );
 
-/** Resolves the open findings named in `subjects`, a list of `{kind, subject}`. */
+/** Marks as fixed the unfixed findings named in `subjects`, a list of `{kind, subject}`. */
 export const resolveFindingsBySubject = (database, subjects, resolvedAt) =>
   database.execute(
     `UPDATE findings
      SET status = 'resolved', resolutionReason = 'recheck_passed', statusChangedAt = ?
-     WHERE status = 'open' AND (kind, subject) IN (
-       SELECT value ->> 'kind', value ->> 'subject' FROM json_each(?)
-     )`,
+     WHERE (status = 'open' OR resolutionReason = 'network_changed')
+       AND (kind, subject) IN (
+         SELECT value ->> 'kind', value ->> 'subject' FROM json_each(?)
+       )`,
     [resolvedAt, JSON.stringify(subjects)],
   );
 

@@ -76,6 +76,20 @@ describe('a passed check', () => {
     });
   });
 
+  it('marks as fixed a finding that was closed by leaving its network', async () => {
+    const {finding} = await recordDetection({
+      kind: 'wifi_wep',
+      networkId: 'cafe',
+    });
+    await findings.resolveFindingsOfOtherNetworks(['home']);
+
+    await findings.recordFindings({passed: [finding]});
+
+    expect((await findings.getFinding(finding.id)).resolutionReason).toBe(
+      'recheck_passed',
+    );
+  });
+
   it('leaves the finding of another subject open', async () => {
     const {finding} = await recordDetection();
 
