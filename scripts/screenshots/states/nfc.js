@@ -1,28 +1,18 @@
-import {createToolStateBuilder} from '../createToolStateBuilder';
+import {createScannerSteps} from '../createScannerSteps';
 
 const IPHONE = {scenario: 'iphone'};
 
-const tapTag = async (phone, eventLabel) => {
-  await phone.waitForText('Hold tag near phone');
-  await phone.triggerEvent(eventLabel);
-};
-
-const buildState = createToolStateBuilder(/^NFC Reader/);
-
-const buildEventState = ([name, eventLabel, expectedText]) =>
-  buildState(name, expectedText, phone => tapTag(phone, eventLabel));
+const {buildState, buildEventState, triggerRead, fillHistory} =
+  createScannerSteps(/^NFC Reader/, 'Hold tag near phone');
 
 const openFilledHistory = async phone => {
-  for (const eventLabel of [
+  await fillHistory(phone, [
     'Tap a bank card',
     'Tap a text tag',
     'Tap a Wi-Fi tag',
     'Tap a smart poster',
     'Tap a link tag',
-  ]) {
-    await tapTag(phone, eventLabel);
-    await phone.pressButton('Scan another');
-  }
+  ]);
   await phone.pressButton('Past tags');
 };
 
@@ -35,7 +25,7 @@ export default [
     'No tag found',
     async phone => {
       await phone.pressButton('Scan a tag');
-      await tapTag(phone, 'Time out the iPhone sheet');
+      await triggerRead(phone, 'Time out the iPhone sheet');
     },
     IPHONE,
   ),
@@ -55,7 +45,7 @@ export default [
     ['not-ndef', 'Tap a bank card', 'No readable records'],
   ].map(buildEventState),
   buildState('raw-hex', 'Raw hex', async phone => {
-    await tapTag(phone, 'Tap a smart poster');
+    await triggerRead(phone, 'Tap a smart poster');
     await phone.scrollToText('Raw hex');
   }),
   buildState('history-empty', 'No past tags', phone =>

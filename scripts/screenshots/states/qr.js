@@ -1,27 +1,17 @@
-import {createToolStateBuilder} from '../createToolStateBuilder';
+import {createScannerSteps} from '../createScannerSteps';
 
-const scanCode = async (phone, eventLabel) => {
-  await phone.waitForText('Point at a QR code');
-  await phone.triggerEvent(eventLabel);
-};
-
-const buildState = createToolStateBuilder(/^QR Scanner/);
-
-const buildEventState = ([name, eventLabel, expectedText]) =>
-  buildState(name, expectedText, phone => scanCode(phone, eventLabel));
+const {buildState, buildEventState, triggerRead, fillHistory} =
+  createScannerSteps(/^QR Scanner/, 'Point at a QR code');
 
 const openFilledHistory = async phone => {
-  for (const eventLabel of [
+  await fillHistory(phone, [
     'Show plain text',
     'Show a long link',
     'Show a contact',
     'Show a disguised link',
     'Show a Wi-Fi code',
     'Show an http link',
-  ]) {
-    await scanCode(phone, eventLabel);
-    await phone.pressButton('Scan another');
-  }
+  ]);
   await phone.pressButton('Past codes');
 };
 
@@ -55,14 +45,14 @@ export default [
     ['text', 'Show plain text', 'Raw text'],
   ].map(buildEventState),
   buildState('confirm-open', 'Open example.test?', async phone => {
-    await scanCode(phone, 'Show an http link');
+    await triggerRead(phone, 'Show an http link');
     await phone.pressButton(/^Open$/);
   }),
   buildState('not-saved', 'Not saved to your history', async phone => {
     await phone.simulate(({platform}) =>
       platform.database.simulator.limitWrites(0),
     );
-    await scanCode(phone, 'Show an https link');
+    await triggerRead(phone, 'Show an https link');
   }),
   buildState('paste', 'Check link', phone => phone.pressButton('Paste a link')),
   buildState('paste-error', 'Enter a link, such as', async phone => {

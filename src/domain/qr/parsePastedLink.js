@@ -6,6 +6,9 @@ import {MAX_PAYLOAD_LENGTH, parseQrPayload} from './parseQrPayload';
 const ENCLOSED_TEXT_PATTERN = /^[<"'“‘(](.*)[>"'”’)]$/;
 const EMBEDDED_LINK_PATTERN = /https?:\/\/[^\s<>"”]*[^\s<>"”.,;:!?)]/gi;
 
+const isAbsoluteLink = text =>
+  hasLinkScheme(text) && !checkLink(text).warnings.includes('invalid_url');
+
 const isTypedAddress = text =>
   !/\s/.test(text) &&
   text.includes('.') &&
@@ -24,7 +27,7 @@ export const parsePastedLink = input => {
     };
   }
   const text = input.trim().replace(ENCLOSED_TEXT_PATTERN, '$1');
-  if (hasLinkScheme(text) || parseQrPayload(text).parsedType !== 'text') {
+  if (isAbsoluteLink(text) || parseQrPayload(text).parsedType !== 'text') {
     return {text};
   }
   if (isTypedAddress(text)) {

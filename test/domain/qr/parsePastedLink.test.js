@@ -4,6 +4,7 @@ it.each([
   ['  http://example.test/a ', 'http://example.test/a'],
   ['example.test/login', 'https://example.test/login'],
   ['192.0.2.1:8080', 'https://192.0.2.1:8080'],
+  ['https://example.test is the menu', 'https://example.test'],
   ['<https://example.test/>', 'https://example.test/'],
   [
     'Your parcel is held: https://example.test/fee.',
