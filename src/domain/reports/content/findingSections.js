@@ -1,0 +1,169 @@
+import {describeFindingStatus} from '../../findings/findingStatus';
+import {SEVERITY_LABELS} from '../../findings/severity';
+import {splitFixSteps} from '../../library/articleText';
+import {formatCount, formatNumber} from '../../text/numberFormat';
+import {isUnfixed, wasClosedByLeaving} from '../reportGrade';
+import {formatReportTime} from '../reportRange';
+import {
+  buildBadge,
+  buildParagraph,
+  buildSubheading,
+  buildTable,
+  buildUnrecordedSection,
+  formatMonospace,
+  formatMuted,
+  formatStrong,
+} from './blocks';
+import {findNetworkName} from './findNetworkName';
+
+// More findings of one kind are printed as a table.
+const MAX_DETAILED_FINDING_COUNT = 3;
+
+const isIncident = finding => finding.kind === 'evil_twin';
+
+const buildSeverityBadge = ({severity}) =>
+  buildBadge(SEVERITY_LABELS[severity], severity);
+
+// The reader is not the phone's owner, so the app's "you" does not fit.
+const describeStatus = finding => {
+  if (wasClosedByLeaving(finding)) {
+    return 'Not fixed when the phone left';
+  }
+  if (finding.status === 'open') {
+    return 'Not fixed';
+  }
+  return finding.resolutionReason === 'user'
+    ? 'Marked resolved'
+    : describeFindingStatus(finding);
+};
+
+const buildDetailBlocks = (finding, {networks}) => [
+  {
+    type: 'finding',
+    badge: buildSeverityBadge(finding),
+    title: finding.title,
+    note: [
+      describeStatus(finding),
+      findNetworkName(networks, finding),
+      `last seen ${formatReportTime(finding.lastSeenAt)}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    detail: finding.detail,
+  },
+  {
+    type: 'evidence',
+    rows: finding.evidence.rows.map(({label, value, isMonospace}) => [
+      formatMuted(label),
+      isMonospace ? formatMonospace(String(value)) : String(value),
+    ]),
+  },
+];
+
+const buildFindingTable = (findings, {networks}) =>
+  buildTable(
+    {Severity: 12, Finding: 29, Evidence: 39, Status: 20},
+    findings.map(finding => [
+      buildSeverityBadge(finding),
+      [
+        formatStrong(finding.title),
+        formatMuted(findNetworkName(networks, finding)),
+      ],
+      formatMuted(
+        finding.evidence.rows
+          .map(({label, value}) => `${label}: ${value}`)
+          .join(' · '),
+      ),
+      [
+        describeStatus(finding),
+        formatMuted(formatReportTime(finding.statusChangedAt)),
+      ],
+    ]),
+  );
+
+const findArticle = ({articleId}, {articles}) =>
+  articles.find(({id}) => id === articleId);
+
+const buildFixBlocks = article =>
+  article
+    ? [{type: 'steps', title: 'How to fix it', steps: splitFixSteps(article)}]
+    : [];
+
+const buildKindBlocks = (findings, records) => {
+  const article = findArticle(findings[0], records);
+  if (findings.length <= MAX_DETAILED_FINDING_COUNT) {
+    return [
+      ...findings.flatMap(finding => buildDetailBlocks(finding, records)),
+      ...buildFixBlocks(article),
+    ];
+  }
+  return [
+    buildSubheading(
+      (article ?? findings[0]).title,
+      formatCount(findings.length, 'finding'),
+    ),
+    ...buildFixBlocks(article),
+    buildFindingTable(findings, records),
+  ];
+};
+
+const buildClosedBlocks = (findings, records) =>
+  findings.length > 0
+    ? [buildSubheading('Resolved or ignored'), buildFindingTable(findings, records)]
+    : [];
+
+const summarizeFindings = (findings, noun) => {
+  const unfixedCount = findings.filter(isUnfixed).length;
+  return `${formatCount(findings.length, noun)}, ${formatNumber(unfixedCount)} not fixed`;
+};
+
+export const buildFindingsSection = records => {
+  if (records.findings.length === 0) {
+    return buildUnrecordedSection('Only a check that ran can raise a finding.');
+  }
+  const findings = records.sections.includes('evilTwin')
+    ? records.findings.filter(finding => !isIncident(finding))
+    : records.findings;
+  const incidentCount = records.findings.length - findings.length;
+  const unfixedFindings = findings.filter(isUnfixed);
+  const kinds = [...new Set(unfixedFindings.map(({kind}) => kind))];
+
+  return {
+    summary: summarizeFindings(records.findings, 'finding'),
+    blocks: [
+      incidentCount > 0 &&
+        buildParagraph(
+          `The next section covers ${formatCount(incidentCount, 'possible evil twin')}.`,
+        ),
+      ...kinds.flatMap(kind =>
+        buildKindBlocks(
+          unfixedFindings.filter(finding => finding.kind === kind),
+          records,
+        ),
+      ),
+      ...buildClosedBlocks(
+        findings.filter(finding => !isUnfixed(finding)),
+        records,
+      ),
+    ].filter(Boolean),
+  };
+};
+
+export const buildEvilTwinSection = records => {
+  const incidents = records.findings.filter(isIncident);
+  if (incidents.length === 0) {
+    return buildUnrecordedSection(
+      'The alarm covers only trusted networks, and only while the phone is in range and scanning.',
+    );
+  }
+  return {
+    summary: summarizeFindings(incidents, 'incident'),
+    blocks: [
+      buildParagraph(
+        'An evil twin is an access point that imitates a trusted network, so that people join it by mistake.',
+      ),
+      ...incidents.flatMap(incident => buildDetailBlocks(incident, records)),
+      ...buildFixBlocks(findArticle(incidents[0], records)),
+    ],
+  };
+};

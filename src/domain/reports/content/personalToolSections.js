@@ -1,0 +1,53 @@
+import {formatCount, formatNumber} from '../../text/numberFormat';
+import {escapeUntrustedText} from '../../text/untrustedText';
+import {formatReportTime} from '../reportRange';
+import {
+  buildBadge,
+  buildLogBlocks,
+  buildUncheckedSection,
+  formatMuted,
+  formatStrong,
+} from './blocks';
+
+const buildReadsSection = (reads, noun) => {
+  if (reads.length === 0) {
+    return buildUncheckedSection(`No ${noun} was read in this period`);
+  }
+  const warnedCount = reads.filter(read => read.warningCount > 0).length;
+  return {
+    summary: `${formatCount(reads.length, noun)}, ${formatNumber(warnedCount)} with warnings`,
+    blocks: buildLogBlocks({Time: 21, Content: 61, Warnings: 18}, reads, read => [
+      formatReportTime(read.readAt),
+      [formatStrong(read.title), formatMuted(read.label)],
+      read.warningCount > 0
+        ? buildBadge(formatCount(read.warningCount, 'warning'), read.severity)
+        : 'None',
+    ]),
+  };
+};
+
+export const buildQrSection = ({qr}) => buildReadsSection(qr, 'code');
+
+export const buildNfcSection = ({nfc}) => buildReadsSection(nfc, 'tag');
+
+export const buildExposureSection = ({exposure: results}) => {
+  if (results.length === 0) {
+    return buildUncheckedSection(
+      'No e-mail address or password was checked in this period',
+    );
+  }
+  const foundCount = results.filter(result => result.found).length;
+  return {
+    summary: `${formatCount(results.length, 'check')}, ${formatNumber(foundCount)} found in breaches`,
+    blocks: buildLogBlocks(
+      {Time: 21, Checked: 28, Breaches: 33, Result: 18},
+      results,
+      result => [
+        formatReportTime(result.checkedAt),
+        formatStrong(result.targetKind === 'email' ? result.targetLabel : 'A password'),
+        result.breaches.map(({name}) => escapeUntrustedText(name)).join(', '),
+        result.found ? buildBadge('Found', 'high') : buildBadge('Not found', 'pass'),
+      ],
+    ),
+  };
+};

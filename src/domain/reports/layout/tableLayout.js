@@ -1,0 +1,79 @@
+import {
+  addBackground,
+  createRule,
+  createSpacer,
+  FULL_WIDTH,
+  joinBoxes,
+  layOutCell,
+  stackBoxes,
+} from './boxes';
+import {CONTENT_WIDTH, MARGIN} from './pageMetrics';
+
+const CELL_PADDING = 6;
+
+/** The bounds of each column's content. `shares` are percentages of the width. */
+const getColumns = shares => {
+  let x = MARGIN;
+  return shares.map(share => {
+    const width = (CONTENT_WIDTH * share) / 100;
+    const column = {x: x + CELL_PADDING, width: width - 2 * CELL_PADDING};
+    x += width;
+    return column;
+  });
+};
+
+const layOutRow = (cells, {columns, padding}, fonts) =>
+  joinBoxes(
+    cells.map((cell, index) => layOutCell(cell, columns[index], fonts)),
+    padding,
+  );
+
+const addRuleBelow = box => ({
+  ...box,
+  shapes: [...box.shapes, createRule(FULL_WIDTH, box.height)],
+});
+
+// A generator, so that a long table is measured one page at a time.
+export function* layOutTable({titles, shares, rows}, fonts) {
+  const grid = {columns: getColumns(shares), padding: 4};
+  const titleCells = titles.map(text => ({text, style: 'label'}));
+  const header = addBackground(layOutRow(titleCells, grid, fonts), {
+    ...FULL_WIDTH,
+    color: 'surfaceMuted',
+  });
+
+  yield {...header, marginTop: 8, keepWithNext: true};
+  for (const cells of rows) {
+    yield {...addRuleBelow(layOutRow(cells, grid, fonts)), header};
+  }
+}
+
+export const layOutEvidence = ({rows}, fonts) => {
+  const grid = {columns: getColumns([32, 68]), padding: 2.5};
+  return rows.map((cells, index) => ({
+    ...addRuleBelow(layOutRow(cells, grid, fonts)),
+    marginTop: index === 0 ? 4 : 0,
+  }));
+};
+
+export const layOutSteps = ({title, steps}, fonts) => {
+  const [, numberColumn, textColumn] = getColumns([1, 4, 93]);
+  const columns = [{...numberColumn, width: 2 * numberColumn.width}, textColumn];
+  const formatAccent = text => ({text, style: 'cellStrong', color: 'primary'});
+  const boxes = [
+    stackBoxes([
+      createSpacer(8),
+      layOutCell(formatAccent(title), {...textColumn, x: numberColumn.x}, fonts),
+      createSpacer(2),
+    ]),
+    ...steps.map((step, index) =>
+      layOutRow([formatAccent(String(index + 1)), step], {columns, padding: 1}, fonts),
+    ),
+    createSpacer(8),
+  ];
+  return boxes.map((box, index) => ({
+    ...addBackground(box, {...FULL_WIDTH, color: 'primaryTint'}),
+    marginTop: index === 0 ? 8 : 0,
+    keepWithNext: index < boxes.length - 1,
+  }));
+};

@@ -1,0 +1,17 @@
+import {format} from 'date-fns/format';
+
+import {formatDateTime} from '../time/timeFormat';
+
+const FILE_ID_LENGTH = 8;
+
+export const ALL_NETWORKS_LABEL = 'All networks';
+
+/** Tells apart networks that share an SSID: by last visit, subnet and access point. */
+export const describeNetwork = ({lastSeenAt, cidr, bssids}, now) =>
+  [formatDateTime(lastSeenAt, now), cidr, bssids[0]]
+    .filter(Boolean)
+    .join(' · ');
+
+/** The recipient sees this name. It holds no SSID, which is untrusted text. */
+export const buildFileName = ({id, createdAt}) =>
+  `Picket-report-${format(createdAt, 'yyyy-MM-dd')}-${id.slice(0, FILE_ID_LENGTH)}.pdf`;
