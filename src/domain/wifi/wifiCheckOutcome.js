@@ -5,7 +5,7 @@ import {getLatestSeenAt} from './accessPoints';
 import {formatSecurity} from './wifiLabels';
 import {WIFI_OBSTACLES} from './wifiObstacles';
 
-const ENCRYPTION_CHECK_NAME = 'Wi-Fi encryption';
+export const ENCRYPTION_CHECK_NAME = 'Wi-Fi encryption';
 
 /** Returns why a requested scan delivered no new rows, or null if it delivered some. */
 export const getScanResultObstacle = ({
@@ -27,7 +27,7 @@ export const getScanResultObstacle = ({
 export const buildSkippedWifiOutcome = obstacle =>
   buildSkippedOutcome(GRADE_CHECKS.wifi.name, obstacle);
 
-const getEncryptionObstacle = profile => {
+export const getEncryptionObstacle = profile => {
   if (profile === null) {
     return WIFI_OBSTACLES.notConnected;
   }

@@ -6,12 +6,12 @@ import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
 import SectionHeader from '../../components/SectionHeader';
 import {STATUS_LABELS} from '../../domain/audit/auditResults';
+import {STATUS_APPEARANCE} from '../../domain/audit/statusAppearance';
 import {FINDING_KINDS} from '../../domain/findings/findingKinds';
 import {SEVERITY_LABELS} from '../../domain/findings/severity';
 import AuditAdvice from './AuditAdvice';
 import AuditAppsSection from './AuditAppsSection';
 import AuditFindingSection from './AuditFindingSection';
-import {STATUS_APPEARANCE} from './statusAppearance';
 
 const buildChips = ({checkId, status, raisesFinding}, isPastAudit) => {
   const chips = [

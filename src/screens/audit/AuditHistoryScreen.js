@@ -7,12 +7,12 @@ import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {getAuditVerdict} from '../../domain/audit/auditResults';
+import {STATUS_APPEARANCE} from '../../domain/audit/statusAppearance';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useDeletion} from '../../hooks/useDeletion';
 import {useNow} from '../../hooks/useNow';
 import {usePageLimit} from '../../hooks/usePageLimit';
 import {useGetRecentAuditsQuery} from '../../store/auditQueries';
-import {STATUS_APPEARANCE} from './statusAppearance';
 
 const DELETION_MESSAGE = 'This can’t be undone. Your findings stay.';
 

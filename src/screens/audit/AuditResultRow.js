@@ -8,7 +8,7 @@ import {
   STATUS_LABELS,
   UNCHECKED_STATUSES,
 } from '../../domain/audit/auditResults';
-import {STATUS_APPEARANCE} from './statusAppearance';
+import {STATUS_APPEARANCE} from '../../domain/audit/statusAppearance';
 
 const AuditResultRow = ({result: {checkId, status, summary}, auditId}) => {
   const navigation = useNavigation();

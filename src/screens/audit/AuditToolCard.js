@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 
 import ToolCard from '../../components/ToolCard';
 import {getAuditVerdict} from '../../domain/audit/auditResults';
+import {STATUS_APPEARANCE} from '../../domain/audit/statusAppearance';
 import {useGetLatestAuditQuery} from '../../store/auditQueries';
-import {STATUS_APPEARANCE} from './statusAppearance';
 
 const AuditToolCard = () => {
   const navigation = useNavigation();

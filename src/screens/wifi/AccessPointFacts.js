@@ -7,9 +7,9 @@ import {formatCount} from '../../domain/text/numberFormat';
 import {escapeUntrustedText} from '../../domain/text/untrustedText';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {calculateChannelLoad} from '../../domain/wifi/channelCongestion';
+import {CONGESTION_LEVELS} from '../../domain/wifi/congestionLabels';
 import {formatSecurity, formatSsid} from '../../domain/wifi/wifiLabels';
 import {useNow} from '../../hooks/useNow';
-import {CONGESTION_LEVELS} from './congestionLabels';
 
 const describeVendor = bssid =>
   findVendor(bssid) ??

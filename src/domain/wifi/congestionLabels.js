@@ -1,4 +1,4 @@
-import {formatCount, formatNumber} from '../../domain/text/numberFormat';
+import {formatCount, formatNumber} from '../text/numberFormat';
 
 export const CONGESTION_LEVELS = {
   low: {tone: 'pass', label: 'Low'},
