@@ -1,0 +1,32 @@
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
+import {ALL_NETWORKS_LABEL} from '../../domain/reports/reportLabels';
+import {formatRange} from '../../domain/reports/reportRange';
+import {formatCount} from '../../domain/text/numberFormat';
+import {formatDateTime} from '../../domain/time/timeFormat';
+
+const ReportRow = ({report, now, onShare, onDelete}) => {
+  const {networkName, createdAt, pageCount, isFileMissing} = report;
+
+  return (
+    <ListRow
+      icon={isFileMissing ? 'file-alert-outline' : 'file-chart-outline'}
+      tone={isFileMissing ? 'medium' : 'primary'}
+      title={networkName ?? ALL_NETWORKS_LABEL}
+      titleBadge={isFileMissing && <Badge tone="medium" label="File missing" />}
+      subtitle={formatRange(report)}
+      accessibilityHint="Shares the report"
+      onPress={onShare}
+      control={
+        <IconButton icon="trash-can-outline" label="Delete report" onPress={onDelete} />
+      }>
+      <AppText variant="secondary" color="textMuted">
+        {`${formatCount(pageCount, 'page')} · ${formatDateTime(createdAt, now)}`}
+      </AppText>
+    </ListRow>
+  );
+};
+
+export default ReportRow;
