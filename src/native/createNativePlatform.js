@@ -10,6 +10,7 @@ import {createPortalAdapters} from './portal/createPortalAdapters';
 import PortalView from './portal/PortalView';
 import {createProbeAdapters} from './probes/createProbeAdapters';
 import CameraView from './qr/CameraView';
+import DatePicker from './reports/DatePicker';
 import {createTrafficAdapters} from './traffic/createTrafficAdapters';
 import {createWifiAdapters} from './wifi/createWifiAdapters';
 
@@ -30,5 +31,5 @@ export const createNativePlatform = () => ({
   ...createLibraryAdapters(),
   ...createBluetoothAdapters(),
   ...createPortalAdapters(),
-  views: {CameraView, PortalView},
+  views: {CameraView, DatePicker, PortalView},
 });

@@ -76,7 +76,9 @@ const calculateNetworkGrade = records => {
     ...calculateGrade(findings),
     skippedChecks: [
       ...(isEncryptionChecked ? [] : [MISSING_ENCRYPTION_CHECK]),
-      ...(inventory ? listSkippedSweepChecks(inventory) : [MISSING_SWEEP_CHECK]),
+      ...(inventory
+        ? listSkippedSweepChecks(inventory)
+        : [MISSING_SWEEP_CHECK]),
     ],
   };
 };

@@ -11,3 +11,5 @@ export const describeProgress = (stage, stageFraction) => {
   const {label, start, end} = STAGES[stage];
   return {label, fraction: start + stageFraction * (end - start)};
 };
+
+export const FINAL_PROGRESS = describeProgress('saving', 1);

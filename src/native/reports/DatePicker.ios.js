@@ -24,7 +24,10 @@ const DatePicker = ({title, value, maximumValue, onSelect, onCancel}) => {
       footer={
         <ButtonRow>
           <Button variant="secondary" label="Cancel" onPress={onCancel} />
-          <Button label="Done" onPress={() => onSelect(selectedDate.getTime())} />
+          <Button
+            label="Done"
+            onPress={() => onSelect(selectedDate.getTime())}
+          />
         </ButtonRow>
       }>
       <DateTimePicker

@@ -7,7 +7,9 @@ import ScrollContent from '../../components/ScrollContent';
 import {useCommand} from '../../store/useCommand';
 
 const GenerationProgress = ({progress}) => {
-  const [cancelReport, isCancelling] = useCommand(({reports}) => reports.cancelReport());
+  const [cancelReport, isCancelling] = useCommand(({reports}) =>
+    reports.cancelReport(),
+  );
 
   return (
     <>
@@ -23,7 +25,12 @@ const GenerationProgress = ({progress}) => {
         </EmptyState>
       </ScrollContent>
       <ActionBar>
-        <Button variant="secondary" label="Cancel" isLoading={isCancelling} onPress={cancelReport} />
+        <Button
+          variant="secondary"
+          label="Cancel"
+          isLoading={isCancelling}
+          onPress={cancelReport}
+        />
       </ActionBar>
     </>
   );

@@ -3,7 +3,10 @@ import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
 import {getNetworkName} from '../../domain/hosts/sweepLabels';
-import {ALL_NETWORKS_LABEL, describeNetwork} from '../../domain/reports/reportLabels';
+import {
+  ALL_NETWORKS_LABEL,
+  describeNetwork,
+} from '../../domain/reports/reportLabels';
 import {useOptionSheet} from '../../hooks/useOptionSheet';
 import {useGetReportNetworksQuery} from '../../store/reportQueries';
 import {useGetConnectionQuery} from '../../store/wifiQueries';
@@ -33,7 +36,8 @@ const NetworkField = ({networkId, now, onChange}) => {
       isSelected: network.memberIds.includes(networkId),
     })),
   ];
-  const selectedChoice = choices.find(choice => choice.isSelected) ?? ALL_NETWORKS_CHOICE;
+  const selectedChoice =
+    choices.find(choice => choice.isSelected) ?? ALL_NETWORKS_CHOICE;
 
   const showChoices = () =>
     showOptions({
@@ -58,7 +62,8 @@ const NetworkField = ({networkId, now, onChange}) => {
           onPress={showChoices}
         />
       </RowGroup>
-      <Footnote icon={networkId === null ? 'information-outline' : 'lock-outline'}>
+      <Footnote
+        icon={networkId === null ? 'information-outline' : 'lock-outline'}>
         {networkId === null
           ? 'For a client, choose their network so that they see no other.'
           : 'Other networks are left out. So are your own results, unless you tick them below.'}

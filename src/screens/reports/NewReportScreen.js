@@ -4,7 +4,11 @@ import Button from '../../components/Button';
 import Footnote from '../../components/Footnote';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import {NETWORK_SECTION_IDS, PERSONAL_SECTION_IDS} from '../../domain/reports/reportSections';
+import {FINAL_PROGRESS} from '../../domain/reports/reportProgress';
+import {
+  NETWORK_SECTION_IDS,
+  PERSONAL_SECTION_IDS,
+} from '../../domain/reports/reportSections';
 import {useNow} from '../../hooks/useNow';
 import {useLiveState} from '../../store/liveSlice';
 import {useCommand} from '../../store/useCommand';
@@ -20,7 +24,7 @@ const NewReportScreen = ({navigation}) => {
   const progress = useLiveState('report');
   const {options, ...form} = useReportForm(now);
 
-  const [generateReport] = useCommand(async ({reports}) => {
+  const [generateReport, isGenerating] = useCommand(async ({reports}) => {
     const report = await reports.generateReport(options, PRINT_THEME);
     // If the user has left meanwhile, the report waits in the list.
     if (report && navigation.isFocused()) {
@@ -32,12 +36,16 @@ const NewReportScreen = ({navigation}) => {
   return (
     <Screen>
       <AppHeader title="New report" />
-      {progress ? (
-        <GenerationProgress progress={progress} />
+      {isGenerating ? (
+        <GenerationProgress progress={progress ?? FINAL_PROGRESS} />
       ) : (
         <>
           <ScrollContent>
-            <NetworkField networkId={options.networkId} now={now} onChange={form.setNetworkId} />
+            <NetworkField
+              networkId={options.networkId}
+              now={now}
+              onChange={form.setNetworkId}
+            />
             <RangeField
               range={options}
               dayCount={form.dayCount}
@@ -58,11 +66,16 @@ const NewReportScreen = ({navigation}) => {
               onChange={form.setSections}
             />
             <Footnote>
-              Every report starts with the grade and a summary, and ends with what was not checked.
+              Every report starts with the grade and a summary, and ends with
+              what was not checked.
             </Footnote>
           </ScrollContent>
           <ActionBar>
-            <Button icon="share-variant-outline" label="Generate and share" onPress={generateReport} />
+            <Button
+              icon="share-variant-outline"
+              label="Generate and share"
+              onPress={generateReport}
+            />
           </ActionBar>
         </>
       )}

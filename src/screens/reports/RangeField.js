@@ -6,7 +6,11 @@ import FilterChips from '../../components/FilterChips';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
-import {formatFullDate, setFirstDay, setLastDay} from '../../domain/reports/reportRange';
+import {
+  formatFullDate,
+  setFirstDay,
+  setLastDay,
+} from '../../domain/reports/reportRange';
 import {usePlatformViews} from '../../store/RuntimeProvider';
 
 const DAY_COUNT_OPTIONS = [
@@ -21,7 +25,13 @@ const DATE_FIELDS = [
   {name: 'rangeTo', title: 'Last day', setDay: setLastDay},
 ];
 
-const RangeField = ({range, dayCount, now, onChangeDayCount, onChangeRange}) => {
+const RangeField = ({
+  range,
+  dayCount,
+  now,
+  onChangeDayCount,
+  onChangeRange,
+}) => {
   const {DatePicker} = usePlatformViews();
   const [editedField, setEditedField] = useState(null);
 
@@ -40,13 +50,22 @@ const RangeField = ({range, dayCount, now, onChangeDayCount, onChangeRange}) => 
   return (
     <>
       <SectionHeader title="Period" />
-      <FilterChips label="Period" options={DAY_COUNT_OPTIONS} value={dayCount} onChange={selectDayCount} />
+      <FilterChips
+        label="Period"
+        options={DAY_COUNT_OPTIONS}
+        value={dayCount}
+        onChange={selectDayCount}
+      />
       <RowGroup>
         {DATE_FIELDS.map(field => (
           <ListRow
             key={field.name}
             title={field.title}
-            trailing={<AppText color="primary">{formatFullDate(range[field.name])}</AppText>}
+            trailing={
+              <AppText color="primary">
+                {formatFullDate(range[field.name])}
+              </AppText>
+            }
             onPress={() => setEditedField(field)}
           />
         ))}

@@ -20,7 +20,11 @@ const ReportRow = ({report, now, onShare, onDelete}) => {
       accessibilityHint="Shares the report"
       onPress={onShare}
       control={
-        <IconButton icon="trash-can-outline" label="Delete report" onPress={onDelete} />
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete report"
+          onPress={onDelete}
+        />
       }>
       <AppText variant="secondary" color="textMuted">
         {`${formatCount(pageCount, 'page')} · ${formatDateTime(createdAt, now)}`}

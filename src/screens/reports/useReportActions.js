@@ -8,14 +8,16 @@ export const useReportActions = () => {
   const [deletionDialog, confirmDeletion] = useDeletion(
     {
       title: 'Delete this report?',
-      message: 'The PDF is removed from this phone. Copies that you sent stay where they are.',
+      message:
+        'The PDF is removed from this phone. Copies that you sent stay where they are.',
     },
     deleteReport,
   );
   const [missingFileDialog, confirmRemoval] = useDeletion(
     {
       title: 'This report’s file is gone',
-      message: 'The PDF is no longer on this phone. Remove it from the list, and make a new report for the same period.',
+      message:
+        'The PDF is no longer on this phone. Remove it from the list, and make a new report for the same period.',
       confirmLabel: 'Remove',
     },
     deleteReport,

@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Line, Rect, Text} from 'react-native-svg';
 
-import {CONGESTION_LEVELS, describeChannelLoad} from '../../domain/wifi/congestionLabels';
+import {
+  CONGESTION_LEVELS,
+  describeChannelLoad,
+} from '../../domain/wifi/congestionLabels';
 import {usePalette} from '../../theme/ThemeProvider';
 import {TONES} from '../../theme/tones';
 import {buildCountTicks, selectLabelledChannels} from './channelChartLayout';

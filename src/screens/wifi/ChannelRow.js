@@ -2,7 +2,10 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import {formatCount} from '../../domain/text/numberFormat';
-import {CONGESTION_LEVELS, describeChannelLoad} from '../../domain/wifi/congestionLabels';
+import {
+  CONGESTION_LEVELS,
+  describeChannelLoad,
+} from '../../domain/wifi/congestionLabels';
 
 /** `load` is a `ChannelLoad` with `isOwn` and `rogueNames`. */
 const ChannelRow = ({load, onPress}) => {

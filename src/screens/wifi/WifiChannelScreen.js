@@ -8,7 +8,10 @@ import SectionHeader from '../../components/SectionHeader';
 import {formatNumber} from '../../domain/text/numberFormat';
 import {getAccessPointKey} from '../../domain/wifi/accessPoints';
 import {calculateChannelLoad} from '../../domain/wifi/channelCongestion';
-import {CONGESTION_LEVELS, describeChannelLoad} from '../../domain/wifi/congestionLabels';
+import {
+  CONGESTION_LEVELS,
+  describeChannelLoad,
+} from '../../domain/wifi/congestionLabels';
 import {formatBand} from '../../domain/wifi/wifiLabels';
 import {useGetSurveyQuery} from '../../store/wifiQueries';
 import {useAccessPointRenderer} from './useAccessPointRenderer';

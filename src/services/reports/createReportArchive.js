@@ -14,7 +14,11 @@ export const createReportArchive = ({platform, database, onRecordsChanged}) => {
   // The row comes last, so a listed report is never a half-written file.
   const saveReport = async (report, base64) => {
     try {
-      await files.writeFile(`${reportDirectory}/${report.fileName}`, base64, 'base64');
+      await files.writeFile(
+        `${reportDirectory}/${report.fileName}`,
+        base64,
+        'base64',
+      );
       await reportRepository.insertReport(database, report);
     } catch (error) {
       await deleteFiles(report.fileName);
@@ -36,7 +40,10 @@ export const createReportArchive = ({platform, database, onRecordsChanged}) => {
   /** Opens the system's share sheet. Resolves with `{isFileMissing}`. */
   const shareReport = async id => {
     const report = await reportRepository.getReport(database, id);
-    if (!report || !(await files.hasFile(`${reportDirectory}/${report.fileName}`))) {
+    if (
+      !report ||
+      !(await files.hasFile(`${reportDirectory}/${report.fileName}`))
+    ) {
       onRecordsChanged(['Report']);
       return {isFileMissing: true};
     }
@@ -59,7 +66,9 @@ export const createReportArchive = ({platform, database, onRecordsChanged}) => {
 
   /** Deletes the files without a row, which process death leaves behind. */
   const deleteOrphanedFiles = async () => {
-    const listedNames = new Set(await reportRepository.getReportFileNames(database));
+    const listedNames = new Set(
+      await reportRepository.getReportFileNames(database),
+    );
     const storedNames = [
       ...(await files.listFileNames(reportDirectory)),
       ...(await files.listFileNames(shareDirectory)),
@@ -69,5 +78,11 @@ export const createReportArchive = ({platform, database, onRecordsChanged}) => {
     }
   };
 
-  return {saveReport, getReports, shareReport, deleteReport, deleteOrphanedFiles};
+  return {
+    saveReport,
+    getReports,
+    shareReport,
+    deleteReport,
+    deleteOrphanedFiles,
+  };
 };

@@ -9,7 +9,10 @@ class CancellationError extends Error {}
 
 const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
-const buildReport = ({createdAt, rangeFrom, rangeTo, sections, network}, pageCount) => {
+const buildReport = (
+  {createdAt, rangeFrom, rangeTo, sections, network},
+  pageCount,
+) => {
   const id = createUuid();
   return {
     id,

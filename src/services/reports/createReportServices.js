@@ -5,7 +5,8 @@ import {createReportGenerator} from './createReportGenerator';
 /** Generates, lists, shares and deletes PDF reports. Retention never purges them. */
 export const createReportServices = context => {
   const {database, reportError} = context;
-  const {saveReport, deleteOrphanedFiles, ...archive} = createReportArchive(context);
+  const {saveReport, deleteOrphanedFiles, ...archive} =
+    createReportArchive(context);
   const generator = createReportGenerator(context, saveReport);
 
   return {

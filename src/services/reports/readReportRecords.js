@@ -29,7 +29,10 @@ const readHosts = async (database, range, network) => {
   const hosts = [];
   for (const networkId of new Set([network.id, ...network.memberIds])) {
     const listedIps = new Set(hosts.map(({ip}) => ip));
-    const memberHosts = await getHostsSeenBetween(database, {...range, networkId});
+    const memberHosts = await getHostsSeenBetween(database, {
+      ...range,
+      networkId,
+    });
     hosts.push(...memberHosts.filter(({ip}) => !listedIps.has(ip)));
   }
   return hosts;
@@ -39,7 +42,9 @@ const readInventories = async (database, range, networks) => {
   const sweeps = await getLatestSweepsBetween(database, range);
   const inventories = [];
   for (const network of networks) {
-    const sweep = sweeps.find(({networkId}) => network.memberIds.includes(networkId));
+    const sweep = sweeps.find(({networkId}) =>
+      network.memberIds.includes(networkId),
+    );
     const hosts = await readHosts(database, range, network);
     if (sweep || hosts.length > 0) {
       inventories.push({network, sweep: sweep ?? null, hosts});
@@ -84,10 +89,23 @@ export const readReportRecords = async (
     articles: await library.getArticles(),
     survey,
     accessPoints: survey?.accessPoints ?? [],
-    inventories: await readInventories(database, range, network ? [network] : networks),
-    guardianEvents: await networkRepository.getGuardianEventsBetween(database, range),
-    honeypotSources: await networkRepository.getHoneypotSourcesBetween(database, range),
-    portalChecks: await networkRepository.getPortalChecksBetween(database, range),
+    inventories: await readInventories(
+      database,
+      range,
+      network ? [network] : networks,
+    ),
+    guardianEvents: await networkRepository.getGuardianEventsBetween(
+      database,
+      range,
+    ),
+    honeypotSources: await networkRepository.getHoneypotSourcesBetween(
+      database,
+      range,
+    ),
+    portalChecks: await networkRepository.getPortalChecksBetween(
+      database,
+      range,
+    ),
     ...(await readPersonalRecords(database, range, sections)),
   };
   return network ? limitRecordsToNetwork(records, network) : records;

@@ -10,6 +10,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-device-info', () => ({
   ...require('react-native-device-info/jest/react-native-device-info-mock'),
   getSystemAvailableFeatures: async () => ['android.hardware.wifi'],

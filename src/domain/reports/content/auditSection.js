@@ -37,7 +37,11 @@ export const buildAuditSection = ({audit}) => {
     ],
     skippedChecks: selectResults(audit.results, UNCHECKED_STATUSES).map(
       ({checkId, status, summary}) =>
-        buildSkippedCheck(AUDIT_CHECKS[checkId].name, STATUS_LABELS[status], summary),
+        buildSkippedCheck(
+          AUDIT_CHECKS[checkId].name,
+          STATUS_LABELS[status],
+          summary,
+        ),
     ),
   };
 };

@@ -23,16 +23,28 @@ export const formatMonospace = text => text && {text, style: 'monospace'};
 export const buildBadge = (badge, tone) => ({badge, tone});
 
 export const buildHeading = (text, anchor) => ({type: 'heading', text, anchor});
-export const buildSubheading = (text, note) => ({type: 'subheading', text, note});
-export const buildParagraph = text => ({type: 'paragraph', text, style: 'body'});
+export const buildSubheading = (text, note) => ({
+  type: 'subheading',
+  text,
+  note,
+});
+export const buildParagraph = text => ({
+  type: 'paragraph',
+  text,
+  style: 'body',
+});
 export const buildNote = text => ({type: 'paragraph', text, style: 'note'});
 
-/** `columns` maps each title to its share of the width. `rows` are lists of `Cell`s. */
-export const buildTable = (columns, rows) => ({
+/**
+ * `columns` maps each title to its percentage of the width, and `rows` are lists of
+ * `Cell`s. The optional `name` is printed above the table on its later pages.
+ */
+export const buildTable = (columns, rows, name) => ({
   type: 'table',
   titles: Object.keys(columns),
   shares: Object.values(columns),
   rows,
+  name,
 });
 
 /** A table of the first records of a log, and a note if there are more. */

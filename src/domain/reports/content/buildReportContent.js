@@ -70,7 +70,7 @@ export const buildReportContent = records => {
   ).map(id => ({
     id,
     title: REPORT_SECTIONS[id].title,
-    ...SECTION_BUILDERS[id](records),
+    ...SECTION_BUILDERS[id](records, grade),
   }));
   const sections = [
     ...chosenSections,

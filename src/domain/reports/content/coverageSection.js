@@ -1,8 +1,16 @@
+import {SEVERITY_PENALTIES} from '../../findings/severity';
+import {MAX_SCORE} from '../../grade/calculateGrade';
 import {formatCount} from '../../text/numberFormat';
-import {NETWORK_SECTION_IDS, REPORT_SECTIONS, SECTION_IDS} from '../reportSections';
+import {formatUtcOffset} from '../reportRange';
+import {
+  NETWORK_SECTION_IDS,
+  REPORT_SECTIONS,
+  SECTION_IDS,
+} from '../reportSections';
 import {
   buildNote,
   buildParagraph,
+  buildSubheading,
   buildTable,
   formatMuted,
   formatStrong,
@@ -28,10 +36,26 @@ const listOmittedTitles = ({network, sections}) =>
     .filter(id => !sections.includes(id))
     .map(id => REPORT_SECTIONS[id].title);
 
+// On iOS this summary names what the Wi-Fi check can never see.
+const findWifiSummary = ({storedGrade, survey}) =>
+  survey === null &&
+  storedGrade?.completedChecks.find(({checkId}) => checkId === 'wifi')?.summary;
+
+const describeMethod = ({createdAt}) => {
+  const {high, medium, low} = SEVERITY_PENALTIES;
+  return [
+    `A grade starts at ${MAX_SCORE} and loses ${high} points for each high finding, ${medium} for each medium and ${low} for each low.`,
+    'Findings show their state when the report was generated.',
+    `Times are local (${formatUtcOffset(createdAt)}).`,
+    'A code such as <U+4E2D> stands for a character that can’t be printed.',
+  ].join(' ');
+};
+
 /** The last section of every report: what the grade and `sections` did not cover. */
 export const buildCoverageSection = (records, {grade, sections}) => {
   const skippedChecks = listSkippedChecks(grade, sections);
   const omittedTitles = listOmittedTitles(records);
+  const wifiSummary = findWifiSummary(records);
 
   return {
     id: 'coverage',
@@ -52,8 +76,10 @@ export const buildCoverageSection = (records, {grade, sections}) => {
             [obstacle.title, formatMuted(obstacle.message)],
           ]),
         ),
+      wifiSummary && buildNote(`Wi-Fi check: ${wifiSummary}.`),
       omittedTitles.length > 0 &&
         buildNote(`Left out of this report: ${omittedTitles.join(', ')}.`),
+      buildSubheading('How to read this report', describeMethod(records)),
     ].filter(Boolean),
   };
 };

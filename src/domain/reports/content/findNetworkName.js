@@ -1,7 +1,15 @@
 import {getNetworkName} from '../../hosts/sweepLabels';
 
-/** The name of the network of a record, or null if it has none. */
+/** Names the network of a record, or returns null. A shared SSID is followed by a BSSID. */
 export const findNetworkName = (networks, {networkId}) => {
   const network = networks.find(({memberIds}) => memberIds.includes(networkId));
-  return network ? getNetworkName(network.ssid) : null;
+  if (!network) {
+    return null;
+  }
+  const name = getNetworkName(network.ssid);
+  const [bssid] = network.bssids;
+  const isSsidShared = networks.some(
+    other => other !== network && other.ssid === network.ssid,
+  );
+  return isSsidShared && bssid ? `${name} (${bssid})` : name;
 };

@@ -37,14 +37,18 @@ const describeStatus = finding => {
     : describeFindingStatus(finding);
 };
 
-const buildDetailBlocks = (finding, {networks}) => [
+// A report on one network has that network's name as its title.
+const describeLocation = (finding, {network, networks}) =>
+  network ? null : findNetworkName(networks, finding);
+
+const buildDetailBlocks = (finding, records) => [
   {
     type: 'finding',
     badge: buildSeverityBadge(finding),
     title: finding.title,
     note: [
       describeStatus(finding),
-      findNetworkName(networks, finding),
+      describeLocation(finding, records),
       `last seen ${formatReportTime(finding.lastSeenAt)}`,
     ]
       .filter(Boolean)
@@ -60,14 +64,14 @@ const buildDetailBlocks = (finding, {networks}) => [
   },
 ];
 
-const buildFindingTable = (findings, {networks}) =>
+const buildFindingTable = (findings, records) =>
   buildTable(
     {Severity: 12, Finding: 29, Evidence: 39, Status: 20},
     findings.map(finding => [
       buildSeverityBadge(finding),
       [
         formatStrong(finding.title),
-        formatMuted(findNetworkName(networks, finding)),
+        formatMuted(describeLocation(finding, records)),
       ],
       formatMuted(
         finding.evidence.rows
@@ -109,7 +113,10 @@ const buildKindBlocks = (findings, records) => {
 
 const buildClosedBlocks = (findings, records) =>
   findings.length > 0
-    ? [buildSubheading('Resolved or ignored'), buildFindingTable(findings, records)]
+    ? [
+        buildSubheading('Resolved or ignored'),
+        buildFindingTable(findings, records),
+      ]
     : [];
 
 const summarizeFindings = (findings, noun) => {
@@ -117,9 +124,11 @@ const summarizeFindings = (findings, noun) => {
   return `${formatCount(findings.length, noun)}, ${formatNumber(unfixedCount)} not fixed`;
 };
 
-export const buildFindingsSection = records => {
+export const buildFindingsSection = (records, grade) => {
   if (records.findings.length === 0) {
-    return buildUnrecordedSection('Only a check that ran can raise a finding.');
+    return grade
+      ? {summary: 'None from the checks that ran', blocks: []}
+      : buildUnrecordedSection('Only a check that ran can raise a finding.');
   }
   const findings = records.sections.includes('evilTwin')
     ? records.findings.filter(finding => !isIncident(finding))

@@ -23,12 +23,13 @@ import {
   formatMuted,
   formatStrong,
 } from './blocks';
+import {findNetworkName} from './findNetworkName';
 
 const HOST_COLUMNS = {
-  Device: 26,
-  Address: 20,
-  'Maker and type': 19,
-  'Open ports': 22,
+  Device: 22,
+  Address: 19,
+  'Maker and type': 17,
+  'Open ports and services': 29,
   Risk: 13,
 };
 
@@ -44,7 +45,10 @@ const describeHostState = (host, sweep) =>
     .join(' · ');
 
 const buildHostRow = (host, sweep) => [
-  [formatStrong(getHostName(host)), formatMuted(describeHostState(host, sweep))],
+  [
+    formatStrong(getHostName(host)),
+    formatMuted(describeHostState(host, sweep)),
+  ],
   [formatMonospace(host.ip), formatMonospace(host.mac)],
   [
     describeVendor(host),
@@ -69,17 +73,20 @@ const describeSweep = sweep =>
     ...buildAddressRows(sweep).map(({label, value}) => `${label} ${value}`),
   ].join(' · ');
 
-const buildInventoryBlocks = ({network, sweep, hosts}) => [
-  buildSubheading(getNetworkName(network.ssid), sweep && describeSweep(sweep)),
-  hosts.length === 0
-    ? buildParagraph('No device answered.')
-    : buildTable(
-        HOST_COLUMNS,
-        sortHosts(hosts, 'address').map(host => buildHostRow(host, sweep)),
-      ),
-];
+const buildInventoryBlocks = ({network, sweep, hosts}, networks) => {
+  const name = findNetworkName(networks, {networkId: network.id});
+  const rows = sortHosts(hosts, 'address').map(host =>
+    buildHostRow(host, sweep),
+  );
+  return [
+    buildSubheading(name, sweep && describeSweep(sweep)),
+    rows.length > 0
+      ? buildTable(HOST_COLUMNS, rows, name)
+      : buildNote('No device answered.'),
+  ];
+};
 
-export const buildHostsSection = ({inventories}) => {
+export const buildHostsSection = ({inventories, networks}) => {
   if (inventories.length === 0) {
     const {title, message} = MISSING_SWEEP_CHECK.obstacle;
     return buildUncheckedSection(title, message);
@@ -90,7 +97,9 @@ export const buildHostsSection = ({inventories}) => {
       buildParagraph(
         `Every device that answered in this period, checked on ${PROBED_PORTS.length} common TCP ports. Telnet, file sharing, remote desktop, an unknown maker and being new each add to its risk score. At ${RISKY_SCORE} it is risky.`,
       ),
-      ...inventories.flatMap(buildInventoryBlocks),
+      ...inventories.flatMap(inventory =>
+        buildInventoryBlocks(inventory, networks),
+      ),
     ],
     skippedChecks: inventories.flatMap(listSkippedSweepChecks),
   };

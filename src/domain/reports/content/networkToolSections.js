@@ -48,7 +48,13 @@ export const buildHoneypotSection = ({honeypotSources, networks}) => {
         'Decoy ports on the phone offer nothing and aren’t advertised. A device that connects to one is probably scanning the network.',
       ),
       ...buildLogBlocks(
-        {Source: 21, Network: 23, 'Decoy ports': 20, Connections: 15, Latest: 21},
+        {
+          Source: 21,
+          Network: 23,
+          'Decoy ports': 20,
+          Connections: 15,
+          Latest: 21,
+        },
         honeypotSources,
         source => [
           formatMonospace(source.remoteIp),

@@ -16,13 +16,17 @@ const buildReadsSection = (reads, noun) => {
   const warnedCount = reads.filter(read => read.warningCount > 0).length;
   return {
     summary: `${formatCount(reads.length, noun)}, ${formatNumber(warnedCount)} with warnings`,
-    blocks: buildLogBlocks({Time: 21, Content: 61, Warnings: 18}, reads, read => [
-      formatReportTime(read.readAt),
-      [formatStrong(read.title), formatMuted(read.label)],
-      read.warningCount > 0
-        ? buildBadge(formatCount(read.warningCount, 'warning'), read.severity)
-        : 'None',
-    ]),
+    blocks: buildLogBlocks(
+      {Time: 21, Content: 61, Warnings: 18},
+      reads,
+      read => [
+        formatReportTime(read.readAt),
+        [formatStrong(read.title), formatMuted(read.label)],
+        read.warningCount > 0
+          ? buildBadge(formatCount(read.warningCount, 'warning'), read.severity)
+          : 'None',
+      ],
+    ),
   };
 };
 
@@ -44,9 +48,13 @@ export const buildExposureSection = ({exposure: results}) => {
       results,
       result => [
         formatReportTime(result.checkedAt),
-        formatStrong(result.targetKind === 'email' ? result.targetLabel : 'A password'),
+        formatStrong(
+          result.targetKind === 'email' ? result.targetLabel : 'A password',
+        ),
         result.breaches.map(({name}) => escapeUntrustedText(name)).join(', '),
-        result.found ? buildBadge('Found', 'high') : buildBadge('Not found', 'pass'),
+        result.found
+          ? buildBadge('Found', 'high')
+          : buildBadge('Not found', 'pass'),
       ],
     ),
   };

@@ -1,16 +1,9 @@
-import {SEVERITY_LABELS, SEVERITY_PENALTIES} from '../../findings/severity';
-import {MAX_SCORE} from '../../grade/calculateGrade';
+import {SEVERITY_LABELS} from '../../findings/severity';
 import {getNetworkName} from '../../hosts/sweepLabels';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {isUnfixed, wasClosedByLeaving} from '../reportGrade';
-import {formatRange, formatReportTime, formatUtcOffset} from '../reportRange';
-import {
-  buildBadge,
-  buildNote,
-  buildSubheading,
-  buildTable,
-  formatStrong,
-} from './blocks';
+import {formatRange, formatReportTime} from '../reportRange';
+import {buildBadge, buildSubheading, buildTable, formatStrong} from './blocks';
 
 const GRADED_SEVERITIES = ['high', 'medium', 'low'];
 const TOP_FINDING_COUNT = 3;
@@ -36,7 +29,9 @@ const describeGradeBasis = (grade, {network, findings}) => {
 const buildSeverityTiles = findings => ({
   type: 'tiles',
   tiles: GRADED_SEVERITIES.map(severity => {
-    const count = findings.filter(finding => finding.severity === severity).length;
+    const count = findings.filter(
+      finding => finding.severity === severity,
+    ).length;
     return {
       value: formatNumber(count),
       label: `${SEVERITY_LABELS[severity]} severity, not fixed`,
@@ -64,11 +59,6 @@ const buildContentsRow = ({id, title, summary, blocks}) =>
     ? [formatStrong(title), summary, {text: '', anchor: id}]
     : [title, summary, '–'].map(text => ({text, color: 'textMuted'}));
 
-const describeMethod = ({createdAt}) => {
-  const {high, medium, low} = SEVERITY_PENALTIES;
-  return `A grade starts at ${MAX_SCORE} and loses ${high} points for each high finding, ${medium} for each medium and ${low} for each low. Findings show their state on ${formatReportTime(createdAt)}, when Picket made this report. Times are local (${formatUtcOffset(createdAt)}).`;
-};
-
 /** The first page: the grade, the counts of findings and each section's result. */
 export const buildSummaryBlocks = (records, {title, grade, sections}) => {
   const unfixedFindings = records.findings.filter(isUnfixed);
@@ -77,15 +67,19 @@ export const buildSummaryBlocks = (records, {title, grade, sections}) => {
     {
       type: 'cover',
       title,
-      period: formatRange(records),
+      period: `${formatRange(records)} · generated ${formatReportTime(records.createdAt)}`,
       grade,
       basis: describeGradeBasis(grade, records),
     },
     // Without a grade, a row of zeros would read as a pass.
     ...(grade || hasFindings ? [buildSeverityTiles(unfixedFindings)] : []),
-    ...(hasFindings ? buildTopFindingBlocks(unfixedFindings) : []),
+    ...(hasFindings && records.sections.includes('findings')
+      ? buildTopFindingBlocks(unfixedFindings)
+      : []),
     buildSubheading('Summary'),
-    buildTable({Section: 30, Result: 62, Page: 8}, sections.map(buildContentsRow)),
-    buildNote(describeMethod(records)),
+    buildTable(
+      {Section: 30, Result: 62, Page: 8},
+      sections.map(buildContentsRow),
+    ),
   ];
 };

@@ -22,7 +22,9 @@ const buildSessionRow = session => [
   [
     describeCounts(session),
     session.isBaseline &&
-      formatMuted('Picket was still learning, so new destinations weren’t flagged'),
+      formatMuted(
+        'Picket was still learning, so new destinations weren’t flagged',
+      ),
     session.droppedCount > 0 &&
       formatMuted(`${formatCount(session.droppedCount, 'record')} missed`),
   ],
@@ -52,7 +54,11 @@ export const buildTrafficSection = ({traffic}) => {
       buildParagraph(
         'Connections that the phone’s own apps made while the traffic monitor was on. A flag means unusual, not harmful.',
       ),
-      ...buildLogBlocks({Session: 21, Length: 19, Result: 60}, sessions, buildSessionRow),
+      ...buildLogBlocks(
+        {Session: 21, Length: 19, Result: 60},
+        sessions,
+        buildSessionRow,
+      ),
       ...buildLogBlocks(
         {'Flagged destination': 40, App: 23, Reason: 22, Connections: 15},
         flaggedDestinations,

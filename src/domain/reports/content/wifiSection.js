@@ -27,7 +27,11 @@ const buildBandBlocks = ({accessPoints, connectedBssid}, band) => {
   const ownAccessPoint = accessPoints.find(
     row => row.bssid === connectedBssid && row.band === band,
   );
-  const quietestChannel = findQuietestChannel(accessPoints, band, ownAccessPoint);
+  const quietestChannel = findQuietestChannel(
+    accessPoints,
+    band,
+    ownAccessPoint,
+  );
   const notes = [
     ownAccessPoint && `The network is on channel ${ownAccessPoint.channel}.`,
     `Channel ${quietestChannel} is the quietest choice.`,
@@ -38,7 +42,11 @@ const buildBandBlocks = ({accessPoints, connectedBssid}, band) => {
     {
       type: 'channelChart',
       bars: calculateBandLoads(accessPoints, band).map(
-        ({channel, totalCount, congestion}) => ({channel, totalCount, congestion}),
+        ({channel, totalCount, congestion}) => ({
+          channel,
+          totalCount,
+          congestion,
+        }),
       ),
     },
   ];

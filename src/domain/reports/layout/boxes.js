@@ -9,6 +9,7 @@ import {wrapText} from './wrapText';
  *   rectangle its background unless it `isSolid`.
  * @property {number} [marginTop] Dropped at the top of a page.
  * @property {boolean} [keepWithNext]
+ * @property {boolean} [keepWithPrevious]
  * @property {boolean} [startsPage]
  * @property {Box} [header] Repeated above this box if it is the first on a page.
  * @property {string} [anchor] Names this box's page for the summary.
@@ -20,6 +21,11 @@ const BADGE_PADDING = 5;
 const RULE_WIDTH = 0.6;
 
 export const FULL_WIDTH = {x: MARGIN, width: CONTENT_WIDTH};
+
+export const indentBounds = ({x, width}, indent) => ({
+  x: x + indent,
+  width: width - indent,
+});
 
 export const moveShapes = (shapes, offsetY) =>
   shapes.map(shape => ({...shape, y: shape.y + offsetY}));
@@ -47,7 +53,10 @@ export const stackBoxes = boxes => {
 /** Draws a rectangle with `fill` (`x`, `width`, a colour and a `radius`) behind `box`. */
 export const addBackground = (box, fill) => ({
   ...box,
-  shapes: [{type: 'rectangle', y: 0, height: box.height, ...fill}, ...box.shapes],
+  shapes: [
+    {type: 'rectangle', y: 0, height: box.height, ...fill},
+    ...box.shapes,
+  ],
 });
 
 /** `align` is the share of the free width left of each line: 0.5 centres it. */
@@ -81,7 +90,11 @@ const layOutBadge = ({badge, tone}, {x}, fonts) => {
   const {font, size, lineHeight} = TEXT_STYLES.label;
   const width = fonts[font].measureText(badge) * size + 2 * BADGE_PADDING;
   return addBackground(
-    layOutText({text: badge, style: 'label', tone}, {x, width, align: 0.5}, fonts),
+    layOutText(
+      {text: badge, style: 'label', tone},
+      {x, width, align: 0.5},
+      fonts,
+    ),
     {x, width, tone, radius: lineHeight / 2},
   );
 };

@@ -12,22 +12,25 @@ import {CONTENT_WIDTH, MARGIN, TEXT_STYLES} from './pageMetrics';
 
 const LABEL_HEIGHT = TEXT_STYLES.label.lineHeight;
 const MAX_BAR_HEIGHT = 70;
-const AXIS_Y = LABEL_HEIGHT + MAX_BAR_HEIGHT;
-// Keeps a lone network from filling the chart.
-const MIN_AXIS_COUNT = 6;
+const MAX_HEIGHT_PER_NETWORK = 12;
 const BAR_WIDTH_RATIO = 0.64;
 const LEGEND_ENTRY_WIDTH = 98;
 const SWATCH_SIZE = 7;
 
-const layOutBar = ({channel, totalCount, congestion}, {x, width, axisCount}, fonts) => {
+const layOutBar = (
+  {channel, totalCount, congestion},
+  {x, width, axisY, heightPerNetwork},
+  fonts,
+) => {
   const {tone} = CONGESTION_LEVELS[congestion];
-  const height = (totalCount / axisCount) * MAX_BAR_HEIGHT;
+  const height = totalCount * heightPerNetwork;
   const layOutLabel = (value, style, y) =>
     moveShapes(
-      layOutText({text: String(value), style}, {x, width, align: 0.5}, fonts).shapes,
+      layOutText({text: String(value), style}, {x, width, align: 0.5}, fonts)
+        .shapes,
       y,
     );
-  const channelLabel = layOutLabel(channel, 'note', AXIS_Y + 2);
+  const channelLabel = layOutLabel(channel, 'note', axisY + 2);
   if (totalCount === 0) {
     return channelLabel;
   }
@@ -35,13 +38,13 @@ const layOutBar = ({channel, totalCount, congestion}, {x, width, axisCount}, fon
     {
       type: 'rectangle',
       x: x + (width * (1 - BAR_WIDTH_RATIO)) / 2,
-      y: AXIS_Y - height,
+      y: axisY - height,
       width: width * BAR_WIDTH_RATIO,
       height,
       tone,
       isSolid: true,
     },
-    ...layOutLabel(totalCount, 'label', AXIS_Y - height - LABEL_HEIGHT),
+    ...layOutLabel(totalCount, 'label', axisY - height - LABEL_HEIGHT),
     ...channelLabel,
   ];
 };
@@ -51,8 +54,12 @@ const layOutLegend = fonts => {
   const layOutNote = (text, x) =>
     layOutText({text, style: 'note'}, {...FULL_WIDTH, x}, fonts);
   const entries = levels.map(({label, tone}, index) => {
-    const x = MARGIN + CONTENT_WIDTH - (levels.length - index) * LEGEND_ENTRY_WIDTH;
-    const {height, shapes} = layOutNote(`${label} congestion`, x + 1.5 * SWATCH_SIZE);
+    const x =
+      MARGIN + CONTENT_WIDTH - (levels.length - index) * LEGEND_ENTRY_WIDTH;
+    const {height, shapes} = layOutNote(
+      `${label} congestion`,
+      x + 1.5 * SWATCH_SIZE,
+    );
     const swatch = {
       type: 'rectangle',
       x,
@@ -69,15 +76,26 @@ const layOutLegend = fonts => {
 
 export const layOutChannelChart = ({bars}, fonts) => {
   const width = CONTENT_WIDTH / bars.length;
-  const axisCount = Math.max(MIN_AXIS_COUNT, ...bars.map(bar => bar.totalCount));
+  const maxCount = Math.max(...bars.map(bar => bar.totalCount));
+  const heightPerNetwork = Math.min(
+    MAX_HEIGHT_PER_NETWORK,
+    MAX_BAR_HEIGHT / maxCount,
+  );
+  const axisY = LABEL_HEIGHT + maxCount * heightPerNetwork;
   const plot = {
-    height: AXIS_Y + LABEL_HEIGHT,
+    height: axisY + LABEL_HEIGHT,
     shapes: [
       ...bars.flatMap((bar, index) =>
-        layOutBar(bar, {x: MARGIN + index * width, width, axisCount}, fonts),
+        layOutBar(
+          bar,
+          {x: MARGIN + index * width, width, axisY, heightPerNetwork},
+          fonts,
+        ),
       ),
-      createRule(FULL_WIDTH, AXIS_Y, 'outline'),
+      createRule(FULL_WIDTH, axisY, 'outline'),
     ],
   };
-  return [{...stackBoxes([plot, createSpacer(8), layOutLegend(fonts)]), marginTop: 6}];
+  return [
+    {...stackBoxes([plot, createSpacer(8), layOutLegend(fonts)]), marginTop: 6},
+  ];
 };

@@ -3,6 +3,7 @@ import {
   addBackground,
   createSpacer,
   FULL_WIDTH,
+  indentBounds,
   joinBoxes,
   layOutCell,
   layOutText,
@@ -15,6 +16,8 @@ const DIAL_SIZE = 100;
 const DIAL_HEIGHT = 92;
 const DIAL_RADIUS = 45;
 const DIAL_GAP = 22;
+const LETTER_Y = 27;
+const SCORE_Y = 76;
 // The dial is a 270° arc, open at the bottom.
 const DIAL_START_RADIANS = 0.75 * Math.PI;
 const DIAL_SWEEP_RADIANS = 1.5 * Math.PI;
@@ -44,28 +47,37 @@ const createArc = (fraction, color) => {
 const layOutDial = (grade, fonts) => {
   const bounds = {x: MARGIN, width: DIAL_SIZE, align: 0.5};
   const letter = {text: grade?.letter ?? '–', style: 'letter'};
-  const score = grade && {text: `${grade.score} / ${MAX_SCORE}`, color: 'onHeaderMuted'};
+  const score = grade && {
+    text: `${grade.score} / ${MAX_SCORE}`,
+    color: 'onHeaderMuted',
+  };
   return {
     height: DIAL_HEIGHT,
     shapes: [
       createArc(1, 'primary'),
-      ...(grade?.score > 0 ? [createArc(grade.score / MAX_SCORE, 'headerAccent')] : []),
-      ...moveShapes(layOutCell(letter, bounds, fonts).shapes, 27),
-      ...moveShapes(layOutCell(score, bounds, fonts).shapes, 76),
+      ...(grade?.score > 0
+        ? [createArc(grade.score / MAX_SCORE, 'headerAccent')]
+        : []),
+      ...moveShapes(layOutCell(letter, bounds, fonts).shapes, LETTER_Y),
+      ...moveShapes(layOutCell(score, bounds, fonts).shapes, SCORE_Y),
     ],
   };
 };
 
 const layOutVerdict = ({grade, basis}, fonts) => {
-  const offset = DIAL_SIZE + DIAL_GAP;
-  const bounds = {x: MARGIN + offset, width: CONTENT_WIDTH - offset};
+  const bounds = indentBounds(FULL_WIDTH, DIAL_SIZE + DIAL_GAP);
   const spans = [
     {text: grade?.verdict ?? 'No grade', style: 'heading', color: 'onHeader'},
     {text: basis, style: 'body', color: 'onHeaderMuted'},
-    grade?.isPartial && {badge: 'Partial: see “What was not checked”', tone: 'medium'},
+    grade?.isPartial && {
+      badge: 'Partial: see “What was not checked”',
+      tone: 'medium',
+    },
   ];
   const verdict = stackBoxes(
-    spans.filter(Boolean).map(span => joinBoxes([layOutCell(span, bounds, fonts)], 2.5)),
+    spans
+      .filter(Boolean)
+      .map(span => joinBoxes([layOutCell(span, bounds, fonts)], 2.5)),
   );
   return joinBoxes([verdict], Math.max(0, (DIAL_HEIGHT - verdict.height) / 2));
 };
@@ -83,7 +95,12 @@ export const layOutCover = (cover, fonts) => {
     createSpacer(18),
   ]);
   // The background extends over the margins to the edges of the page.
-  const fill = {x: 0, y: -MARGIN, width: PAGE_WIDTH, height: box.height + MARGIN};
+  const fill = {
+    x: 0,
+    y: -MARGIN,
+    width: PAGE_WIDTH,
+    height: box.height + MARGIN,
+  };
   return [addBackground(box, {...fill, color: 'header'})];
 };
 

@@ -2,6 +2,7 @@ import {
   createRule,
   createSpacer,
   FULL_WIDTH,
+  indentBounds,
   joinBoxes,
   layOutCell,
   layOutText,
@@ -9,7 +10,6 @@ import {
 } from './boxes';
 import {layOutChannelChart} from './chartLayout';
 import {layOutCover, layOutTiles} from './coverLayout';
-import {CONTENT_WIDTH, MARGIN} from './pageMetrics';
 import {layOutEvidence, layOutSteps, layOutTable} from './tableLayout';
 
 const BADGE_GAP = 7;
@@ -17,12 +17,23 @@ const BADGE_GAP = 7;
 const layOutHeading = ({text, anchor}, fonts) => {
   const title = layOutText({text, style: 'heading'}, FULL_WIDTH, fonts);
   const rule = {height: 4, shapes: [createRule(FULL_WIDTH, 3, 'header')]};
-  return [{...stackBoxes([title, rule]), anchor, marginTop: 28, keepWithNext: true}];
+  return [
+    {...stackBoxes([title, rule]), anchor, marginTop: 28, keepWithNext: true},
+  ];
 };
 
 const layOutSubheading = ({text, note}, fonts) => {
-  const spans = [{text, style: 'subheading'}, note && {text: note, style: 'note'}];
-  return [{...layOutCell(spans, FULL_WIDTH, fonts), marginTop: 14, keepWithNext: true}];
+  const spans = [
+    {text, style: 'subheading'},
+    note && {text: note, style: 'note'},
+  ];
+  return [
+    {
+      ...layOutCell(spans, FULL_WIDTH, fonts),
+      marginTop: 14,
+      keepWithNext: true,
+    },
+  ];
 };
 
 // Body text introduces what follows it, and a note comments on what precedes it.
@@ -31,16 +42,22 @@ const layOutParagraph = ({text, style}, fonts) => [
     ...layOutText({text, style}, FULL_WIDTH, fonts),
     marginTop: 8,
     keepWithNext: style === 'body',
+    keepWithPrevious: style === 'note',
   },
 ];
 
 const layOutFinding = ({badge, title, note, detail}, fonts) => {
   const badgeBox = joinBoxes([layOutCell(badge, FULL_WIDTH, fonts)], 1.5);
   const [badgeBackground] = badgeBox.shapes;
-  const indent = badgeBackground.width + BADGE_GAP;
-  const titleBounds = {x: MARGIN + indent, width: CONTENT_WIDTH - indent};
+  const titleBounds = indentBounds(
+    FULL_WIDTH,
+    badgeBackground.width + BADGE_GAP,
+  );
   const box = stackBoxes([
-    joinBoxes([badgeBox, layOutText({text: title, style: 'subheading'}, titleBounds, fonts)]),
+    joinBoxes([
+      badgeBox,
+      layOutText({text: title, style: 'subheading'}, titleBounds, fonts),
+    ]),
     joinBoxes([layOutText({text: note, style: 'note'}, FULL_WIDTH, fonts)], 3),
     layOutText({text: detail, style: 'body'}, FULL_WIDTH, fonts),
   ]);
@@ -62,4 +79,5 @@ const BLOCK_LAYOUTS = {
 };
 
 /** @returns {Iterable<import('./boxes').Box>} */
-export const layOutBlock = (block, fonts) => BLOCK_LAYOUTS[block.type](block, fonts);
+export const layOutBlock = (block, fonts) =>
+  BLOCK_LAYOUTS[block.type](block, fonts);

@@ -3,6 +3,7 @@ import {
   createRule,
   createSpacer,
   FULL_WIDTH,
+  indentBounds,
   joinBoxes,
   layOutCell,
   stackBoxes,
@@ -10,6 +11,8 @@ import {
 import {CONTENT_WIDTH, MARGIN} from './pageMetrics';
 
 const CELL_PADDING = 6;
+const STEPS_PADDING = 11;
+const STEP_NUMBER_WIDTH = 16;
 
 /** The bounds of each column's content. `shares` are percentages of the width. */
 const getColumns = shares => {
@@ -34,17 +37,26 @@ const addRuleBelow = box => ({
 });
 
 // A generator, so that a long table is measured one page at a time.
-export function* layOutTable({titles, shares, rows}, fonts) {
+export function* layOutTable({titles, shares, rows, name}, fonts) {
   const grid = {columns: getColumns(shares), padding: 4};
   const titleCells = titles.map(text => ({text, style: 'label'}));
   const header = addBackground(layOutRow(titleCells, grid, fonts), {
     ...FULL_WIDTH,
     color: 'surfaceMuted',
   });
+  const caption = name && {text: `${name}, continued`, style: 'note'};
+  const repeatedHeader = stackBoxes([
+    layOutCell(caption, FULL_WIDTH, fonts),
+    createSpacer(2),
+    header,
+  ]);
 
   yield {...header, marginTop: 8, keepWithNext: true};
   for (const cells of rows) {
-    yield {...addRuleBelow(layOutRow(cells, grid, fonts)), header};
+    yield {
+      ...addRuleBelow(layOutRow(cells, grid, fonts)),
+      header: repeatedHeader,
+    };
   }
 }
 
@@ -53,27 +65,35 @@ export const layOutEvidence = ({rows}, fonts) => {
   return rows.map((cells, index) => ({
     ...addRuleBelow(layOutRow(cells, grid, fonts)),
     marginTop: index === 0 ? 4 : 0,
+    keepWithPrevious: true,
   }));
 };
 
 export const layOutSteps = ({title, steps}, fonts) => {
-  const [, numberColumn, textColumn] = getColumns([1, 4, 93]);
-  const columns = [{...numberColumn, width: 2 * numberColumn.width}, textColumn];
+  const bounds = {
+    x: MARGIN + STEPS_PADDING,
+    width: CONTENT_WIDTH - 2 * STEPS_PADDING,
+  };
+  const columns = [bounds, indentBounds(bounds, STEP_NUMBER_WIDTH)];
   const formatAccent = text => ({text, style: 'cellStrong', color: 'primary'});
   const boxes = [
     stackBoxes([
       createSpacer(8),
-      layOutCell(formatAccent(title), {...textColumn, x: numberColumn.x}, fonts),
+      layOutCell(formatAccent(title), bounds, fonts),
       createSpacer(2),
     ]),
     ...steps.map((step, index) =>
-      layOutRow([formatAccent(String(index + 1)), step], {columns, padding: 1}, fonts),
+      layOutRow(
+        [formatAccent(String(index + 1)), step],
+        {columns, padding: 1},
+        fonts,
+      ),
     ),
     createSpacer(8),
   ];
   return boxes.map((box, index) => ({
     ...addBackground(box, {...FULL_WIDTH, color: 'primaryTint'}),
     marginTop: index === 0 ? 8 : 0,
-    keepWithNext: index < boxes.length - 1,
+    keepWithPrevious: true,
   }));
 };

@@ -38,7 +38,9 @@ const wrapParagraph = (text, bounds) => {
   const words = text
     .split(' ')
     .flatMap(word =>
-      fitsOnLine(word) ? word : fillLines(word.match(UNBREAKABLE_UNIT), '', bounds),
+      fitsOnLine(word)
+        ? word
+        : fillLines(word.match(UNBREAKABLE_UNIT), '', bounds),
     );
   return fillLines(words, ' ', bounds);
 };
@@ -51,5 +53,8 @@ export const wrapText = (text, {font, maxWidth}) =>
   text
     .split('\n')
     .flatMap(paragraph =>
-      wrapParagraph(replaceUnprintableCharacters(paragraph, font), {font, maxWidth}),
+      wrapParagraph(replaceUnprintableCharacters(paragraph, font), {
+        font,
+        maxWidth,
+      }),
     );

@@ -13,7 +13,10 @@ import {
 } from '@cantoo/pdf-lib';
 import {fromHex} from '@exodus/bytes/hex.js';
 
-import {PAGE_HEIGHT, PAGE_WIDTH} from '../../../domain/reports/layout/pageMetrics';
+import {
+  PAGE_HEIGHT,
+  PAGE_WIDTH,
+} from '../../../domain/reports/layout/pageMetrics';
 
 // PDF numbers are text, so every further digit enlarges the file.
 const roundNumber = value => Math.round(value * 1000) / 1000;
@@ -21,7 +24,9 @@ const roundNumber = value => Math.round(value * 1000) / 1000;
 const getColor = ({type, color, tone, isSolid}, {palette, tones}) => {
   const role = type === 'text' || isSolid ? 'foreground' : 'background';
   const hexColor = palette[tone ? tones[tone][role] : color];
-  return rgb(...Array.from(fromHex(hexColor.slice(1)), byte => roundNumber(byte / 255)));
+  return rgb(
+    ...Array.from(fromHex(hexColor.slice(1)), byte => roundNumber(byte / 255)),
+  );
 };
 
 // `page.drawText` would shape the text again, and add a font resource on each call.
@@ -38,7 +43,15 @@ const drawText = (page, {text, x, y, font, size}, {color, fonts}) =>
 const drawRectangle = (page, {x, y, width, height, radius}, {color}) => {
   const bottom = PAGE_HEIGHT - y - height;
   if (radius) {
-    page.drawRectangle({x, y: bottom, width, height, rx: radius, ry: radius, color});
+    page.drawRectangle({
+      x,
+      y: bottom,
+      width,
+      height,
+      rx: radius,
+      ry: radius,
+      color,
+    });
   } else {
     page.pushOperators(
       setFillingColor(color),
@@ -57,7 +70,11 @@ const drawPath = (page, {path, x, y, strokeWidth}, {color}) =>
     borderLineCap: LineCapStyle.Round,
   });
 
-const SHAPE_DRAWERS = {text: drawText, rectangle: drawRectangle, path: drawPath};
+const SHAPE_DRAWERS = {
+  text: drawText,
+  rectangle: drawRectangle,
+  path: drawPath,
+};
 
 /** Appends a page with `shapes` to `document`. PDF measures y from the bottom edge. */
 export const drawPage = (document, shapes, {fonts, theme}) => {
@@ -66,6 +83,9 @@ export const drawPage = (document, shapes, {fonts, theme}) => {
     page.node.setFontDictionary(PDFName.of(name), ref);
   }
   for (const shape of shapes) {
-    SHAPE_DRAWERS[shape.type](page, shape, {color: getColor(shape, theme), fonts});
+    SHAPE_DRAWERS[shape.type](page, shape, {
+      color: getColor(shape, theme),
+      fonts,
+    });
   }
 };

@@ -7,7 +7,10 @@ import fontFiles from '../../../assets/generated/reportFonts.json';
 // Hebrew and Arabic letters are ordered and joined as a run. Shaping all text is
 // too slow for long tables, so any other character is a segment of its own.
 const RIGHT_TO_LEFT_WORD = '[\\u05B0-\\u05F4\\u0620-\\u065F\\u066E-\\u06D3]+';
-const SEGMENT = new RegExp(`${RIGHT_TO_LEFT_WORD}(?: ${RIGHT_TO_LEFT_WORD})*|.`, 'gu');
+const SEGMENT = new RegExp(
+  `${RIGHT_TO_LEFT_WORD}(?: ${RIGHT_TO_LEFT_WORD})*|.`,
+  'gu',
+);
 
 const createCachedFont = pdfFont => {
   const codePoints = new Set(pdfFont.getCharacterSet());
@@ -27,9 +30,14 @@ const createCachedFont = pdfFont => {
   return {
     ref: pdfFont.ref,
     hasCharacter: character => codePoints.has(character.codePointAt(0)),
-    measureText: text => shapeText(text).reduce((sum, {width}) => sum + width, 0),
+    measureText: text =>
+      shapeText(text).reduce((sum, {width}) => sum + width, 0),
     encodeText: text =>
-      PDFHexString.of(shapeText(text).map(({glyphHex}) => glyphHex).join('')),
+      PDFHexString.of(
+        shapeText(text)
+          .map(({glyphHex}) => glyphHex)
+          .join(''),
+      ),
   };
 };
 

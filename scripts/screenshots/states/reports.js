@@ -1,0 +1,122 @@
+import {SITES} from '../../../dev/fakes/wifi/sites';
+
+const pressButton = name => phone => phone.pressButton(name);
+const pressRadio = name => phone => phone.pressByRole('radio', name);
+const scrollToText = text => phone => phone.scrollToText(text);
+const openTools = phone => phone.openTab('Tools');
+
+// Ends on a second network that is also called CafeNet.
+const visitSites = phone =>
+  phone.simulate(async ({platform: {localNetwork, wifi}, services}) => {
+    await services.system.requestPermission('location');
+    for (const site of ['home', 'office', 'cafe']) {
+      await localNetwork.simulator.joinSite(site);
+      await services.connection.getConnection();
+    }
+    const {networkId} = await services.connection.getConnection();
+    await services.sweep.grantConsent(networkId);
+    await services.sweep.runSweep();
+    const bssid = '74:83:c2:5e:01:9a';
+    wifi.simulator.addAccessPoint({
+      ...wifi.simulator.getAccessPoints()[0],
+      bssid,
+    });
+    await localNetwork.simulator.disconnect();
+    await localNetwork.simulator.connectTo(bssid);
+  });
+
+const stallFileWrites = phone =>
+  phone.simulate(({platform}) => {
+    platform.files.writeFile = () => new Promise(() => {});
+  });
+
+const deleteReportFiles = phone =>
+  phone.simulate(({platform: {files}}) =>
+    files.deletePath(files.dataDirectory),
+  );
+
+const OPEN_LIST = [openTools, pressButton(/^Reports/)];
+const OPEN_FORM = [...OPEN_LIST, pressButton('New report')];
+const OPEN_NETWORKS = [visitSites, ...OPEN_FORM, pressButton(/^All networks/)];
+const GENERATE = [
+  pressButton('Generate and share'),
+  phone => phone.waitForText(/^Tap a report/),
+  phone =>
+    phone.page
+      .getByText('Generating your report')
+      .first()
+      .waitFor({state: 'detached'}),
+];
+const CHOOSE_OFFICE = pressRadio(SITES.office.accessPoints[0].ssid);
+
+const buildState = (name, steps, expectedText) => ({
+  name,
+  expectedText,
+  prepare: async phone => {
+    for (const runStep of steps) {
+      await runStep(phone);
+    }
+  },
+});
+
+export default [
+  buildState('empty', OPEN_LIST, 'No reports yet'),
+  buildState('form', OPEN_FORM, 'First day'),
+  buildState('networks', OPEN_NETWORKS, 'Report on'),
+  buildState(
+    'form-one-network',
+    [...OPEN_NETWORKS, CHOOSE_OFFICE],
+    /^Other networks are left out/,
+  ),
+  buildState(
+    'form-sections',
+    [...OPEN_NETWORKS, CHOOSE_OFFICE, scrollToText(/^Every report starts/)],
+    'Exposure checks',
+  ),
+  buildState('date-picker', [...OPEN_FORM, pressRadio('Custom')], 'First day'),
+  buildState(
+    'progress',
+    [...OPEN_FORM, stallFileWrites, pressButton('Generate and share')],
+    'Saving the PDF',
+  ),
+  buildState(
+    'storage-full',
+    [
+      ...OPEN_FORM,
+      phone => phone.triggerEvent('Fill the storage'),
+      pressButton('Generate and share'),
+    ],
+    /out of storage/,
+  ),
+  buildState(
+    'list',
+    [
+      ...OPEN_NETWORKS,
+      CHOOSE_OFFICE,
+      ...GENERATE,
+      pressButton('New report'),
+      ...GENERATE,
+    ],
+    'All networks',
+  ),
+  buildState(
+    'delete',
+    [...OPEN_FORM, ...GENERATE, pressButton('Delete report')],
+    'Delete this report?',
+  ),
+  buildState(
+    'file-missing',
+    [
+      ...OPEN_FORM,
+      ...GENERATE,
+      deleteReportFiles,
+      pressButton(/^All networks/),
+    ],
+    'This report’s file is gone',
+  ),
+  buildState(
+    'tool-card',
+    [openTools, scrollToText('Reports')],
+    'Share results as a PDF',
+  ),
+];
