@@ -1,6 +1,6 @@
 const parseSummaryRow = row => ({...row, summary: JSON.parse(row.summary)});
 
-const parseNfcReadRow = row => ({
+export const parseNfcReadRow = row => ({
   ...parseSummaryRow(row),
   isWritable: row.isWritable === null ? null : row.isWritable === 1,
   warnings: JSON.parse(row.warnings),

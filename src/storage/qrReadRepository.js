@@ -1,4 +1,4 @@
-const parseQrReadRow = row => ({
+export const parseQrReadRow = row => ({
   ...row,
   summary: JSON.parse(row.summary),
   warnings: JSON.parse(row.warnings),

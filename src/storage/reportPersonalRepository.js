@@ -1,4 +1,6 @@
 // Reads the phone owner's own records, for a report. Ranges are inclusive.
+import {parseNfcReadRow} from './nfcReadRepository';
+import {parseQrReadRow} from './qrReadRepository';
 
 /** The last audit with a run in the range. One row stands for a series of identical runs. */
 export const getLatestAuditBetween = async (database, {rangeFrom, rangeTo}) => {
@@ -34,22 +36,20 @@ export const getTrafficBetween = async (database, {rangeFrom, rangeTo}) => ({
   ),
 });
 
-const parseReadRow = row => ({readAt: row.readAt, ...JSON.parse(row.summary)});
-
 export const getQrReadsBetween = async (database, {rangeFrom, rangeTo}) => {
   const rows = await database.query(
-    'SELECT readAt, summary FROM qrReads WHERE readAt BETWEEN ? AND ? ORDER BY readAt DESC',
+    'SELECT * FROM qrReads WHERE readAt BETWEEN ? AND ? ORDER BY readAt DESC',
     [rangeFrom, rangeTo],
   );
-  return rows.map(parseReadRow);
+  return rows.map(parseQrReadRow);
 };
 
 export const getNfcReadsBetween = async (database, {rangeFrom, rangeTo}) => {
   const rows = await database.query(
-    'SELECT readAt, summary FROM nfcReads WHERE readAt BETWEEN ? AND ? ORDER BY readAt DESC',
+    'SELECT * FROM nfcReads WHERE readAt BETWEEN ? AND ? ORDER BY readAt DESC',
     [rangeFrom, rangeTo],
   );
-  return rows.map(parseReadRow);
+  return rows.map(parseNfcReadRow);
 };
 
 export const getExposureResultsBetween = async (

@@ -52,6 +52,7 @@ export const createReportHarness = async options => {
     ...app,
     clock,
     database,
+    getContent,
     getNetworkId,
     triggerEvent: label => triggerPreviewEvent(app, label),
     recordPersonalResults: () => recordPersonalResults(app),

@@ -35,11 +35,12 @@ it('names a check that a partial grade skipped', async () => {
 });
 
 it('states once that a sweep was clipped', async () => {
-  const {getGrade, getText} = await createGradedHarness({scenarioId: 'office'});
+  const {getContent} = await createGradedHarness({scenarioId: 'office'});
 
-  const [{obstacle}] = (await getGrade()).skippedChecks;
+  const [cover, ...blocks] = (await getContent()).blocks;
 
-  expect((await getText()).split(obstacle.message)).toHaveLength(2);
+  const [{obstacle}] = cover.grade.skippedChecks;
+  expect(JSON.stringify(blocks).split(obstacle.message)).toHaveLength(2);
 });
 
 it('states what an iPhone cannot see', async () => {

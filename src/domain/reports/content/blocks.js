@@ -3,7 +3,7 @@ import {formatNumber} from '../../text/numberFormat';
 /**
  * A report's content is a list of blocks, which `layout/` turns into pages.
  *
- * @typedef {string | {text: string, style?: string, color?: string, anchor?: string}
+ * @typedef {string | {text: string, style?: string, color?: string, tone?: string, anchor?: string}
  *   | {badge: string, tone: string}} Span `style` is a key of `TEXT_STYLES` and `color` a
  *   palette key. With `anchor`, the text becomes the page number of that heading.
  * @typedef {Span | Span[]} Cell Spans are stacked, and falsy ones are left out.

@@ -7,7 +7,7 @@ import {
 } from '../../hosts/hostLabels';
 import {sortHosts} from '../../hosts/hostList';
 import {RISKY_SCORE} from '../../hosts/hostRisk';
-import {buildAddressRows, getNetworkName} from '../../hosts/sweepLabels';
+import {buildAddressRows} from '../../hosts/sweepLabels';
 import {getDeviceType} from '../../sweep/deviceTypes';
 import {PROBED_PORTS} from '../../sweep/probedPorts';
 import {formatCount, formatNumber} from '../../text/numberFormat';
@@ -15,6 +15,7 @@ import {listSkippedSweepChecks, MISSING_SWEEP_CHECK} from '../reportGrade';
 import {formatReportTime} from '../reportRange';
 import {
   buildBadge,
+  buildNote,
   buildParagraph,
   buildSubheading,
   buildTable,

@@ -1,3 +1,6 @@
+import {restoreNfcRead} from '../../nfc/nfcRead';
+import {describePayloadWarnings} from '../../payloads/payloadWarnings';
+import {parseQrPayload} from '../../qr/parseQrPayload';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {escapeUntrustedText} from '../../text/untrustedText';
 import {formatReportTime} from '../reportRange';
@@ -9,30 +12,43 @@ import {
   formatStrong,
 } from './blocks';
 
-const buildReadsSection = (reads, noun) => {
+const buildWarningsCell = warnings =>
+  warnings.length > 0
+    ? warnings.map(({title, severity}) => ({text: title, tone: severity}))
+    : 'None';
+
+const buildReadsSection = (reads, noun, buildResultCell) => {
   if (reads.length === 0) {
     return buildUncheckedSection(`No ${noun} was read in this period`);
   }
-  const warnedCount = reads.filter(read => read.warningCount > 0).length;
+  const warnedCount = reads.filter(
+    read => read.summary.warningCount > 0,
+  ).length;
   return {
     summary: `${formatCount(reads.length, noun)}, ${formatNumber(warnedCount)} with warnings`,
     blocks: buildLogBlocks(
-      {Time: 21, Content: 61, Warnings: 18},
+      {Time: 21, Content: 42, Warnings: 37},
       reads,
       read => [
         formatReportTime(read.readAt),
-        [formatStrong(read.title), formatMuted(read.label)],
-        read.warningCount > 0
-          ? buildBadge(formatCount(read.warningCount, 'warning'), read.severity)
-          : 'None',
+        [formatStrong(read.summary.title), formatMuted(read.summary.label)],
+        buildResultCell(read),
       ],
     ),
   };
 };
 
-export const buildQrSection = ({qr}) => buildReadsSection(qr, 'code');
+export const buildQrSection = ({qr}) =>
+  buildReadsSection(qr, 'code', ({raw}) =>
+    buildWarningsCell(describePayloadWarnings(parseQrPayload(raw))),
+  );
 
-export const buildNfcSection = ({nfc}) => buildReadsSection(nfc, 'tag');
+export const buildNfcSection = ({nfc}) =>
+  buildReadsSection(nfc, 'tag', read =>
+    read.status === 'decoded'
+      ? buildWarningsCell(restoreNfcRead(read).inspection.warnings)
+      : 'Not checked',
+  );
 
 export const buildExposureSection = ({exposure: results}) => {
   if (results.length === 0) {

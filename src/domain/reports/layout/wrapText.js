@@ -50,11 +50,9 @@ const wrapParagraph = (text, bounds) => {
  * becomes its code point. `maxWidth` and `font.measureText` are in ems.
  */
 export const wrapText = (text, {font, maxWidth}) =>
-  text
-    .split('\n')
-    .flatMap(paragraph =>
-      wrapParagraph(replaceUnprintableCharacters(paragraph, font), {
-        font,
-        maxWidth,
-      }),
-    );
+  text.split('\n').flatMap(paragraph =>
+    wrapParagraph(replaceUnprintableCharacters(paragraph, font), {
+      font,
+      maxWidth,
+    }),
+  );
