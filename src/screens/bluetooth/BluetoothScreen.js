@@ -1,0 +1,50 @@
+import {useState} from 'react';
+
+import AppHeader from '../../components/AppHeader';
+import HeaderTabs from '../../components/HeaderTabs';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import {TYPE_LABELS} from '../../domain/bluetooth/bluetoothLabels';
+import ScannerContent from './ScannerContent';
+import ScanStatus from './ScanStatus';
+import {useDeviceSearch} from './useDeviceSearch';
+import {useScanner} from './useScanner';
+
+const TABS = Object.entries(TYPE_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+const BluetoothScreen = ({navigation}) => {
+  const [type, setType] = useState('ble');
+  const scanner = useScanner(type);
+  const search = useDeviceSearch();
+
+  const changeType = newType => {
+    search.closeSearch();
+    setType(newType);
+  };
+  const historyAction = {
+    icon: 'history',
+    label: 'Past scans',
+    onPress: () => navigation.navigate('BluetoothHistory'),
+  };
+  const hasDevices = scanner.scan?.devices.length > 0;
+  const hasStatus = hasDevices || scanner.scan?.status === 'running';
+
+  return (
+    <Screen>
+      <AppHeader
+        title="Bluetooth"
+        actions={hasDevices ? [search.action, historyAction] : [historyAction]}
+        tabs={<HeaderTabs options={TABS} value={type} onChange={changeType} />}>
+        {hasStatus && (search.field ?? <ScanStatus scanner={scanner} />)}
+      </AppHeader>
+      <QueryView query={scanner.query}>
+        {() => <ScannerContent scanner={scanner} query={search.query} />}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default BluetoothScreen;

@@ -1,0 +1,69 @@
+import {StyleSheet, View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ProgressBar from '../../components/ProgressBar';
+import {isIncompleteScan} from '../../domain/bluetooth/bluetoothLabels';
+import {
+  hasScanStarted,
+  TYPICAL_DISCOVERY_MS,
+} from '../../domain/bluetooth/scanLimits';
+import {formatCount} from '../../domain/text/numberFormat';
+import {formatAge, formatDuration} from '../../domain/time/timeFormat';
+import {useNow} from '../../hooks/useNow';
+import {SPACING} from '../../theme/metrics';
+
+// Android reports no progress, so the bar follows the clock and never fills.
+const MAX_ESTIMATED_FRACTION = 0.95;
+
+const describeProgress = (scan, now) => {
+  const {status, startedAt, updatedAt} = scan;
+  if (status !== 'running') {
+    return `${isIncompleteScan(scan) ? 'Incomplete scan' : 'Scanned'} ${formatAge(updatedAt, now)}`;
+  }
+  return hasScanStarted(scan)
+    ? `Scanning · ${formatDuration(updatedAt - startedAt)}`
+    : `Starting in ${formatDuration(startedAt - updatedAt)}`;
+};
+
+/** The scanner's header: the device count, the progress, and Scan or Stop. */
+const ScanStatus = ({scanner}) => {
+  const now = useNow();
+  const {scan, obstacle, startScan, stopScan} = scanner;
+  const isRunning = scan.status === 'running';
+  const elapsedFraction =
+    (scan.updatedAt - scan.startedAt) / TYPICAL_DISCOVERY_MS;
+  const buttonProps = isRunning
+    ? {icon: 'stop', label: 'Stop', onPress: stopScan}
+    : {icon: 'radar', label: 'Scan', onPress: startScan};
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <AppText role="heading" variant="headline" color="onHeader">
+            {formatCount(scan.devices.length, 'device')}
+          </AppText>
+          <AppText variant="secondary" color="onHeaderMuted">
+            {describeProgress(scan, now)}
+          </AppText>
+        </View>
+        {!obstacle && <Button variant="header" {...buttonProps} />}
+      </View>
+      {isRunning && scan.type === 'classic' && (
+        <ProgressBar
+          isOnHeader
+          label="Scan progress"
+          fraction={Math.min(elapsedFraction, MAX_ESTIMATED_FRACTION)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  text: {flex: 1},
+});
+
+export default ScanStatus;

@@ -1,0 +1,39 @@
+import pLimit from 'p-limit';
+
+import {upsertBluetoothDevices} from '../../storage/bluetoothDeviceRepository';
+import {upsertBluetoothScan} from '../../storage/bluetoothScanRepository';
+
+// Serializing thousands of devices at once would block the JavaScript thread.
+const BATCH_SIZE = 200;
+
+/** Returns `saveDevices(devices)`, which writes those changed since its last success. */
+export const createScanWriter = ({database, clock}, {id, type}) => {
+  const enqueue = pLimit(1);
+  // Devices are immutable, so a changed device is a new object.
+  const savedDevices = new WeakSet();
+
+  const saveDevices = async devices => {
+    if (devices.length === 0) {
+      return;
+    }
+    const changedDevices = devices.filter(device => !savedDevices.has(device));
+    await database.runTransaction(async transaction => {
+      await upsertBluetoothScan(transaction, {
+        id,
+        type,
+        updatedAt: clock.now(),
+        deviceCount: devices.length,
+      });
+      for (let index = 0; index < changedDevices.length; index += BATCH_SIZE) {
+        await upsertBluetoothDevices(
+          transaction,
+          id,
+          changedDevices.slice(index, index + BATCH_SIZE),
+        );
+      }
+    });
+    changedDevices.forEach(device => savedDevices.add(device));
+  };
+
+  return devices => enqueue(saveDevices, devices);
+};
