@@ -1,79 +1,24 @@
-const LONG_HOST_NAME =
-  'conference-room-ceiling-projector-third-floor-east-wing-0042';
-
-const pressButton = name => phone => phone.pressButton(name);
-const triggerEvent = label => phone => phone.triggerEvent(label);
-const openTools = phone => phone.openTab('Tools');
-
-const addDecoys = ports => phone =>
-  phone.simulate(
-    ({services}, portTexts) =>
-      Promise.all(portTexts.map(services.honeypot.addDecoy)),
-    ports,
-  );
-
-const disableFirstDecoy = phone =>
-  phone.simulate(async ({services: {honeypot}}) => {
-    const [{id}] = (await honeypot.getStatus()).decoys;
-    await honeypot.setDecoyEnabled({id, isEnabled: false});
-  });
-
-const runSweep = phone =>
-  phone.simulate(async ({services: {connection, sweep}}) => {
-    await sweep.grantConsent((await connection.getConnection()).networkId);
-    await sweep.runSweep();
-  });
-
-const renameSource = phone =>
-  phone.simulate(async ({services: {honeypot, hosts}}, label) => {
-    const {host} = (await honeypot.getSources(3)).find(source => source.host);
-    await hosts.renameHost({id: host.id, label});
-  }, LONG_HOST_NAME);
-
-const setAppActive = isActive => phone =>
-  phone.simulate(
-    ({platform}, value) => platform.appState.simulator.setActive(value),
-    isActive,
-  );
-
-const refusePort2323 = phone =>
-  phone.simulate(({platform}) =>
-    platform.honeypot.simulator.setBindFailure(2323, 'failed'),
-  );
-
-const disableAlerts = phone =>
-  phone.simulate(({services}) =>
-    services.settings.updateSettings({notifyHoneypot: false}),
-  );
-
-const requestPage = triggerEvent('A device requests a page from a decoy');
-
-const OPEN = [openTools, pressButton(/^Honeypot/)];
-const ADD_DECOYS = addDecoys(['8080', '8081']);
-const LISTEN = [ADD_DECOYS, ...OPEN];
-// In the background no banner covers the screen.
-const CONNECT = [
+import {
   ADD_DECOYS,
-  runSweep,
-  setAppActive(false),
-  triggerEvent('A device connects 10,000 times'),
-  triggerEvent('A stranger scans every decoy'),
+  addDecoys,
+  clearLog,
+  CONNECT,
+  disableAlerts,
+  disableFirstDecoy,
+  LISTEN,
+  LONG_HOST_NAME,
+  OPEN,
+  OPEN_EVENT,
+  OPEN_LOG,
+  openTools,
+  pressButton,
+  refusePort2323,
+  renameSource,
   requestPage,
-  setAppActive(true),
-  ...OPEN,
-];
-const OPEN_LOG = [...CONNECT, pressButton('Full log')];
-const OPEN_EVENT = [...OPEN_LOG, pressButton(/GET \/admin/)];
-
-const typePort = portText => [
-  ...LISTEN,
-  pressButton(/^Add port$/),
-  phone => phone.typeText('Port number', portText),
-];
-const submitPort = portText => [
-  ...typePort(portText),
-  pressButton('Add decoy'),
-];
+  submitPort,
+  triggerEvent,
+  typePort,
+} from '../honeypotSteps';
 
 const buildState = (name, steps, expectedText, query) => ({
   name,
@@ -136,7 +81,7 @@ export default [
     /alerts are switched off/,
   ),
   buildState('iphone', LISTEN, 'Keep Picket open', {scenario: 'iphone'}),
-  buildState('no-hardware', OPEN, /^Decoys wait for/, {
+  buildState('no-hardware', OPEN, /^Decoys need Wi-Fi/, {
     scenario: 'no-hardware',
   }),
   buildState('add', [...LISTEN, pressButton(/^Add port$/)], 'Add a decoy'),
@@ -198,6 +143,11 @@ export default [
     'event-delete',
     [...OPEN_EVENT, pressButton('Delete entry')],
     'Delete this entry?',
+  ),
+  buildState(
+    'event-missing',
+    [...OPEN_EVENT, clearLog],
+    /no longer in the log/,
   ),
   buildState(
     'finding',

@@ -7,7 +7,8 @@ const OPEN_HONEYPOT = {label: 'Open Honeypot', route: {name: 'Honeypot'}};
 export const HONEYPOT_OBSTACLES = {
   wifiMissing: {
     ...OBSTACLES.wifiMissing,
-    message: 'Decoys wait for other devices on a Wi-Fi network.',
+    message:
+      'Decoys need Wi-Fi, because that is where other devices can reach them.',
   },
   notOnWifi: {
     ...MONITOR_OBSTACLES.notOnWifi,

@@ -30,7 +30,9 @@ const HoneypotEventScreen = ({route, navigation}) => {
         title="Connection"
         actions={eventQuery.data ? [deleteAction] : []}
       />
-      <QueryView query={eventQuery} missingTitle="This entry was deleted">
+      <QueryView
+        query={eventQuery}
+        missingTitle="This entry is no longer in the log">
         {event => <EventContent event={event} />}
       </QueryView>
       {deleteDialog}

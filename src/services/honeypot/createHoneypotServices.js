@@ -58,6 +58,7 @@ export const createHoneypotServices = context => {
 
   const stop = async () => {
     unsubscribeFunctions.splice(0).forEach(unsubscribe => unsubscribe());
+    await waitForChanges();
     await listeners.stop();
     await recorder.stop();
   };

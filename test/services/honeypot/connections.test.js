@@ -124,6 +124,19 @@ describe('log', () => {
     expect(await phone.getEvents()).toMatchObject([{remoteIp: OTHER_IP}]);
   });
 
+  it('discards queued connections when all data is erased', async () => {
+    const phone = await createHoneypotPhone();
+    jest
+      .spyOn(phone.platform.monitorRuntime.simulator, 'deliverEvent')
+      .mockResolvedValueOnce();
+    await phone.connectClient();
+
+    await phone.services.erasure.eraseAllData();
+    await phone.honeypot.drainConnections();
+
+    expect(await phone.getEvents()).toEqual([]);
+  });
+
   it('stores every connection once a full disk has space again', async () => {
     const phone = await createHoneypotPhone();
     fillStorage(phone);

@@ -1,0 +1,81 @@
+export const LONG_HOST_NAME =
+  'conference-room-ceiling-projector-third-floor-east-wing-0042';
+
+export const pressButton = name => phone => phone.pressButton(name);
+export const triggerEvent = label => phone => phone.triggerEvent(label);
+export const openTools = phone => phone.openTab('Tools');
+
+export const addDecoys = ports => phone =>
+  phone.simulate(
+    ({services}, portTexts) =>
+      Promise.all(portTexts.map(services.honeypot.addDecoy)),
+    ports,
+  );
+
+export const disableFirstDecoy = phone =>
+  phone.simulate(async ({services: {honeypot}}) => {
+    const [{id}] = (await honeypot.getStatus()).decoys;
+    await honeypot.setDecoyEnabled({id, isEnabled: false});
+  });
+
+const runSweep = phone =>
+  phone.simulate(async ({services: {connection, sweep}}) => {
+    await sweep.grantConsent((await connection.getConnection()).networkId);
+    await sweep.runSweep();
+  });
+
+export const renameSource = phone =>
+  phone.simulate(async ({services: {honeypot, hosts}}, label) => {
+    const {host} = (await honeypot.getSources(3)).find(source => source.host);
+    await hosts.renameHost({id: host.id, label});
+  }, LONG_HOST_NAME);
+
+const setAppActive = isActive => phone =>
+  phone.simulate(
+    ({platform}, value) => platform.appState.simulator.setActive(value),
+    isActive,
+  );
+
+export const refusePort2323 = phone =>
+  phone.simulate(({platform}) =>
+    platform.honeypot.simulator.setBindFailure(2323, 'failed'),
+  );
+
+export const disableAlerts = phone =>
+  phone.simulate(({services}) =>
+    services.settings.updateSettings({notifyHoneypot: false}),
+  );
+
+export const clearLog = phone =>
+  phone.simulate(({services}) => services.honeypot.deleteAllEvents());
+
+export const requestPage = triggerEvent(
+  'A device requests a page from a decoy',
+);
+
+export const OPEN = [openTools, pressButton(/^Honeypot/)];
+export const ADD_DECOYS = addDecoys(['8080', '8081']);
+export const LISTEN = [ADD_DECOYS, ...OPEN];
+// In the background no banner covers the screen.
+export const CONNECT = [
+  ADD_DECOYS,
+  runSweep,
+  setAppActive(false),
+  triggerEvent('A device connects 10,000 times'),
+  triggerEvent('A stranger scans every decoy'),
+  requestPage,
+  setAppActive(true),
+  ...OPEN,
+];
+export const OPEN_LOG = [...CONNECT, pressButton('Full log')];
+export const OPEN_EVENT = [...OPEN_LOG, pressButton(/GET \/admin/)];
+
+export const typePort = portText => [
+  ...LISTEN,
+  pressButton(/^Add port$/),
+  phone => phone.typeText('Port number', portText),
+];
+export const submitPort = portText => [
+  ...typePort(portText),
+  pressButton('Add decoy'),
+];
