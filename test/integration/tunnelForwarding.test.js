@@ -137,7 +137,7 @@ describe('when the TUN interface loses 1% of the packets each way', () => {
 
 it('completes a download while 64 others are stalled', async () => {
   const url = `http://${SERVER_IPV4}/download`;
-  // Nothing reads the pipes, so these connections occupy every large buffer.
+  // Nothing reads the pipes, so these connections occupy every pooled buffer.
   lan.apps.startProcess('sh', [
     '-c',
     `for index in $(seq 64); do curl ${url} | sleep infinity & done; wait`,
