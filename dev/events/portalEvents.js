@@ -21,6 +21,7 @@ export const PORTAL_EVENTS = [
   createPortalEvent('Expired certificate', SAMPLE_PORTALS.expired),
   createPortalEvent('Self-signed certificate', SAMPLE_PORTALS.selfSigned),
   createPortalEvent('Certificate for another site', SAMPLE_PORTALS.wrongHost),
+  createPortalEvent('Damaged certificate', SAMPLE_PORTALS.damagedCertificate),
   createPortalEvent('Portal handshake fails', SAMPLE_PORTALS.failedHandshake),
   createPortalEvent('Portal name not found', SAMPLE_PORTALS.unresolvedName),
   createPortalEvent('Endless portal page', SAMPLE_PORTALS.endlessBody),

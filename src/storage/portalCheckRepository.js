@@ -5,10 +5,10 @@ const parseCheckRow = row =>
 
 export const insertPortalCheck = (
   database,
-  {id, networkId, ssid, checkedAt, verdict, host, trace, html},
+  {id, networkId, ssid, checkedAt, verdict, host, trace, previewHtml},
 ) =>
   database.execute(
-    `INSERT INTO portalChecks (${SUMMARY_COLUMNS}, trace, html)
+    `INSERT INTO portalChecks (${SUMMARY_COLUMNS}, trace, previewHtml)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       id,
@@ -18,7 +18,7 @@ export const insertPortalCheck = (
       verdict,
       host,
       JSON.stringify(trace),
-      html,
+      previewHtml,
     ],
   );
 
@@ -46,12 +46,12 @@ export const getRecentPortalChecks = (database, limit) =>
     [limit],
   );
 
-export const getPortalHtml = async (database, id) => {
+export const getPortalPreviewHtml = async (database, id) => {
   const [row] = await database.query(
-    'SELECT html FROM portalChecks WHERE id = ?',
+    'SELECT previewHtml FROM portalChecks WHERE id = ?',
     [id],
   );
-  return row?.html ?? null;
+  return row?.previewHtml ?? null;
 };
 
 // Deleting a scan deletes its check.

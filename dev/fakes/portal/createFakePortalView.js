@@ -1,3 +1,16 @@
-import FakePortalView from './FakePortalView';
+import {useEffect} from 'react';
 
-export const createFakePortalView = () => FakePortalView;
+import SimulatedPage from './SimulatedPage';
+
+export const createFakePortalView = ({portalProbe}) => {
+  const FakePortalView = ({html, onError}) => {
+    useEffect(() => {
+      if (portalProbe.simulator.isWebViewFailing()) {
+        onError();
+      }
+    }, [onError]);
+
+    return <SimulatedPage html={html} />;
+  };
+  return FakePortalView;
+};

@@ -21,6 +21,7 @@ const readRequestUrl = ({usesTls, payload}) => {
 export const createPortalFakes = ({clock, localNetwork, simulateLatency}) => {
   const answersBySite = {};
   const requestedUrls = [];
+  let isWebViewFailing = false;
 
   const waitUnlessAborted = (durationMs, signal) =>
     new Promise(resolve => {
@@ -62,6 +63,10 @@ export const createPortalFakes = ({clock, localNetwork, simulateLatency}) => {
         setAnswers: answersByUrl => {
           answersBySite[localNetwork.simulator.getSite()] = answersByUrl;
         },
+        setWebViewFailing: isFailing => {
+          isWebViewFailing = isFailing;
+        },
+        isWebViewFailing: () => isWebViewFailing,
         getRequestedUrls: () => [...requestedUrls],
       },
     },

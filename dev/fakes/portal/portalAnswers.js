@@ -19,7 +19,12 @@ export const buildRefreshAnswer = url =>
 /** Builds the TLS part of a result. With default options, it is valid for `host`. */
 export const buildTlsResult = (
   {host, now},
-  {dnsName = host, isSelfSigned = false, remainingDays = 60} = {},
+  {
+    dnsName = host,
+    isSelfSigned = false,
+    isTruncated = false,
+    remainingDays = 60,
+  } = {},
 ) => {
   const notAfter = now + remainingDays * DAY_MS;
   const serverCertificate = buildCertificate({
@@ -29,6 +34,12 @@ export const buildTlsResult = (
     notBefore: notAfter - 90 * DAY_MS,
     notAfter,
   });
+  if (isTruncated) {
+    return {
+      certificates: [serverCertificate.slice(0, 40)],
+      isChainTrusted: false,
+    };
+  }
   if (isSelfSigned) {
     return {certificates: [serverCertificate], isChainTrusted: false};
   }

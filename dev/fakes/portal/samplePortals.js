@@ -38,6 +38,7 @@ export const SAMPLE_PORTALS = {
   expired: buildTlsPortal({remainingDays: -20}),
   selfSigned: buildTlsPortal({isSelfSigned: true}),
   wrongHost: buildTlsPortal({dnsName: 'controller.vendor.example'}),
+  damagedCertificate: buildTlsPortal({isTruncated: true}),
   failedHandshake: buildPortal(LOGIN_URL, {outcome: 'tls_failed'}),
   unresolvedName: buildPortal(LOGIN_URL, {outcome: 'dns_failed'}),
   endlessBody: buildPortal(LOGIN_URL, {

@@ -49,6 +49,7 @@ const CHECK_STATES = [
   ['open', 'Open wifi.cafenet.example?', 'Portal without https', /^Open$/],
   ['preview', 'Guest Wi-Fi', 'Portal without https', /^Preview the page/],
   ['certificate', 'Certificate chain', 'Portal with https', /^Certificate/],
+  ['certificate-damaged', 'Sent by', 'Damaged certificate', /^Certificate/],
   ['certificate-expired', 'Issuer not', 'Expired certificate', /^Certificate/],
   [
     'certificate-host',
@@ -95,6 +96,22 @@ export default [
       await phone.scrollToText('Where it sends you');
     },
     expectedText: 'Where it sends you',
+  },
+  {
+    name: 'preview-error',
+    prepare: async phone => {
+      await phone.simulate(({platform}) =>
+        platform.portalProbe.simulator.setWebViewFailing(true),
+      );
+      await checkPortal('Portal with https', /^Preview the page/)(phone);
+    },
+    expectedText: 'Couldn’t show the page',
+  },
+  {
+    name: 'no-hardware',
+    query: {scenario: 'no-hardware'},
+    prepare: openPortal,
+    expectedText: 'without a Wi-Fi radio',
   },
   {
     name: 'iphone',

@@ -38,7 +38,7 @@ const PortalHistoryScreen = ({navigation}) => {
       hasChevron
       onPress={() => navigation.navigate('PastPortalCheck', {checkId: id})}>
       {host !== null && (
-        <AppText variant="secondary" color="textMuted" isMonospace>
+        <AppText variant="secondary" color="textMuted">
           {formatHost(host)}
         </AppText>
       )}
@@ -60,7 +60,7 @@ const PortalHistoryScreen = ({navigation}) => {
               <EmptyState
                 icon="history"
                 title="No checks yet"
-                message="Check a Wi-Fi network, and the result is kept here."
+                message="Check a Wi-Fi network to see it here."
               />
             }
             onEndReached={() => raiseLimit(checks.length)}

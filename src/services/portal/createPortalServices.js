@@ -1,4 +1,3 @@
-import {buildPreviewHtml} from '../../domain/portal/buildPreviewHtml';
 import {parseTypedAddress} from '../../domain/portal/parseTypedAddress';
 import {getPortalObstacle} from '../../domain/portal/portalObstacles';
 import {listProbeTargets} from '../../domain/portal/probeTargets';
@@ -71,12 +70,10 @@ export const createPortalServices = context => {
       database,
       network.networkId,
     );
-    return {...network, check};
-  };
-
-  const getPreviewHtml = async id => {
-    const html = await checkRepository.getPortalHtml(database, id);
-    return html === null ? null : buildPreviewHtml(html);
+    // A portal returns when its session expires.
+    const isOutdated =
+      check?.verdict === 'no_portal' && network.link.hasCaptivePortal;
+    return {...network, check: isOutdated ? null : check};
   };
 
   const changeChecks = async operation => {
@@ -90,7 +87,7 @@ export const createPortalServices = context => {
       checkAddress,
       cancelCheck: () => activeRun?.controller.abort(),
       getStatus,
-      getPreviewHtml,
+      getPreviewHtml: id => checkRepository.getPortalPreviewHtml(database, id),
       getCheck: id => checkRepository.getPortalCheck(database, id),
       getRecentChecks: limit =>
         checkRepository.getRecentPortalChecks(database, limit),

@@ -1,3 +1,4 @@
+import {buildPreviewHtml} from '../../domain/portal/buildPreviewHtml';
 import {judgeTrace} from '../../domain/portal/judgeTrace';
 import {
   buildPortalFindings,
@@ -66,6 +67,9 @@ export const executePortalCheck = async (
     trace,
   };
   await recordPortalFindings(findings, check);
-  await insertPortalCheck(database, {...check, html});
+  await insertPortalCheck(database, {
+    ...check,
+    previewHtml: html === null ? null : buildPreviewHtml(html),
+  });
   return {check};
 };

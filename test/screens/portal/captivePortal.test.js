@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   openTab,
@@ -114,10 +114,10 @@ describe('a result', () => {
   });
 
   it('says when the preview fails', async () => {
-    await checkPortal('Portal with https');
-    await pressButton(/^Preview the page/);
+    const {platform} = await checkPortal('Portal with https');
+    platform.portalProbe.simulator.setWebViewFailing(true);
 
-    await runInApp(() => fireEvent(screen.getByText('Guest Wi-Fi'), 'error'));
+    await pressButton(/^Preview the page/);
 
     expect(getHeading('Couldn’t show the page')).toBeOnTheScreen();
   });

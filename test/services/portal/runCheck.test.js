@@ -108,6 +108,7 @@ describe('the verdict', () => {
     ['expired', 'unsafe'],
     ['selfSigned', 'unsafe'],
     ['wrongHost', 'unsafe'],
+    ['damagedCertificate', 'unsafe'],
     ['failedHandshake', 'incomplete'],
     ['unresolvedName', 'incomplete'],
     ['redirectLoop', 'incomplete'],
@@ -224,6 +225,25 @@ describe('stored checks', () => {
     await network.joinSite('home');
 
     expect((await portal.getStatus()).check).toBeNull();
+  });
+
+  it('do not show "no_portal" once the system reports a portal', async () => {
+    const {checkPortal, portal, network} = await createPortalHarness();
+    await checkPortal({});
+
+    await network.updateLink(REPORTED_PORTAL);
+
+    expect((await portal.getStatus()).check).toBeNull();
+  });
+
+  it('keep the page without its scripts', async () => {
+    const {checkPortal, portal} = await createPortalHarness();
+
+    const {id} = await checkPortal({
+      [PROBE_URL]: buildPageAnswer('<p>Hello</p><script>track()</script>'),
+    });
+
+    expect(await portal.getPreviewHtml(id)).toMatch(/<p>Hello<\/p>$/);
   });
 
   it('are purged with their scans', async () => {

@@ -1,5 +1,5 @@
 export const PORTAL_SCHEMA = [
-  // html is large. It is last, so that other columns read without it.
+  // previewHtml is large. It is last, so that other columns read without it.
   `CREATE TABLE portalChecks (
     sequence INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE REFERENCES scans (id) ON DELETE CASCADE,
@@ -9,7 +9,7 @@ export const PORTAL_SCHEMA = [
     verdict TEXT NOT NULL,
     host TEXT,
     trace TEXT NOT NULL,
-    html TEXT
+    previewHtml TEXT
   )`,
   'CREATE INDEX portalChecksByNetwork ON portalChecks (networkId)',
   'CREATE INDEX portalChecksByTime ON portalChecks (checkedAt)',

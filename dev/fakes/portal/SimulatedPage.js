@@ -16,7 +16,7 @@ const listBlocks = html => {
 };
 
 /** Draws the text, fields and buttons of `html` in place of a web view. */
-const FakePortalView = ({html}) => (
+const SimulatedPage = ({html}) => (
   <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
     {listBlocks(html).map(({tagName, text}, index) => (
       <Text key={index} style={[styles.text, styles[tagName]]}>
@@ -48,4 +48,4 @@ const styles = StyleSheet.create({
   button: {padding: 14, color: '#FFFFFF', backgroundColor: '#6B4226'},
 });
 
-export default FakePortalView;
+export default SimulatedPage;
