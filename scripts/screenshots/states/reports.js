@@ -1,4 +1,4 @@
-import {SITES} from '../../../dev/fakes/wifi/sites';
+const LONG_SSID = 'Example-Corp-Conference-Floor-12';
 
 const pressButton = name => phone => phone.pressButton(name);
 const pressRadio = name => phone => phone.pressByRole('radio', name);
@@ -7,23 +7,26 @@ const openTools = phone => phone.openTab('Tools');
 
 // Ends on a second network that is also called CafeNet.
 const visitSites = phone =>
-  phone.simulate(async ({platform: {localNetwork, wifi}, services}) => {
-    await services.system.requestPermission('location');
-    for (const site of ['home', 'office', 'cafe']) {
-      await localNetwork.simulator.joinSite(site);
-      await services.connection.getConnection();
-    }
-    const {networkId} = await services.connection.getConnection();
-    await services.sweep.grantConsent(networkId);
-    await services.sweep.runSweep();
-    const bssid = '74:83:c2:5e:01:9a';
-    wifi.simulator.addAccessPoint({
-      ...wifi.simulator.getAccessPoints()[0],
-      bssid,
-    });
-    await localNetwork.simulator.disconnect();
-    await localNetwork.simulator.connectTo(bssid);
-  });
+  phone.simulate(
+    async ({platform: {localNetwork, wifi}, services}, longSsid) => {
+      await services.system.requestPermission('location');
+      await localNetwork.simulator.joinSite('home');
+      await localNetwork.simulator.joinSite('office');
+      await localNetwork.simulator.updateLink({ssid: longSsid});
+      await localNetwork.simulator.joinSite('cafe');
+      const {networkId} = await services.connection.getConnection();
+      await services.sweep.grantConsent(networkId);
+      await services.sweep.runSweep();
+      const bssid = '74:83:c2:5e:01:9a';
+      wifi.simulator.addAccessPoint({
+        ...wifi.simulator.getAccessPoints()[0],
+        bssid,
+      });
+      await localNetwork.simulator.disconnect();
+      await localNetwork.simulator.connectTo(bssid);
+    },
+    LONG_SSID,
+  );
 
 const stallFileWrites = phone =>
   phone.simulate(({platform}) => {
@@ -40,14 +43,14 @@ const OPEN_FORM = [...OPEN_LIST, pressButton('New report')];
 const OPEN_NETWORKS = [visitSites, ...OPEN_FORM, pressButton(/^All networks/)];
 const GENERATE = [
   pressButton('Generate and share'),
-  phone => phone.waitForText(/^Tap a report/),
+  phone => phone.waitForText(/^Reports stay on/),
   phone =>
     phone.page
       .getByText('Generating your report')
       .first()
       .waitFor({state: 'detached'}),
 ];
-const CHOOSE_OFFICE = pressRadio(SITES.office.accessPoints[0].ssid);
+const CHOOSE_OFFICE = pressRadio(LONG_SSID);
 
 const buildState = (name, steps, expectedText) => ({
   name,

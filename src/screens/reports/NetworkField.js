@@ -15,7 +15,7 @@ const ALL_NETWORKS_CHOICE = {
   id: null,
   icon: 'earth',
   label: ALL_NETWORKS_LABEL,
-  description: 'Everywhere this phone has been',
+  description: 'Every Wi-Fi you’ve joined',
 };
 
 const NetworkField = ({networkId, now, onChange}) => {
@@ -65,7 +65,7 @@ const NetworkField = ({networkId, now, onChange}) => {
       <Footnote
         icon={networkId === null ? 'information-outline' : 'lock-outline'}>
         {networkId === null
-          ? 'For a client, choose their network so that they see no other.'
+          ? 'For a client, choose only their network.'
           : 'Other networks are left out. So are your own results, unless you tick them below.'}
       </Footnote>
       {sheet}

@@ -1,7 +1,6 @@
 import {endOfDay} from 'date-fns/endOfDay';
 import {useState} from 'react';
 
-import AppText from '../../components/AppText';
 import FilterChips from '../../components/FilterChips';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
@@ -21,8 +20,18 @@ const DAY_COUNT_OPTIONS = [
 ];
 
 const DATE_FIELDS = [
-  {name: 'rangeFrom', title: 'First day', setDay: setFirstDay},
-  {name: 'rangeTo', title: 'Last day', setDay: setLastDay},
+  {
+    name: 'rangeFrom',
+    title: 'First day',
+    icon: 'calendar-start-outline',
+    setDay: setFirstDay,
+  },
+  {
+    name: 'rangeTo',
+    title: 'Last day',
+    icon: 'calendar-end-outline',
+    setDay: setLastDay,
+  },
 ];
 
 const RangeField = ({
@@ -60,12 +69,10 @@ const RangeField = ({
         {DATE_FIELDS.map(field => (
           <ListRow
             key={field.name}
+            icon={field.icon}
             title={field.title}
-            trailing={
-              <AppText color="primary">
-                {formatFullDate(range[field.name])}
-              </AppText>
-            }
+            subtitle={formatFullDate(range[field.name])}
+            hasChevron
             onPress={() => setEditedField(field)}
           />
         ))}

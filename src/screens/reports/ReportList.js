@@ -28,7 +28,7 @@ const ReportList = ({reports, onEndReached, onCreate}) => {
         footer={
           hasReports && (
             <Footnote icon="lock-outline">
-              Tap a report to share it. Until you do, it stays on this phone.
+              Reports stay on this phone until you share them.
             </Footnote>
           )
         }

@@ -1,5 +1,6 @@
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
+import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import {ALL_NETWORKS_LABEL} from '../../domain/reports/reportLabels';
@@ -17,6 +18,9 @@ const ReportRow = ({report, now, onShare, onDelete}) => {
       title={networkName ?? ALL_NETWORKS_LABEL}
       titleBadge={isFileMissing && <Badge tone="medium" label="File missing" />}
       subtitle={formatRange(report)}
+      trailing={
+        !isFileMissing && <Icon name="share-variant-outline" color="primary" />
+      }
       accessibilityHint="Shares the report"
       onPress={onShare}
       control={

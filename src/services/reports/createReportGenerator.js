@@ -1,6 +1,5 @@
 import {v4 as createUuid} from 'uuid';
 
-import {getNetworkName} from '../../domain/hosts/sweepLabels';
 import {buildFileName} from '../../domain/reports/reportLabels';
 import {describeProgress} from '../../domain/reports/reportProgress';
 import {readReportRecords} from './readReportRecords';
@@ -10,7 +9,7 @@ class CancellationError extends Error {}
 const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
 const buildReport = (
-  {createdAt, rangeFrom, rangeTo, sections, network},
+  {createdAt, rangeFrom, rangeTo, sections, networkName},
   pageCount,
 ) => {
   const id = createUuid();
@@ -20,7 +19,7 @@ const buildReport = (
     rangeFrom,
     rangeTo,
     sections,
-    networkName: network && getNetworkName(network.ssid),
+    networkName,
     pageCount,
     fileName: buildFileName({id, createdAt}),
   };

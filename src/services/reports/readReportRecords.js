@@ -1,3 +1,4 @@
+import {findNetworkName} from '../../domain/reports/findNetworkName';
 import {
   limitFindingsToSections,
   limitRecordsToNetwork,
@@ -80,6 +81,7 @@ export const readReportRecords = async (
     createdAt: clock.now(),
     sections,
     network,
+    networkName: findNetworkName(networks, {networkId}),
     networks,
     storedGrade: await networkRepository.getLatestGradeBetween(database, {
       ...range,

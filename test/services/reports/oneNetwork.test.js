@@ -4,18 +4,18 @@ import {mergeJoinedNetwork} from '../../../src/storage/joinedNetworkRepository';
 import {createReportHarness} from '../../support/createReportHarness';
 
 const CAFE_BSSID = '3c:84:6a:1f:20:b4';
-const NAMESAKE_BSSID = '74:83:c2:5e:01:9a';
+const SECOND_CAFE_BSSID = '74:83:c2:5e:01:9a';
 
 const limitTo = networkId => ({networkId, sections: NETWORK_SECTION_IDS});
 
 /** Joins a second network whose SSID is also "CafeNet". */
-const joinNamesake = async ({platform: {wifi, localNetwork}}) => {
+const joinSecondCafeNet = async ({platform: {wifi, localNetwork}}) => {
   wifi.simulator.addAccessPoint({
     ...wifi.simulator.getAccessPoints()[0],
-    bssid: NAMESAKE_BSSID,
+    bssid: SECOND_CAFE_BSSID,
   });
   await localNetwork.simulator.disconnect();
-  await localNetwork.simulator.connectTo(NAMESAKE_BSSID);
+  await localNetwork.simulator.connectTo(SECOND_CAFE_BSSID);
 };
 
 describe('after using every tool at home and then grading a café', () => {
@@ -95,22 +95,32 @@ it.each(['Lobby camera', CAFE_BSSID])(
   async text => {
     const harness = await createReportHarness();
     await harness.gradeNetwork();
-    await joinNamesake(harness);
+    await joinSecondCafeNet(harness);
     await harness.services.wifi.runWifiCheck();
 
     const reportText = await harness.getText(
       limitTo(await harness.getNetworkId()),
     );
 
-    expect(reportText).toContain(NAMESAKE_BSSID);
+    expect(reportText).toContain(SECOND_CAFE_BSSID);
     expect(reportText).not.toContain(text);
   },
 );
 
+it('lists a report under its BSSID if another network has the same SSID', async () => {
+  const harness = await createReportHarness();
+  const networkId = await harness.getNetworkId();
+  await joinSecondCafeNet(harness);
+
+  const {networkName} = await harness.generateReport(limitTo(networkId));
+
+  expect(networkName).toBe(`CafeNet (${CAFE_BSSID})`);
+});
+
 it('includes the records of a network that was merged into the chosen one', async () => {
   const harness = await createReportHarness();
   const sourceId = await harness.gradeNetwork();
-  await joinNamesake(harness);
+  await joinSecondCafeNet(harness);
   const targetId = await harness.getNetworkId();
 
   await mergeJoinedNetwork(harness.database, {sourceId, targetId});

@@ -30,6 +30,7 @@ import {buildWifiSection} from './wifiSection';
  * @property {number} rangeTo
  * @property {string[]} sections Keys of `REPORT_SECTIONS`.
  * @property {?object} network The network that the report is limited to.
+ * @property {?string} networkName Its unambiguous name, for the list of reports.
  * @property {object[]} networks The joined networks that it may name.
  * @property {?object} storedGrade
  * @property {object[]} findings

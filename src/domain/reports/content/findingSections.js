@@ -2,6 +2,7 @@ import {describeFindingStatus} from '../../findings/findingStatus';
 import {SEVERITY_LABELS} from '../../findings/severity';
 import {splitFixSteps} from '../../library/articleText';
 import {formatCount, formatNumber} from '../../text/numberFormat';
+import {findNetworkName} from '../findNetworkName';
 import {isUnfixed, wasClosedByLeaving} from '../reportGrade';
 import {formatReportTime} from '../reportRange';
 import {
@@ -14,7 +15,6 @@ import {
   formatMuted,
   formatStrong,
 } from './blocks';
-import {findNetworkName} from './findNetworkName';
 
 // More findings of one kind are printed as a table.
 const MAX_DETAILED_FINDING_COUNT = 3;

@@ -11,6 +11,7 @@ import {buildAddressRows} from '../../hosts/sweepLabels';
 import {getDeviceType} from '../../sweep/deviceTypes';
 import {PROBED_PORTS} from '../../sweep/probedPorts';
 import {formatCount, formatNumber} from '../../text/numberFormat';
+import {findNetworkName} from '../findNetworkName';
 import {listSkippedSweepChecks, MISSING_SWEEP_CHECK} from '../reportGrade';
 import {formatReportTime} from '../reportRange';
 import {
@@ -24,7 +25,6 @@ import {
   formatMuted,
   formatStrong,
 } from './blocks';
-import {findNetworkName} from './findNetworkName';
 
 const HOST_COLUMNS = {
   Device: 22,

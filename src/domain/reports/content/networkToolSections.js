@@ -2,6 +2,7 @@ import {getNetworkName} from '../../hosts/sweepLabels';
 import {VERDICTS} from '../../portal/verdicts';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {escapeUntrustedText} from '../../text/untrustedText';
+import {findNetworkName} from '../findNetworkName';
 import {formatReportTime} from '../reportRange';
 import {
   buildBadge,
@@ -13,7 +14,6 @@ import {
   formatMuted,
   formatStrong,
 } from './blocks';
-import {findNetworkName} from './findNetworkName';
 
 export const buildGuardianSection = ({guardianEvents}) => {
   if (guardianEvents.length === 0) {

@@ -11,6 +11,7 @@ import {
   formatSecurity,
   formatSsid,
 } from '../../wifi/wifiLabels';
+import {findNetworkName} from '../findNetworkName';
 import {formatReportTime} from '../reportRange';
 import {
   buildParagraph,
@@ -21,7 +22,6 @@ import {
   formatMuted,
   formatStrong,
 } from './blocks';
-import {findNetworkName} from './findNetworkName';
 
 const buildBandBlocks = ({accessPoints, connectedBssid}, band) => {
   const ownAccessPoint = accessPoints.find(

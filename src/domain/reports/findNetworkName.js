@@ -1,4 +1,4 @@
-import {getNetworkName} from '../../hosts/sweepLabels';
+import {getNetworkName} from '../hosts/sweepLabels';
 
 /** Names the network of a record, or returns null. A shared SSID is followed by a BSSID. */
 export const findNetworkName = (networks, {networkId}) => {
