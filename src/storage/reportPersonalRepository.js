@@ -36,6 +36,16 @@ export const getTrafficBetween = async (database, {rangeFrom, rangeTo}) => ({
   ),
 });
 
+/** Lists each address once, as last seen in the range, with possible trackers first. */
+export const getBluetoothDevicesBetween = (database, {rangeFrom, rangeTo}) =>
+  database.query(
+    `SELECT address, name, type, rssi, kind, maker, MAX(lastSeenAt) AS lastSeenAt
+     FROM bluetoothDevices
+     WHERE scanId IN (SELECT id FROM bluetoothScans WHERE updatedAt BETWEEN ? AND ?)
+     GROUP BY address ORDER BY kind = 'tracker' DESC, name IS NULL, lastSeenAt DESC`,
+    [rangeFrom, rangeTo],
+  );
+
 export const getQrReadsBetween = async (database, {rangeFrom, rangeTo}) => {
   const rows = await database.query(
     'SELECT * FROM qrReads WHERE readAt BETWEEN ? AND ? ORDER BY readAt DESC',

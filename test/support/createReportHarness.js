@@ -13,12 +13,13 @@ import {createTestServices} from './createTestServices';
 import {triggerPreviewEvent} from './triggerPreviewEvent';
 
 const recordPersonalResults = async app => {
-  const {audit, exposure, nfc, qr, traffic} = app.services;
+  const {audit, bluetooth, exposure, nfc, qr, traffic} = app.services;
   await audit.runAudit();
   await traffic.startCapture();
   await triggerPreviewEvent(app, 'Use everyday apps');
   await triggerPreviewEvent(app, 'Connect to an unusual port');
   await traffic.stopCapture();
+  await bluetooth.runScan('classic');
   await qr.saveRead('http://example.test/login');
   await nfc.saveRead(SAMPLE_TAGS.link);
   await triggerPreviewEvent(app, SET_BREACH_SOURCE_LABEL);

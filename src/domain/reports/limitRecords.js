@@ -1,3 +1,4 @@
+import {buildTwinDetection} from '../evilTwin/buildTwinDetection';
 import {FINDING_KINDS} from '../findings/findingKinds';
 import {PERSONAL_SECTION_IDS} from './reportSections';
 
@@ -21,15 +22,30 @@ const isIncidentOfNetwork = (finding, network) =>
     network.bssids.includes(bssid),
   );
 
-const selectOwnAccessPoints = ({accessPoints, networks}, network) => {
-  const joinedBssids = new Set(networks.flatMap(({bssids}) => bssids));
-  return accessPoints.filter(
-    ({ssid, bssid}) =>
-      ssid === network.ssid &&
-      (network.bssids.includes(bssid) ||
-        (ssid !== null && !joinedBssids.has(bssid))),
-  );
+const WITHHELD_SUSPECT_ROW = {
+  label: 'Left out',
+  value:
+    'A suspect that the phone has joined as another network. A report on all networks shows it.',
 };
+
+// Another client's network with the same SSID is flagged as a suspect too.
+const withholdSuspects = (finding, otherBssids) => {
+  const {baseline, incident} = finding.evidence;
+  const suspects = incident.suspects.filter(
+    ({bssid}) => !otherBssids.has(bssid),
+  );
+  if (suspects.length === incident.suspects.length) {
+    return finding;
+  }
+  const rows =
+    suspects.length > 0
+      ? buildTwinDetection(baseline, {suspects}).evidence.rows
+      : [];
+  return {...finding, evidence: {rows: [...rows, WITHHELD_SUSPECT_ROW]}};
+};
+
+const usesNetworkName = ({ssid, bssid}, network) =>
+  ssid === network.ssid && (ssid !== null || network.bssids.includes(bssid));
 
 /**
  * Removes everything of other networks from `records`. A record that cannot be
@@ -38,19 +54,26 @@ const selectOwnAccessPoints = ({accessPoints, networks}, network) => {
  */
 export const limitRecordsToNetwork = (records, network) => {
   const isOnNetwork = ({networkId}) => network.memberIds.includes(networkId);
-  const findings = records.findings.filter(
-    finding =>
-      isOnNetwork(finding) ||
-      isIncidentOfNetwork(finding, network) ||
-      isPersonalFinding(finding),
+  const otherBssids = new Set(
+    records.networks
+      .filter(({id}) => id !== network.id)
+      .flatMap(({bssids}) => bssids),
   );
+  const findings = records.findings.flatMap(finding => {
+    if (isIncidentOfNetwork(finding, network)) {
+      return withholdSuspects(finding, otherBssids);
+    }
+    return isOnNetwork(finding) || isPersonalFinding(finding) ? finding : [];
+  });
   const findingIds = new Set(findings.map(({id}) => id));
 
   return {
     ...records,
     networks: [network],
     findings,
-    accessPoints: selectOwnAccessPoints(records, network),
+    accessPoints: records.accessPoints.filter(
+      row => usesNetworkName(row, network) && !otherBssids.has(row.bssid),
+    ),
     guardianEvents: records.guardianEvents.filter(
       event => isOnNetwork(event) || findingIds.has(event.findingId),
     ),

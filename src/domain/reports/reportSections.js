@@ -24,6 +24,7 @@ export const REPORT_SECTIONS = {
   portal: {title: 'Captive portal', icon: 'web-check', isPersonal: false},
   audit: {title: 'Device audit', icon: 'cellphone-lock', isPersonal: true},
   traffic: {title: 'Traffic', icon: 'swap-vertical', isPersonal: true},
+  bluetooth: {title: 'Bluetooth', icon: 'bluetooth', isPersonal: true},
   qr: {title: 'QR codes', icon: 'qrcode-scan', isPersonal: true},
   nfc: {title: 'NFC tags', icon: 'nfc-variant', isPersonal: true},
   exposure: {

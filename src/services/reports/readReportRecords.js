@@ -12,6 +12,7 @@ import {getLatestSurveyInRange} from '../../storage/wifiSurveyRepository';
 const PERSONAL_READERS = {
   audit: personalRepository.getLatestAuditBetween,
   traffic: personalRepository.getTrafficBetween,
+  bluetooth: personalRepository.getBluetoothDevicesBetween,
   qr: personalRepository.getQrReadsBetween,
   nfc: personalRepository.getNfcReadsBetween,
   exposure: personalRepository.getExposureResultsBetween,

@@ -60,6 +60,7 @@ describe('after using every tool at home and then grading a café', () => {
   it.each([
     ['audit', 'Developer options'],
     ['traffic', 'Flashlight'],
+    ['bluetooth', 'Classic · '],
     ['qr', 'example.test'],
     ['nfc', 'menu.example.com'],
     ['exposure', '@example.com'],
@@ -115,6 +116,19 @@ it('lists a report under its BSSID if another network has the same SSID', async 
   const {networkName} = await harness.generateReport(limitTo(networkId));
 
   expect(networkName).toBe(`CafeNet (${CAFE_BSSID})`);
+});
+
+it('reports an incident without the suspect that was joined as another network', async () => {
+  const harness = await createReportHarness();
+  await harness.triggerEvent('Trust the connected network');
+  await harness.triggerEvent('Open twin appears');
+  const networkId = await harness.getNetworkId();
+  await joinSecondCafeNet(harness);
+
+  const text = await harness.getText({networkId, sections: ['evilTwin']});
+
+  expect(text).toMatch(/Open copy.*joined as another network/);
+  expect(text).not.toContain(SECOND_CAFE_BSSID);
 });
 
 it('includes the records of a network that was merged into the chosen one', async () => {

@@ -5,6 +5,7 @@ import {formatRange} from '../reportRange';
 import {REPORT_SECTIONS, SECTION_IDS} from '../reportSections';
 import {buildAuditSection} from './auditSection';
 import {buildHeading} from './blocks';
+import {buildBluetoothSection} from './bluetoothSection';
 import {buildCoverageSection} from './coverageSection';
 import {buildEvilTwinSection, buildFindingsSection} from './findingSections';
 import {buildHostsSection} from './hostsSection';
@@ -53,6 +54,7 @@ const SECTION_BUILDERS = {
   portal: buildPortalSection,
   audit: buildAuditSection,
   traffic: buildTrafficSection,
+  bluetooth: buildBluetoothSection,
   qr: buildQrSection,
   nfc: buildNfcSection,
   exposure: buildExposureSection,

@@ -10,6 +10,7 @@ import {
 } from './boxes';
 import {CONTENT_WIDTH, MARGIN} from './pageMetrics';
 
+const MIN_LEADING_ROW_COUNT = 3;
 const CELL_PADDING = 6;
 const STEPS_PADDING = 11;
 const STEP_NUMBER_WIDTH = 16;
@@ -51,11 +52,12 @@ export function* layOutTable({titles, shares, rows, name}, fonts) {
     header,
   ]);
 
-  yield {...header, marginTop: 8, keepWithNext: true};
-  for (const cells of rows) {
+  yield {...header, marginTop: 8};
+  for (const [index, cells] of rows.entries()) {
     yield {
       ...addRuleBelow(layOutRow(cells, grid, fonts)),
       header: repeatedHeader,
+      keepWithPrevious: index < MIN_LEADING_ROW_COUNT,
     };
   }
 }
