@@ -66,7 +66,7 @@ const buildDetailBlocks = (finding, records) => [
 
 const buildFindingTable = (findings, records) =>
   buildTable(
-    {Severity: 12, Finding: 29, Evidence: 39, Status: 20},
+    {Severity: 12, Finding: 25, Evidence: 46, Status: 17},
     findings.map(finding => [
       buildSeverityBadge(finding),
       [
