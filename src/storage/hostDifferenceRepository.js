@@ -1,4 +1,4 @@
-import {parseHostRow} from './hostRepository';
+import {HOST_COLUMNS, parseHostRow} from './hostRepository';
 
 const parseDifferenceRow = row => ({
   type: row.type,
@@ -16,7 +16,7 @@ export const insertHostDifferences = (database, scanId, differences) =>
 /** Lists the hosts that appeared, changed or left in a sweep, each with its `difference`. */
 export const getDifferingHosts = async (database, scanId) => {
   const rows = await database.query(
-    `SELECT hosts.*, type, details
+    `SELECT ${HOST_COLUMNS}, type, details
      FROM hostDifferences JOIN hosts ON hosts.id = hostId
      WHERE scanId = ?`,
     [scanId],

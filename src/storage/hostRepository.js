@@ -1,18 +1,13 @@
+// Each selected column costs a driver call per row, so the rest comes from `profile`.
+export const HOST_COLUMNS = 'profile, networkId, known, label, notes';
+
 export const parseHostRow = row =>
   Object.assign(JSON.parse(row.profile), {
-    id: row.id,
     networkId: row.networkId,
-    ip: row.ip,
-    lastSeen: row.lastSeen,
     known: row.known === 1,
     label: row.label,
     notes: row.notes,
   });
-
-const buildHostRow = host => {
-  const {id, networkId, ip, lastSeen, known, label, notes, ...profile} = host;
-  return {id, networkId, ip, lastSeen, known, label, notes, profile};
-};
 
 /** Inserts or updates `hosts`. An update leaves `known`, `label` and `notes` as stored. */
 export const saveHosts = (database, hosts) =>
@@ -20,11 +15,11 @@ export const saveHosts = (database, hosts) =>
     `INSERT INTO hosts (id, networkId, ip, lastSeen, known, label, notes, profile)
      SELECT value ->> 'id', value ->> 'networkId', value ->> 'ip',
        value ->> 'lastSeen', value ->> 'known', value ->> 'label',
-       value ->> 'notes', value -> 'profile'
+       value ->> 'notes', json_set(value, '$.label', NULL, '$.notes', NULL)
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET
        ip = excluded.ip, lastSeen = excluded.lastSeen, profile = excluded.profile`,
-    [JSON.stringify(hosts.map(buildHostRow))],
+    [JSON.stringify(hosts)],
   );
 
 /** Copies the current state of each host of `networkId` into its `checkpoint`. */
@@ -47,21 +42,25 @@ export const markHostAbsent = (database, id) =>
   );
 
 export const getHost = async (database, id) => {
-  const [row] = await database.query('SELECT * FROM hosts WHERE id = ?', [id]);
+  const [row] = await database.query(
+    `SELECT ${HOST_COLUMNS} FROM hosts WHERE id = ?`,
+    [id],
+  );
   return row ? parseHostRow(row) : null;
 };
 
 export const getNetworkHosts = async (database, networkId) => {
-  const rows = await database.query('SELECT * FROM hosts WHERE networkId = ?', [
-    networkId,
-  ]);
+  const rows = await database.query(
+    `SELECT ${HOST_COLUMNS} FROM hosts WHERE networkId = ?`,
+    [networkId],
+  );
   return rows.map(parseHostRow);
 };
 
 /** Resolves with the host that was last seen at `ip`, or null. */
 export const findHostByIp = async (database, {networkId, ip}) => {
   const [row] = await database.query(
-    `SELECT * FROM hosts WHERE networkId = ? AND ip = ?
+    `SELECT ${HOST_COLUMNS} FROM hosts WHERE networkId = ? AND ip = ?
      ORDER BY lastSeen DESC LIMIT 1`,
     [networkId, ip],
   );

@@ -1,42 +1,40 @@
-import {RISKY_SCORE} from '../domain/hosts/hostRisk';
-import {parseHostRow} from './hostRepository';
+import {HOST_COLUMNS, parseHostRow} from './hostRepository';
 
-const SIGHTED_HOST_COLUMNS = `hosts.*, sighting.seenAt, sighting.ip AS sightedIp,
-  sighting.methods, sighting.openPorts, sighting.isPortScanComplete,
-  sighting.isNew, sighting.riskScore`;
+const buildSighting = host => ({
+  scanId: host.scanId,
+  hostId: host.id,
+  seenAt: host.lastSeen,
+  state: {
+    ip: host.ip,
+    methods: host.methods,
+    openPorts: host.openPorts,
+    services: host.services,
+    isPortScanComplete: host.isPortScanComplete,
+    isPresent: true,
+    isNew: host.isNew,
+    riskScore: host.riskScore,
+    isRisky: host.isRisky,
+    lastSeen: host.lastSeen,
+  },
+});
 
 // The host's current names, with the address, ports and risk of the sighting.
 const parseSightedHostRow = row =>
-  Object.assign(parseHostRow(row), {
-    lastSeen: row.seenAt,
-    ip: row.sightedIp,
-    methods: JSON.parse(row.methods),
-    openPorts: JSON.parse(row.openPorts),
-    isPortScanComplete: row.isPortScanComplete === 1,
-    isPresent: true,
-    isNew: row.isNew === 1,
-    riskScore: row.riskScore,
-    isRisky: row.riskScore >= RISKY_SCORE,
-  });
+  Object.assign(parseHostRow(row), JSON.parse(row.state));
 
 /** Records the state of each of `hosts` under the scan that last saw it. */
 export const saveSightings = (database, hosts) =>
   database.execute(
-    `INSERT OR REPLACE INTO hostSightings (
-       scanId, hostId, seenAt, ip, methods, openPorts, isPortScanComplete,
-       isNew, riskScore
-     )
-     SELECT value ->> 'scanId', value ->> 'id', value ->> 'lastSeen',
-       value ->> 'ip', value -> 'methods', value -> 'openPorts',
-       value ->> 'isPortScanComplete', value ->> 'isNew', value ->> 'riskScore'
+    `INSERT OR REPLACE INTO hostSightings (scanId, hostId, seenAt, state)
+     SELECT value ->> 'scanId', value ->> 'hostId', value ->> 'seenAt', value -> 'state'
      FROM json_each(?)`,
-    [JSON.stringify(hosts)],
+    [JSON.stringify(hosts.map(buildSighting))],
   );
 
 /** Lists the hosts that the scan `scanId` saw, as it saw them. */
 export const getScanHosts = async (database, scanId) => {
   const rows = await database.query(
-    `SELECT ${SIGHTED_HOST_COLUMNS}
+    `SELECT ${HOST_COLUMNS}, state
      FROM hostSightings AS sighting JOIN hosts ON hosts.id = sighting.hostId
      WHERE sighting.scanId = ?`,
     [scanId],
@@ -54,7 +52,7 @@ export const getHostsSeenBetween = async (
   {networkId, rangeFrom, rangeTo},
 ) => {
   const rows = await database.query(
-    `SELECT ${SIGHTED_HOST_COLUMNS}
+    `SELECT ${HOST_COLUMNS}, state
      FROM hosts LEFT JOIN hostSightings AS sighting
        ON sighting.hostId = hosts.id AND sighting.scanId = (
          SELECT scanId FROM hostSightings
@@ -66,6 +64,6 @@ export const getHostsSeenBetween = async (
     [rangeFrom, rangeTo, networkId, rangeFrom, rangeTo],
   );
   return rows.map(row =>
-    row.seenAt === null ? parseHostRow(row) : parseSightedHostRow(row),
+    row.state === null ? parseHostRow(row) : parseSightedHostRow(row),
   );
 };

@@ -79,3 +79,16 @@ describe('getLatestSweepsBetween', () => {
     ).toMatchObject([{scanId: lastScanId, ssid: 'Maple House'}]);
   });
 });
+
+it('lists the services that a past sweep saw', async () => {
+  const {services, lan, runSweep} = await createSweepHarness([
+    {...LAPTOP, openPorts: [23]},
+  ]);
+  const {scanId} = await runSweep();
+  lan.updateDevice(LAPTOP.ip, {openPorts: [22]});
+  await runSweep();
+
+  expect(await services.sweepHistory.getSweepDetails(scanId)).toMatchObject({
+    hosts: [{openPorts: [23], services: ['Telnet']}],
+  });
+});

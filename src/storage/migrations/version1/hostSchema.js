@@ -9,7 +9,8 @@ export const HOST_SCHEMA = [
     createdAt INTEGER NOT NULL
   )`,
 
-  // `profile` is a JSON object of the Host fields that no query filters by.
+  // `profile` is the Host as its last scan stored it, in JSON. The columns
+  // `networkId`, `known`, `label` and `notes` override its fields.
   `CREATE TABLE hosts (
     id TEXT PRIMARY KEY,
     networkId TEXT NOT NULL,
@@ -38,16 +39,12 @@ export const HOST_SCHEMA = [
   )`,
   'CREATE INDEX sweepsByNetwork ON sweeps (networkId, sequence)',
 
+  // `state` is a JSON object of the Host fields that differ from scan to scan.
   `CREATE TABLE hostSightings (
     scanId TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
     hostId TEXT NOT NULL REFERENCES hosts (id) ON DELETE CASCADE,
     seenAt INTEGER NOT NULL,
-    ip TEXT NOT NULL,
-    methods TEXT NOT NULL,
-    openPorts TEXT NOT NULL,
-    isPortScanComplete INTEGER NOT NULL,
-    isNew INTEGER NOT NULL,
-    riskScore INTEGER NOT NULL,
+    state TEXT NOT NULL,
     PRIMARY KEY (scanId, hostId)
   ) WITHOUT ROWID`,
   'CREATE INDEX hostSightingsByHost ON hostSightings (hostId, seenAt)',
