@@ -5,6 +5,7 @@ export const buildObservedHost = overrides => ({
   ip: '192.168.4.20',
   mac: null,
   vendor: 'Example Devices',
+  bannerVendor: null,
   model: null,
   hostname: null,
   friendlyName: null,

@@ -3,7 +3,12 @@ import Papa from 'papaparse';
 
 import {getDeviceType} from '../sweep/deviceTypes';
 import {escapeUntrustedText} from '../text/untrustedText';
-import {describeMethods, describeServices, getHostName} from './hostLabels';
+import {
+  describeMethods,
+  describeServices,
+  describeVendor,
+  getHostName,
+} from './hostLabels';
 import {sortHosts} from './hostList';
 
 // Without it, Excel decodes the file with the system's legacy code page.
@@ -19,7 +24,7 @@ const COLUMNS = {
   Name: getHostName,
   'IP address': host => host.ip,
   'MAC address': host => host.mac ?? '',
-  Maker: host => formatNetworkText(host.vendor),
+  Maker: describeVendor,
   Model: host => formatNetworkText(host.model),
   'Host name': host => formatNetworkText(host.hostname),
   Type: host => getDeviceType(host.deviceType).label,

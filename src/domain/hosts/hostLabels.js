@@ -24,8 +24,12 @@ export const getDiscoveredName = host => {
 
 export const getHostName = host => host.label ?? getDiscoveredName(host);
 
-export const describeVendor = host =>
-  host.vendor ? escapeUntrustedText(host.vendor) : 'Unknown maker';
+export const describeVendor = ({vendor, bannerVendor}) => {
+  if (vendor) {
+    return escapeUntrustedText(vendor);
+  }
+  return bannerVendor ? `Probably ${bannerVendor}` : 'Unknown maker';
+};
 
 export const describeMethods = host =>
   host.methods.map(method => METHOD_LABELS[method]).join(', ');

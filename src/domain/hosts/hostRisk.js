@@ -45,9 +45,11 @@ const RISK_RULES = [
     code: 'unknown_vendor',
     points: 15,
     appliesTo: host => !host.vendor,
-    describeReason: () => ({
+    describeReason: ({bannerVendor}) => ({
       title: 'Unknown maker',
-      detail: 'It doesn’t say who made it',
+      detail: bannerVendor
+        ? `Only its software suggests ${bannerVendor}`
+        : 'It doesn’t say who made it',
     }),
   },
   {

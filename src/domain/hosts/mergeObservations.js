@@ -25,6 +25,7 @@ import {matchHosts} from './matchHosts';
 const RETAINED_FIELDS = [
   'mac',
   'vendor',
+  'bannerVendor',
   'model',
   'hostname',
   'friendlyName',
@@ -37,8 +38,8 @@ const RETAINED_FIELDS = [
 
 const getUnion = (first, second) => [...new Set([...first, ...second])];
 
-const createHost = (ip, {networkId, hasBaseline, seenAt, createHostId}) => ({
-  id: createHostId(ip),
+const createHost = ({networkId, hasBaseline, seenAt, createHostId}) => ({
+  id: createHostId(),
   networkId,
   openPorts: [],
   services: [],
@@ -82,14 +83,14 @@ const mergeRetainedFields = (host, observedHost) =>
  * Returns one Host per observed host: its updated record, or a new one.
  * @param {object[]} observedHosts
  * @param {Host[]} storedHosts Every host of the network.
- * @param {{scanId: string, networkId: string, seenAt: number, hasBaseline: boolean, createHostId: (ip: string) => string}} scan
+ * @param {{scanId: string, networkId: string, seenAt: number, hasBaseline: boolean, createHostId: () => string}} scan
  */
 export const mergeObservations = (observedHosts, storedHosts, scan) => {
   const matches = matchHosts(observedHosts, storedHosts);
 
   return observedHosts.map(observedHost => {
     const match = matches.get(observedHost.ip);
-    const previousHost = match?.storedHost ?? createHost(observedHost.ip, scan);
+    const previousHost = match?.storedHost ?? createHost(scan);
     const host = {
       ...previousHost,
       ...mergeRetainedFields(previousHost, observedHost),

@@ -31,7 +31,8 @@ const identifyProduct = banners =>
 
 /**
  * Merges `evidence` (the fields of `EMPTY_EVIDENCE`, plus `ip`) into an
- * ObservedHost. A fact that no source gave is null.
+ * ObservedHost. A fact that no source gave is null. `bannerVendor` is apart from
+ * `vendor` because it names the maker of the software, which others rebrand.
  */
 export const describeObservedHost = evidence => {
   const {ip, nodeStatus, mdnsName, upnpDevice, openPorts, banners} = evidence;
@@ -41,11 +42,7 @@ export const describeObservedHost = evidence => {
   const mac = evidence.arpMac ?? nodeStatus?.mac ?? mdns.mac;
   // The OUI often names the maker of the network chip, so it ranks lower.
   const vendor =
-    upnpDevice?.manufacturer ??
-    mdns.vendor ??
-    (mac && findVendor(mac)) ??
-    product?.vendor ??
-    null;
+    upnpDevice?.manufacturer ?? mdns.vendor ?? (mac && findVendor(mac)) ?? null;
   const model = upnpDevice?.modelName ?? mdns.model ?? product?.model ?? null;
   const netbiosName = nodeStatus?.hostname ?? null;
   const friendlyName = upnpDevice?.friendlyName ?? mdns.friendlyName;
@@ -64,6 +61,7 @@ export const describeObservedHost = evidence => {
     ip,
     mac,
     vendor,
+    bannerVendor: product?.vendor ?? null,
     model,
     hostname: mdnsName ?? netbiosName,
     friendlyName,

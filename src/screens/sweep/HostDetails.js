@@ -1,7 +1,11 @@
 import DetailRow from '../../components/DetailRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
-import {describeMethods, describeServices} from '../../domain/hosts/hostLabels';
+import {
+  describeMethods,
+  describeServices,
+  describeVendor,
+} from '../../domain/hosts/hostLabels';
 import {escapeUntrustedText} from '../../domain/text/untrustedText';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useNow} from '../../hooks/useNow';
@@ -27,7 +31,7 @@ const HostDetails = ({host}) => {
     },
     buildTextRow('Calls itself', host.friendlyName),
     buildTextRow('Host name', host.hostname),
-    buildTextRow('Maker', host.vendor),
+    {label: 'Maker', value: describeVendor(host)},
     buildTextRow('Model', host.model),
     buildTextRow('Why this guess', host.deviceTypeBasis),
     {label: 'Services', value: describeServices(host)},

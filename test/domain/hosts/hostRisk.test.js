@@ -28,3 +28,9 @@ it.each([
 ])('describes the ports %j as "%s"', (openPorts, detail) => {
   expect(getRiskReasons(buildHost({openPorts}))).toMatchObject([{detail}]);
 });
+
+it('counts a vendor that only a banner names as unknown', () => {
+  const host = buildHost({vendor: null, bannerVendor: 'Hikvision'});
+
+  expect(assessHostRisk(host).riskScore).toBe(15);
+});

@@ -96,7 +96,11 @@ describe('inventory', () => {
         vendor: expect.stringContaining('Dell'),
       },
     ],
-    ['a banner', '192.168.1.131', {vendor: 'Epson', deviceType: 'printer'}],
+    [
+      'a banner',
+      '192.168.1.131',
+      {vendor: null, bannerVendor: 'Epson', deviceType: 'printer'},
+    ],
   ])('profiles a host from %s', async (_, ip, expected) => {
     expect(await discoverHost(ip)).toMatchObject(expected);
   });
