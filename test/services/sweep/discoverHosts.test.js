@@ -253,6 +253,22 @@ describe('interruptions', () => {
     expect((await runDiscovery()).problem).toBe(expectedProblem);
   });
 
+  it.each([
+    ['another app’s VPN', false, 'vpn_blocked'],
+    ['the Traffic Monitor’s tunnel', true, 'no_replies'],
+  ])(
+    'diagnoses a silent network under %s',
+    async (_, isRunning, expectedProblem) => {
+      jest
+        .spyOn(platform.trafficVpn, 'getStatus')
+        .mockResolvedValue({isRunning});
+      await platform.localNetwork.simulator.setVpnActive(true);
+      simulator.setDevices([]);
+
+      expect((await runDiscovery()).problem).toBe(expectedProblem);
+    },
+  );
+
   it('reports a network change during the sweep', async () => {
     const onHost = jest
       .fn()

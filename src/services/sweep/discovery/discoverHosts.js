@@ -73,12 +73,14 @@ export const discoverHosts = async ({
     if (addresses) {
       return buildResult(null);
     }
+    // Picket's sockets bypass its own tunnel, and Android runs one VPN at a time.
+    const ownTunnel = await platform.trafficVpn.getStatus();
     return buildResult(
       diagnoseSweep({
         hosts: hostTable.getHosts(),
         gatewayIp: link.gateway,
         addressCount: targetIps.length,
-        isVpnActive,
+        isVpnActive: isVpnActive && !ownTunnel.isRunning,
       }),
     );
   } catch (error) {
