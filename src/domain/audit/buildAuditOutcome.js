@@ -1,5 +1,5 @@
 import {AUDIT_CHECKS} from './auditChecks';
-import {countResults, selectResults} from './auditResults';
+import {PROBLEM_STATUSES, selectResults} from './auditResults';
 
 const UNREADABLE_OBSTACLE = {
   code: 'audit_unreadable',
@@ -9,16 +9,26 @@ const UNREADABLE_OBSTACLE = {
   fix: {label: 'Open Device Audit', route: {name: 'DeviceAudit'}},
 };
 
-/** @returns {import('../grade/gradeChecks').CheckOutcome} */
-export const buildAuditOutcome = results => {
-  const {passCount} = countResults(results);
-  const manualCount = selectResults(results, ['manual']).length;
-  return {
-    status: 'done',
-    summary: `${passCount} of ${results.length} checks passed · ${manualCount} to check manually`,
-    skippedChecks: selectResults(results, ['unreadable']).map(({checkId}) => ({
-      name: AUDIT_CHECKS[checkId].name,
-      obstacle: UNREADABLE_OBSTACLE,
-    })),
-  };
+const summarizeResults = results => {
+  const countStatuses = statuses => selectResults(results, statuses).length;
+  const remainders = [
+    {count: countStatuses(PROBLEM_STATUSES), label: 'to review'},
+    {count: countStatuses(['unreadable']), label: 'couldn’t be checked'},
+    {count: countStatuses(['manual']), label: 'to check manually'},
+  ].filter(({count}) => count > 0);
+
+  return [
+    `${countStatuses(['pass'])} of ${results.length} checks passed`,
+    ...remainders.map(({count, label}) => `${count} ${label}`),
+  ].join(' · ');
 };
+
+/** @returns {import('../grade/gradeChecks').CheckOutcome} */
+export const buildAuditOutcome = results => ({
+  status: 'done',
+  summary: summarizeResults(results),
+  skippedChecks: selectResults(results, ['unreadable']).map(({checkId}) => ({
+    name: AUDIT_CHECKS[checkId].name,
+    obstacle: UNREADABLE_OBSTACLE,
+  })),
+});

@@ -96,6 +96,14 @@ describe('the outcome', () => {
     });
   });
 
+  it('accounts for a warning in its summary', async () => {
+    const {outcome} = await createAuditedPhone({scenarioId: 'cafe'});
+
+    expect(outcome.summary).toBe(
+      '12 of 14 checks passed · 1 to review · 1 to check manually',
+    );
+  });
+
   it('does not report manual rows as skipped', async () => {
     const {outcome} = await createAuditedPhone({scenarioId: 'iphone'});
 
