@@ -85,11 +85,15 @@ export const deleteHosts = (database, ids) =>
     [JSON.stringify(ids)],
   );
 
-/** Keeps hosts that are known, labelled, annotated or the subject of an open finding. */
+/**
+ * Keeps hosts that are known, labelled, annotated or the subject of an open finding.
+ * Those of a network's last completed sweep stay too: they are its baseline.
+ */
 export const deleteHostsBefore = (database, cutoffTime) =>
   database.execute(
     `DELETE FROM hosts
      WHERE lastSeen < ? AND known = 0 AND label IS NULL AND notes IS NULL
+       AND profile ->> '$.checkpoint.isPresent' IS NOT 1
        AND id NOT IN (SELECT subject FROM findings WHERE status = 'open')`,
     [cutoffTime],
   );

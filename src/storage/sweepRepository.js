@@ -32,11 +32,17 @@ export const insertSweep = (database, sweep) =>
     ],
   );
 
-export const updateSweepResult = (database, {scanId, hostCount, problem}) =>
-  database.execute(
-    'UPDATE sweeps SET hostCount = ?, problem = ? WHERE scanId = ?',
-    [hostCount, problem, scanId],
-  );
+export const updateSweepHostCount = (database, scanId, hostCount) =>
+  database.execute('UPDATE sweeps SET hostCount = ? WHERE scanId = ?', [
+    hostCount,
+    scanId,
+  ]);
+
+export const updateSweepProblem = (database, scanId, problem) =>
+  database.execute('UPDATE sweeps SET problem = ? WHERE scanId = ?', [
+    problem,
+    scanId,
+  ]);
 
 export const markSweepComplete = (database, {scanId, isBaseline}) =>
   database.execute(

@@ -4,7 +4,11 @@ const RESOLUTION_LABELS = {
   network_changed: 'You left this network',
 };
 
-export const describeFindingStatus = ({status, resolutionReason}) => {
+export const describeFindingStatus = ({kind, status, resolutionReason}) => {
+  // This finding expires with the next sweep, although the device may still be there.
+  if (kind === 'host_new' && resolutionReason === 'recheck_passed') {
+    return 'No longer new';
+  }
   if (status === 'resolved') {
     return RESOLUTION_LABELS[resolutionReason];
   }

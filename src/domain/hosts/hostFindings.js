@@ -1,5 +1,6 @@
 import {describeMethods, getHostName} from './hostLabels';
 import {getRiskReasons, hasTelnet, RISKY_SCORE} from './hostRisk';
+import {getNetworkName} from './sweepLabels';
 
 const HOST_FINDING_RULES = [
   {
@@ -26,7 +27,8 @@ const HOST_FINDING_RULES = [
   {
     kind: 'host_new',
     isPortBased: false,
-    appliesTo: host => host.isNew && !host.known,
+    // Strangers come and go on a public network, and the user cannot act on that.
+    appliesTo: (host, {isTrusted}) => isTrusted && host.isNew && !host.known,
     describeFinding: (host, name) => ({
       title: `${name} is new here`,
       summary: `joined as ${host.ip}`,
@@ -35,8 +37,9 @@ const HOST_FINDING_RULES = [
   },
 ];
 
-const buildEvidenceRows = host =>
+const buildEvidenceRows = (host, ssid) =>
   [
+    {label: 'Network', value: getNetworkName(ssid)},
     {label: 'IP address', value: host.ip, isMonospace: true},
     {label: 'MAC address', value: host.mac, isMonospace: true},
     {label: 'Open ports', value: host.openPorts.join(', ')},
@@ -47,12 +50,12 @@ const buildEvidenceRows = host =>
     })),
   ].filter(row => row.value);
 
-const buildDetection = (rule, host) => ({
+const buildDetection = (rule, host, ssid) => ({
   kind: rule.kind,
   subject: host.id,
   sourceId: host.scanId,
   networkId: host.networkId,
-  evidence: {rows: buildEvidenceRows(host)},
+  evidence: {rows: buildEvidenceRows(host, ssid)},
   ...rule.describeFinding(host, getHostName(host)),
 });
 
@@ -65,10 +68,13 @@ export const getHostFindingKeys = hostId =>
  * @param {import('./mergeObservations').Host[]} hosts
  * @param {object} scan
  * @param {string} scan.scanId
+ * @param {?string} scan.ssid
+ * @param {boolean} scan.isTrusted
  * @param {'network' | 'host' | 'partial'} scan.coverage A completed sweep, a completed
  *   rescan, or a scan that was cancelled or had a problem, which resolves nothing.
  */
-export const evaluateHostFindings = (hosts, {scanId, coverage}) => {
+export const evaluateHostFindings = (hosts, scan) => {
+  const {scanId, ssid, coverage} = scan;
   const isEvaluated = ({rule, host}) =>
     rule.isPortBased ? host.scanId === scanId : coverage === 'network';
   const isConclusive = ({rule, host}) =>
@@ -79,10 +85,10 @@ export const evaluateHostFindings = (hosts, {scanId, coverage}) => {
     .filter(isEvaluated);
   return {
     detected: checks
-      .filter(({rule, host}) => rule.appliesTo(host))
-      .map(({rule, host}) => buildDetection(rule, host)),
+      .filter(({rule, host}) => rule.appliesTo(host, scan))
+      .map(({rule, host}) => buildDetection(rule, host, ssid)),
     passed: checks
-      .filter(({rule, host}) => !rule.appliesTo(host))
+      .filter(({rule, host}) => !rule.appliesTo(host, scan))
       .filter(isConclusive)
       .map(({rule, host}) => ({kind: rule.kind, subject: host.id})),
   };

@@ -28,13 +28,13 @@ const FAILED_OBSTACLE = {
 export const getNetworkName = ssid =>
   ssid === null ? 'Unnamed Wi-Fi' : escapeUntrustedText(ssid);
 
-/** Returns the obstacle that kept a stored `sweep` from completing, or null. */
+/** Returns the obstacle that kept a stored `sweep` from checking every host, or null. */
 export const getIncompleteSweepObstacle = ({isComplete, problem, status}) => {
-  if (isComplete) {
-    return null;
-  }
   if (problem !== null) {
     return PROBLEM_OBSTACLES[problem];
+  }
+  if (isComplete) {
+    return null;
   }
   return status === 'cancelled' ? CANCELLED_OBSTACLE : FAILED_OBSTACLE;
 };
@@ -47,8 +47,9 @@ export const describeHostCount = ({hostCount, isComplete}) =>
 
 /** For example "2 appeared, 1 left", "No changes" or "Sweep cancelled". */
 export const describeSweepResult = sweep => {
-  if (!sweep.isComplete) {
-    return getIncompleteSweepObstacle(sweep).title;
+  const obstacle = getIncompleteSweepObstacle(sweep);
+  if (obstacle !== null) {
+    return obstacle.title;
   }
   if (sweep.isBaseline) {
     return 'First full sweep';

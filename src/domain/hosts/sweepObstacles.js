@@ -71,7 +71,7 @@ export const PROBLEM_OBSTACLES = {
     icon: 'swap-horizontal',
     title: 'The network changed mid-sweep',
     message:
-      'The replies could have come from two networks, so Picket didn’t keep them. Sweep again.',
+      'Picket kept what it found before the change. Sweep that network again for a full list.',
     fix: null,
   },
   client_isolation: {
@@ -79,7 +79,7 @@ export const PROBLEM_OBSTACLES = {
     icon: 'eye-off-outline',
     title: 'Only the router answered',
     message:
-      'This network probably hides its devices from each other, as guest Wi-Fi often does. Picket couldn’t check them.',
+      'Either nothing else is connected, or this network hides its devices from each other, as guest Wi-Fi often does.',
     fix: null,
   },
   no_replies: {

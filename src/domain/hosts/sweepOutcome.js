@@ -14,16 +14,24 @@ export const buildSweepOutcome = ({range, hostCount, problem, isCancelled}) => {
   if (isCancelled) {
     return CANCELLED_OUTCOME;
   }
-  if (problem !== null) {
+  // A router with no other client looks the same as client isolation. That sweep
+  // counts as done, so that it sets a baseline and the first client is new.
+  const isRouterOnly = problem === 'client_isolation';
+  if (problem !== null && !isRouterOnly) {
     return buildSkippedSweepOutcome(PROBLEM_OBSTACLES[problem]);
   }
-  const clippedCheck = {
-    name: 'The rest of this network',
-    obstacle: buildClippedObstacle(range.sweepCidr),
-  };
   return {
     status: 'done',
     summary: `${formatCount(hostCount, 'device')} on ${range.sweepCidr}`,
-    skippedChecks: range.isClipped ? [clippedCheck] : [],
+    skippedChecks: [
+      isRouterOnly && {
+        name: 'Hidden devices, if any',
+        obstacle: PROBLEM_OBSTACLES[problem],
+      },
+      range.isClipped && {
+        name: 'The rest of this network',
+        obstacle: buildClippedObstacle(range.sweepCidr),
+      },
+    ].filter(Boolean),
   };
 };

@@ -20,8 +20,9 @@ import HostDifferenceRow from './HostDifferenceRow';
 import HostRow from './HostRow';
 
 const getResultNotice = sweep => {
-  if (!sweep.isComplete) {
-    const {icon, title, message} = getIncompleteSweepObstacle(sweep);
+  const obstacle = getIncompleteSweepObstacle(sweep);
+  if (obstacle !== null) {
+    const {icon, title, message} = obstacle;
     return {tone: 'medium', icon, title, message};
   }
   return {

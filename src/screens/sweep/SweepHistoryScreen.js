@@ -38,7 +38,7 @@ const SweepHistoryScreen = ({navigation}) => {
   const renderRow = sweep => (
     <ListRow
       icon={getIncompleteSweepObstacle(sweep)?.icon ?? 'lan'}
-      tone={sweep.isComplete ? 'primary' : 'medium'}
+      tone={getIncompleteSweepObstacle(sweep) ? 'medium' : 'primary'}
       title={getNetworkName(sweep.ssid)}
       subtitle={`${formatDateTime(sweep.startedAt, now)} · ${describeHostCount(sweep)}`}
       hasChevron

@@ -16,7 +16,14 @@ import {
   hasSweepBaseline,
   insertSweepBaseline,
 } from '../../storage/sweepBaselineRepository';
-import {markSweepComplete} from '../../storage/sweepRepository';
+import {
+  markSweepComplete,
+  updateSweepHostCount,
+} from '../../storage/sweepRepository';
+import {
+  deleteSweepSnapshot,
+  getSweepSnapshots,
+} from '../../storage/sweepSnapshotRepository';
 
 /** Resolves with a network's stored hosts, and whether it has a baseline. */
 export const getInventory = async (database, networkId) => ({
@@ -24,22 +31,30 @@ export const getInventory = async (database, networkId) => ({
   hasBaseline: await hasSweepBaseline(database, networkId),
 });
 
+// Stored hosts supersede the network's snapshot, whichever scan left it.
+const closeObservation = async (
+  transaction,
+  {scanId, networkId, observedHosts},
+) => {
+  await updateSweepHostCount(transaction, scanId, observedHosts.length);
+  await deleteSweepSnapshot(transaction, networkId);
+};
+
 /**
- * Stores what a scan observed, with its findings. Each function takes
- * `{scanId, networkId, observedHosts}`.
+ * Stores what a scan observed, with its findings. A `scan` is
+ * `{scanId, networkId, ssid, isTrusted, seenAt, observedHosts}`.
  */
 export const createInventoryWriter = context => {
-  const {database, clock, findings, onRecordsChanged, enqueueHostWrite} =
-    context;
+  const {database, findings, onRecordsChanged, enqueueHostWrite} = context;
 
-  const mergeScan = async ({scanId, networkId, observedHosts}) => {
+  const mergeScan = async ({scanId, networkId, seenAt, observedHosts}) => {
     const {storedHosts, hasBaseline} = await getInventory(database, networkId);
     const seenHosts = mergeObservations(observedHosts, storedHosts, {
       scanId,
       networkId,
       hasBaseline,
-      seenAt: clock.now(),
-      createHostId: () => createUuid(),
+      seenAt,
+      createHostId: createUuid,
     });
     const seenIds = new Set(seenHosts.map(host => host.id));
     const missedHosts = storedHosts.filter(host => !seenIds.has(host.id));
@@ -51,8 +66,7 @@ export const createInventoryWriter = context => {
     onRecordsChanged(['Host']);
   };
 
-  /** For a rescan or an incomplete sweep. Resolves with the hosts that it saw. */
-  const storeObservations = async (scan, coverage) => {
+  const storeSeenHosts = async scan => {
     const {seenHosts, missedHosts} = await mergeScan(scan);
     const displacedHosts = getDisplacedHosts(seenHosts, missedHosts).map(
       host => ({...host, isPresent: false}),
@@ -63,9 +77,23 @@ export const createInventoryWriter = context => {
         ...displacedHosts,
       ]);
       await saveSightings(transaction, seenHosts);
+      await closeObservation(transaction, scan);
     });
+    return seenHosts;
+  };
+
+  /** Stores the hosts of interrupted sweeps. It raises no finding, since the phone may have left. */
+  const recoverSnapshots = async () => {
+    for (const snapshot of await getSweepSnapshots(database)) {
+      await storeSeenHosts(snapshot);
+    }
+  };
+
+  /** For a rescan or an incomplete sweep. Resolves with the hosts that it saw. */
+  const storeObservations = async (scan, coverage) => {
+    const seenHosts = await storeSeenHosts(scan);
     await findings.recordFindings(
-      evaluateHostFindings(seenHosts, {scanId: scan.scanId, coverage}),
+      evaluateHostFindings(seenHosts, {...scan, coverage}),
     );
     return seenHosts;
   };
@@ -83,10 +111,11 @@ export const createInventoryWriter = context => {
         transaction,
         hosts.filter(host => host.isPresent),
       );
+      await closeObservation(transaction, scan);
     });
 
     const {detected, passed} = evaluateHostFindings(hosts, {
-      scanId,
+      ...scan,
       coverage: 'network',
     });
     await findings.recordFindings({
@@ -101,7 +130,7 @@ export const createInventoryWriter = context => {
       await insertHostDifferences(transaction, scanId, differences);
       await insertSweepBaseline(transaction, {
         networkId,
-        createdAt: clock.now(),
+        createdAt: scan.seenAt,
       });
       await markSweepComplete(transaction, {scanId, isBaseline});
     });
@@ -115,6 +144,7 @@ export const createInventoryWriter = context => {
     storeObservations: (scan, coverage) =>
       enqueueHostWrite(storeObservations, scan, coverage),
     storeCompletedSweep: scan => enqueueHostWrite(storeCompletedSweep, scan),
+    recoverSnapshots: () => enqueueHostWrite(recoverSnapshots),
     markHostAbsent,
   };
 };

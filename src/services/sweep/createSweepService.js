@@ -16,7 +16,14 @@ import {getSweepTarget} from './getSweepTarget';
 
 /** Runs sweeps and rescans, one at a time, and keeps the user's consent to them. */
 export const createSweepService = context => {
-  const {database, clock, scans, onRecordsChanged, reportError} = context;
+  const {
+    database,
+    clock,
+    scans,
+    inventoryWriter,
+    onRecordsChanged,
+    reportError,
+  } = context;
   const enqueueScan = pLimit(1);
   const listeners = new Set();
   let stopController = new AbortController();
@@ -95,8 +102,9 @@ export const createSweepService = context => {
     return () => listeners.delete(listener);
   };
 
-  const start = () => {
+  const start = async () => {
     stopController = new AbortController();
+    await inventoryWriter.recoverSnapshots().catch(reportError);
   };
 
   const stop = async () => {

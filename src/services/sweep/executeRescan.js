@@ -12,7 +12,8 @@ export const executeRescan = async (
   {scanId, signal},
 ) => {
   const {inventoryWriter} = context;
-  const {hosts, problem} = await observeHosts(context, target, {
+  const {scan, problem} = await observeHosts(context, target, {
+    scanId,
     addresses: [host.ip],
     signal,
   });
@@ -22,13 +23,10 @@ export const executeRescan = async (
   if (problem !== null) {
     return {status: 'skipped', obstacle: PROBLEM_OBSTACLES[problem]};
   }
-  if (hosts.length === 0) {
+  if (scan.observedHosts.length === 0) {
     await inventoryWriter.markHostAbsent(host.id);
     return {status: 'silent'};
   }
-  const [seenHost] = await inventoryWriter.storeObservations(
-    {scanId, networkId: host.networkId, observedHosts: hosts},
-    'host',
-  );
+  const [seenHost] = await inventoryWriter.storeObservations(scan, 'host');
   return {status: seenHost.id === host.id ? 'updated' : 'replaced'};
 };

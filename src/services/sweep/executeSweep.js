@@ -1,11 +1,12 @@
 import {buildSweepOutcome} from '../../domain/hosts/sweepOutcome';
-import {insertSweep, updateSweepResult} from '../../storage/sweepRepository';
+import {insertSweep, updateSweepProblem} from '../../storage/sweepRepository';
 import {getInventory} from './createInventoryWriter';
+import {createSnapshotRecorder} from './createSnapshotRecorder';
 import {createSweepProgress} from './createSweepProgress';
 import {observeHosts} from './observeHosts';
 
 const observeWithProgress = async (context, target, {scanId, signal}) => {
-  const {networkId, range} = target;
+  const {networkId, link, range} = target;
   const {storedHosts, hasBaseline} = await getInventory(
     context.database,
     networkId,
@@ -17,16 +18,22 @@ const observeWithProgress = async (context, target, {scanId, signal}) => {
     storedHosts,
     hasBaseline,
   });
+  const recorder = createSnapshotRecorder(context, {scanId, networkId, link});
   progress.publishProgress();
   try {
     return await observeHosts(context, target, {
+      scanId,
       signal,
       previousIps: storedHosts.map(host => host.ip),
-      onHost: progress.handleHost,
+      onHost: host => {
+        progress.handleHost(host);
+        recorder.handleHost(host);
+      },
       onProgress: progress.handleProgress,
     });
   } finally {
     progress.cancelPublication();
+    await recorder.stopRecording();
   }
 };
 
@@ -44,11 +51,11 @@ export const executeSweep = async (context, target, {scanId, signal}) => {
     dnsServers: link.dnsServers,
   });
 
-  const {hosts, problem} = await observeWithProgress(context, target, {
+  const {scan, problem} = await observeWithProgress(context, target, {
     scanId,
     signal,
   });
-  const hostCount = hosts.length;
+  const hostCount = scan.observedHosts.length;
   const outcome = {
     ...buildSweepOutcome({
       range,
@@ -60,13 +67,14 @@ export const executeSweep = async (context, target, {scanId, signal}) => {
     networkId,
     hostCount,
   };
-  await updateSweepResult(database, {scanId, hostCount, problem});
+  await updateSweepProblem(database, scanId, problem);
 
-  const scan = {scanId, networkId, observedHosts: hosts};
   if (outcome.status === 'done') {
     const {isBaseline, changes} =
       await inventoryWriter.storeCompletedSweep(scan);
     await onSweepCompleted({scanId, networkId, isTrusted, isBaseline, changes});
+  } else if (problem === 'network_changed') {
+    await inventoryWriter.recoverSnapshots();
   } else {
     await inventoryWriter.storeObservations(scan, 'partial');
   }

@@ -2,7 +2,12 @@ import {evaluateHostFindings} from '../../../src/domain/hosts/hostFindings';
 import {buildHost} from '../../support/buildHost';
 
 const evaluateHost = (fields, coverage) =>
-  evaluateHostFindings([buildHost(fields)], {scanId: 'scan-1', coverage});
+  evaluateHostFindings([buildHost(fields)], {
+    scanId: 'scan-1',
+    ssid: 'Maple House',
+    isTrusted: true,
+    coverage,
+  });
 
 it('resolves no port finding after an incomplete port scan', () => {
   expect(

@@ -1,9 +1,11 @@
+import {describeFindingStatus} from '../../../src/domain/findings/findingStatus';
 import {
   ANONYMOUS_DEVICE,
   createSweepHarness,
   LAPTOP,
   ROUTER,
 } from '../../support/createSweepHarness';
+import {trustCurrentNetwork} from '../../support/createWatchingPhone';
 
 const createHarnessWithRiskyLaptop = async () => {
   const harness = await createSweepHarness([
@@ -17,6 +19,7 @@ const createHarnessWithRiskyLaptop = async () => {
 
 const createHarnessWithNewDevice = async () => {
   const harness = await createSweepHarness();
+  await trustCurrentNetwork(harness.services);
   await harness.runSweep();
   harness.lan.addDevice(ANONYMOUS_DEVICE);
   await harness.runSweep();
@@ -86,7 +89,16 @@ describe('a risky host', () => {
   });
 });
 
-describe('a new device', () => {
+it('raises no finding for a new device on an untrusted network', async () => {
+  const {lan, runSweep, getOpenFindingKinds} = await createSweepHarness();
+  await runSweep();
+  lan.addDevice(ANONYMOUS_DEVICE);
+  await runSweep();
+
+  expect(await getOpenFindingKinds()).toEqual([]);
+});
+
+describe('a new device on a trusted network', () => {
   it('has a finding', async () => {
     const {getOpenFindingKinds} = await createHarnessWithNewDevice();
 
@@ -107,5 +119,17 @@ describe('a new device', () => {
     await runSweep();
 
     expect(await getOpenFindingKinds()).toEqual([]);
+  });
+
+  it('is not called fixed when its finding expires', async () => {
+    const {services, runSweep} = await createHarnessWithNewDevice();
+    await runSweep();
+
+    const [finding] = await services.findings.getFindingSummaries({
+      status: 'resolved',
+      limit: 1,
+    });
+
+    expect(describeFindingStatus(finding)).toBe('No longer new');
   });
 });

@@ -39,6 +39,14 @@ export const HOST_SCHEMA = [
   )`,
   'CREATE INDEX sweepsByNetwork ON sweeps (networkId, sequence)',
 
+  // What the running sweep has observed, until its hosts are stored.
+  `CREATE TABLE sweepSnapshots (
+    networkId TEXT PRIMARY KEY,
+    scanId TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
+    seenAt INTEGER NOT NULL,
+    observedHosts TEXT NOT NULL
+  )`,
+
   // `state` is a JSON object of the Host fields that differ from scan to scan.
   `CREATE TABLE hostSightings (
     scanId TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
