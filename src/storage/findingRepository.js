@@ -124,3 +124,17 @@ export const resolveFindingsOfOtherNetworks = (
 
 export const deleteFinding = (database, id) =>
   database.execute('DELETE FROM findings WHERE id = ?', [id]);
+
+/** Whether leaving `networkId` resolved one of its findings at or after `since`. */
+export const hasFindingResolvedByLeaving = async (
+  database,
+  {networkId, since},
+) => {
+  const rows = await database.query(
+    `SELECT id FROM findings
+     WHERE networkId = ? AND resolutionReason = 'network_changed' AND statusChangedAt >= ?
+     LIMIT 1`,
+    [networkId, since],
+  );
+  return rows.length > 0;
+};

@@ -20,16 +20,34 @@ const OTHER_NETWORK_CHECK = {
   },
 };
 
+const DROPPED_FINDINGS_CHECK = {
+  name: 'Earlier problems on this network',
+  obstacle: {
+    code: 'findings_dropped',
+    icon: 'history',
+    title: 'They stopped counting when you left',
+    message: 'They may still be there. Run the grade on that network to check.',
+    fix: null,
+  },
+};
+
+const listOutdatedChecks = (grade, currentNetworkId) => {
+  if (currentNetworkId !== null && currentNetworkId !== grade.networkId) {
+    return [OTHER_NETWORK_CHECK];
+  }
+  // Leaving raised the score without fixing anything, and returning does not undo it.
+  return grade.hasDroppedFindings ? [DROPPED_FINDINGS_CHECK] : [];
+};
+
 /**
  * Words `grade` for a phone that is now on `currentNetworkId` (null if on none).
  * A partial grade never gets a reassuring verdict.
  */
 export const describeGrade = (grade, currentNetworkId) => {
-  const isFromOtherNetwork =
-    currentNetworkId !== null && currentNetworkId !== grade.networkId;
-  const skippedChecks = isFromOtherNetwork
-    ? [OTHER_NETWORK_CHECK, ...grade.skippedChecks]
-    : grade.skippedChecks;
+  const skippedChecks = [
+    ...listOutdatedChecks(grade, currentNetworkId),
+    ...grade.skippedChecks,
+  ];
   const isPartial = skippedChecks.length > 0;
   const isInconclusive = isPartial && REASSURING_LETTERS.includes(grade.letter);
 

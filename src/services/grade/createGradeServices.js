@@ -2,7 +2,10 @@ import {v4 as createUuid} from 'uuid';
 
 import {calculateGrade} from '../../domain/grade/calculateGrade';
 import {describeGrade} from '../../domain/grade/describeGrade';
-import {getOpenFindingSeverities} from '../../storage/findingRepository';
+import {
+  getOpenFindingSeverities,
+  hasFindingResolvedByLeaving,
+} from '../../storage/findingRepository';
 import * as gradeRepository from '../../storage/gradeRepository';
 import {runGradeChecks} from './runGradeChecks';
 
@@ -79,7 +82,11 @@ export const createGradeServices = context => {
       return null;
     }
     const {networkId} = await connection.getConnection();
-    return describeGrade(grade, networkId);
+    const hasDroppedFindings = await hasFindingResolvedByLeaving(database, {
+      networkId: grade.networkId,
+      since: grade.checkedAt,
+    });
+    return describeGrade({...grade, hasDroppedFindings}, networkId);
   };
 
   const deleteGrade = async id => {

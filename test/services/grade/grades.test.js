@@ -141,3 +141,29 @@ describe('the current grade', () => {
     expect((await services.grades.getCurrentGrade()).isPartial).toBe(true);
   });
 });
+
+describe('after the phone leaves a network with a finding and returns', () => {
+  const returnToCafe = async () => {
+    const {platform, services} = await createGradedServices();
+    await platform.localNetwork.simulator.joinSite('home');
+    await platform.localNetwork.simulator.joinSite('cafe');
+    return services;
+  };
+
+  it('the grade is partial', async () => {
+    const {grades} = await returnToCafe();
+
+    expect((await grades.getCurrentGrade()).isPartial).toBe(true);
+  });
+
+  it('a sweep restores the grade', async () => {
+    const {grades, sweep} = await returnToCafe();
+
+    await sweep.runSweep();
+
+    expect(await grades.getCurrentGrade()).toMatchObject({
+      score: 87,
+      isPartial: false,
+    });
+  });
+});
