@@ -27,8 +27,11 @@ const skipOneMinute = phone =>
     const {now} = clock;
     clock.now = () => now() + 60000;
   });
-const pauseDiscovery = phone =>
-  phone.simulate(({latency}) => latency.pauseAfter(6000));
+const pauseRadioAfter = durationMs => phone =>
+  phone.simulate(
+    ({latency}, delayMs) => latency.pauseAfter(delayMs),
+    durationMs,
+  );
 const disableLocation = phone =>
   phone.simulate(({platform}) =>
     platform.localNetwork.simulator.setLocationEnabled(false),
@@ -149,8 +152,18 @@ export default [
     expectedText: 'No matching devices',
   },
   {
+    name: 'classic-first-use',
+    steps: [openClassic],
+    expectedText: 'See what’s open to pairing',
+  },
+  {
+    name: 'classic-stopped',
+    steps: [pauseRadioAfter(0), openClassic, startScan, stopScan],
+    expectedText: /^Stopped before/,
+  },
+  {
     name: 'classic-progress',
-    steps: [pauseDiscovery, openClassic, ...SCAN],
+    steps: [pauseRadioAfter(6000), openClassic, ...SCAN],
     expectedText: '2 devices',
   },
   {
@@ -186,7 +199,7 @@ export default [
   {name: 'device-ibeacon', steps: openDevice(/e2:6b/), expectedText: 'iBeacon'},
   {
     name: 'device-eddystone',
-    steps: [...openDevice(/Entrance beacon/), scrollToText('Temperature')],
+    steps: openDevice(/Entrance beacon/),
     expectedText: 'Eddystone link',
   },
   {

@@ -61,7 +61,8 @@ export const BLUETOOTH_OBSTACLES = {
     code: 'bluetooth_off',
     icon: 'bluetooth-off',
     title: 'Bluetooth is off',
-    message: 'Picket can’t see nearby devices until you turn it on.',
+    message:
+      'Turn it on in your phone’s settings to see the devices around you.',
     fix: {label: 'Turn on Bluetooth', settingsPage: 'bluetooth'},
   },
 };

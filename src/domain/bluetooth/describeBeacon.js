@@ -2,10 +2,11 @@ import {formatNumber} from '../text/numberFormat';
 import {formatDuration} from '../time/timeFormat';
 import {formatRssi} from '../wifi/wifiLabels';
 
+// In display order.
 const FORMAT_TITLES = {
+  eddystone_url: 'Eddystone link',
   ibeacon: 'iBeacon',
   eddystone_uid: 'Eddystone ID',
-  eddystone_url: 'Eddystone link',
   eddystone_tlm: 'Eddystone status',
   eddystone_eid: 'Eddystone changing ID',
 };
@@ -35,6 +36,11 @@ const FIELDS = [
   },
   {key: 'uptimeMs', label: 'Running for', formatValue: formatDuration},
 ];
+
+export const sortBeacons = beacons =>
+  Object.keys(FORMAT_TITLES).flatMap(format =>
+    beacons.filter(beacon => beacon.format === format),
+  );
 
 /** Returns `{title, rows: [{label, value, isMonospace}]}` for a frame from `parseBeacons`. */
 export const describeBeacon = beacon => {

@@ -7,11 +7,12 @@ import {
   formatUuid,
 } from '../../domain/bluetooth/bluetoothLabels';
 import {findServiceName} from '../../domain/bluetooth/serviceNames';
+import {formatPreviewHex} from '../../domain/honeypot/preview';
 
 const HexBlock = ({label, dataHex}) => (
   <CodeBlock
     label={label}
-    text={dataHex === '' ? 'No data' : dataHex.match(/../g).join(' ')}
+    text={dataHex === '' ? 'No data' : formatPreviewHex(dataHex)}
     copiedText={dataHex}
   />
 );

@@ -30,7 +30,6 @@ const BluetoothScreen = ({navigation}) => {
     onPress: () => navigation.navigate('BluetoothHistory'),
   };
   const hasDevices = scanner.scan?.devices.length > 0;
-  const hasStatus = hasDevices || scanner.scan?.status === 'running';
 
   return (
     <Screen>
@@ -38,7 +37,11 @@ const BluetoothScreen = ({navigation}) => {
         title="Bluetooth"
         actions={hasDevices ? [search.action, historyAction] : [historyAction]}
         tabs={<HeaderTabs options={TABS} value={type} onChange={changeType} />}>
-        {hasStatus && (search.field ?? <ScanStatus scanner={scanner} />)}
+        {hasDevices && search.field ? (
+          search.field
+        ) : (
+          <ScanStatus scanner={scanner} />
+        )}
       </AppHeader>
       <QueryView query={scanner.query}>
         {() => <ScannerContent scanner={scanner} query={search.query} />}

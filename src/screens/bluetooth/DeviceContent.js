@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import Footnote from '../../components/Footnote';
 import Notice from '../../components/Notice';
 import ScrollContent from '../../components/ScrollContent';
+import {sortBeacons} from '../../domain/bluetooth/describeBeacon';
 import AdvertisedData from './AdvertisedData';
 import BeaconSection from './BeaconSection';
 import DeviceFacts from './DeviceFacts';
@@ -34,7 +35,7 @@ const DeviceContent = ({device, scanId, isInRange}) => {
       {device.type === 'ble' && device.signalHistory.length > 0 && (
         <SignalCard readings={device.signalHistory} isLive={isInRange} />
       )}
-      {device.beacons.map((beacon, index) => (
+      {sortBeacons(device.beacons).map((beacon, index) => (
         <BeaconSection key={index} beacon={beacon} />
       ))}
       <DeviceFacts device={device} scanId={scanId} />

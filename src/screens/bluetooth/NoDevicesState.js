@@ -1,5 +1,7 @@
+import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import ObstacleState from '../../components/ObstacleState';
+import {isIncompleteScan} from '../../domain/bluetooth/bluetoothLabels';
 import {hasScanStarted} from '../../domain/bluetooth/scanLimits';
 import {useObstacleFix} from '../../hooks/useObstacleFix';
 import {useCheckPermissionQuery} from '../../store/systemQueries';
@@ -9,7 +11,7 @@ const INTRODUCTIONS = {
     icon: 'bluetooth',
     title: 'See what’s around you',
     message:
-      'Watches, earbuds, beacons and item trackers announce themselves all the time. Picket lists them and shows what they give away.',
+      'Many devices announce themselves all the time. See what they give away.',
   },
   classic: {
     icon: 'bluetooth-audio',
@@ -41,11 +43,11 @@ const NoDevicesState = ({scanner}) => {
     const retryProps = {actionLabel: 'Scan again', onAction: startScan};
     if (needsPrompt) {
       return (
-        <EmptyState
-          {...introduction}
-          message={`${introduction.message}\n\n${obstacle.message}`}
-          onAction={() => applyFix(obstacle.fix)}
-        />
+        <EmptyState {...introduction} onAction={() => applyFix(obstacle.fix)}>
+          <AppText variant="secondary" color="textMuted" isCentered>
+            {obstacle.message}
+          </AppText>
+        </EmptyState>
       );
     }
     if (obstacle) {
@@ -62,7 +64,11 @@ const NoDevicesState = ({scanner}) => {
         <EmptyState
           icon="bluetooth"
           tone="neutral"
-          title="No devices found"
+          title={
+            isIncompleteScan(scan)
+              ? 'Stopped before any device answered'
+              : 'No devices found'
+          }
           message={VISIBILITY_HINTS[type]}
           {...retryProps}
         />

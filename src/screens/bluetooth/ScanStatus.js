@@ -16,6 +16,11 @@ import {SPACING} from '../../theme/metrics';
 // Android reports no progress, so the bar follows the clock and never fills.
 const MAX_ESTIMATED_FRACTION = 0.95;
 
+const TYPE_EXAMPLES = {
+  ble: 'Watches, earbuds, tags and beacons',
+  classic: 'Speakers, cars and computers',
+};
+
 const describeProgress = (scan, now) => {
   const {status, startedAt, updatedAt} = scan;
   if (status !== 'running') {
@@ -26,13 +31,18 @@ const describeProgress = (scan, now) => {
     : `Starting in ${formatDuration(startedAt - updatedAt)}`;
 };
 
-/** The scanner's header: the device count, the progress, and Scan or Stop. */
+const estimateFraction = ({startedAt, updatedAt}) =>
+  Math.min(
+    (updatedAt - startedAt) / TYPICAL_DISCOVERY_MS,
+    MAX_ESTIMATED_FRACTION,
+  );
+
+/** The count, the progress, and Scan or Stop. Shown without a scan too, so that the tabs below do not move. */
 const ScanStatus = ({scanner}) => {
   const now = useNow();
-  const {scan, obstacle, startScan, stopScan} = scanner;
-  const isRunning = scan.status === 'running';
-  const elapsedFraction =
-    (scan.updatedAt - scan.startedAt) / TYPICAL_DISCOVERY_MS;
+  const {type, scan, obstacle, startScan, stopScan} = scanner;
+  const isRunning = scan?.status === 'running';
+  const hasCount = isRunning || scan?.devices.length > 0;
   const buttonProps = isRunning
     ? {icon: 'stop', label: 'Stop', onPress: stopScan}
     : {icon: 'radar', label: 'Scan', onPress: startScan};
@@ -42,19 +52,21 @@ const ScanStatus = ({scanner}) => {
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText role="heading" variant="headline" color="onHeader">
-            {formatCount(scan.devices.length, 'device')}
+            {hasCount
+              ? formatCount(scan.devices.length, 'device')
+              : 'Nearby devices'}
           </AppText>
           <AppText variant="secondary" color="onHeaderMuted">
-            {describeProgress(scan, now)}
+            {hasCount ? describeProgress(scan, now) : TYPE_EXAMPLES[type]}
           </AppText>
         </View>
-        {!obstacle && <Button variant="header" {...buttonProps} />}
+        {hasCount && !obstacle && <Button variant="header" {...buttonProps} />}
       </View>
-      {isRunning && scan.type === 'classic' && (
+      {isRunning && type === 'classic' && (
         <ProgressBar
           isOnHeader
           label="Scan progress"
-          fraction={Math.min(elapsedFraction, MAX_ESTIMATED_FRACTION)}
+          fraction={estimateFraction(scan)}
         />
       )}
     </>

@@ -68,7 +68,11 @@ describe('a scan', () => {
   });
 
   it('stops at the maximum duration', async () => {
-    await startScan(MAX_SCAN_DURATION_MS);
+    platform.bluetooth.simulator.removeAllDevices();
+    const {completion} = await startScan();
+
+    jest.advanceTimersByTime(MAX_SCAN_DURATION_MS);
+    await completion;
 
     expect(platform.bluetooth.simulator.isScanning()).toBe(false);
   });
