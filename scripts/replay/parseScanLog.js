@@ -25,7 +25,7 @@ const describeIssue = issue =>
   [v.getDotPath(issue), issue.message].filter(Boolean).join(': ');
 
 /**
- * Parses a scan log in JSON Lines; docs/evil-twin.md gives the format.
+ * Parses a scan log in JSON Lines into chronological order; docs/evil-twin.md gives the format.
  * @returns {{scans: object[], errors: {lineNumber: number, message: string}[]}}
  */
 export const parseScanLog = text => {
@@ -47,5 +47,7 @@ export const parseScanLog = text => {
       });
     }
   });
+  // Scans out of order would imitate an access point that alternates between channels.
+  scans.sort((first, second) => first.elapsedSeconds - second.elapsedSeconds);
   return {scans, errors};
 };

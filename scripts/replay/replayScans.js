@@ -9,23 +9,23 @@ const MIN_TRUSTED_RSSI = -70;
 const INITIAL_UPTIME_MS = DAY_MS;
 
 /** Lists `{ssid, scanIndex, row}` for each network's strongest row, the earliest on a tie. */
-const findTrustMoments = scans => {
-  const momentsBySsid = new Map();
+const findStrongestSightings = scans => {
+  const sightingsBySsid = new Map();
   scans.forEach(({networks}, scanIndex) => {
     for (const row of networks) {
       const ssid = normalizeSsid(row.ssid);
       const isUsable = ssid !== null && normalizeMacAddress(row.bssid) !== null;
-      const strongestRssi = momentsBySsid.get(ssid)?.row.rssi ?? -Infinity;
+      const strongestRssi = sightingsBySsid.get(ssid)?.row.rssi ?? -Infinity;
       if (
         isUsable &&
         row.rssi >= MIN_TRUSTED_RSSI &&
         row.rssi > strongestRssi
       ) {
-        momentsBySsid.set(ssid, {ssid, scanIndex, row});
+        sightingsBySsid.set(ssid, {ssid, scanIndex, row});
       }
     }
   });
-  return [...momentsBySsid.values()];
+  return [...sightingsBySsid.values()];
 };
 
 const buildScanResults = (networks, elapsedRealtimeMs) => ({
@@ -70,16 +70,16 @@ export const replayScans = async scans => {
   });
   await platform.localNetwork.simulator.disconnect();
 
-  const trustMoments = findTrustMoments(scans);
+  const strongestSightings = findStrongestSightings(scans);
   for (const [index, {elapsedSeconds, networks}] of scans.entries()) {
     uptimeMs = INITIAL_UPTIME_MS + Math.round(elapsedSeconds * SECOND_MS);
     const {accessPoints} = await services.wifi.processWifiScan(
       buildScanResults(networks, uptimeMs),
     );
-    for (const moment of trustMoments.filter(
+    for (const sighting of strongestSightings.filter(
       ({scanIndex}) => scanIndex === index,
     )) {
-      await trustNetwork(services, moment, accessPoints);
+      await trustNetwork(services, sighting, accessPoints);
     }
   }
 

@@ -120,6 +120,12 @@ describe('the input', () => {
     expect(findings).toMatchObject([{bssids: ['3c:84:6a:1f:20:b5']}]);
   });
 
+  it('may list its scans in any order', async () => {
+    const text = [...TWIN_LINES].reverse().join('\n');
+
+    expect((await replayAsJson(text)).findings).toHaveLength(1);
+  });
+
   it('may be empty', async () => {
     expect(await replayAsJson('')).toEqual({
       trustedNetworkCount: 0,
