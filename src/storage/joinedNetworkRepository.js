@@ -65,19 +65,3 @@ export const saveJoinedNetwork = async (transaction, {id, link, seenAt}) => {
     );
   }
 };
-
-/** Moves the BSSIDs and surveys of `sourceId` to `targetId`. Other records keep the source row. */
-export const mergeJoinedNetwork = async (transaction, {sourceId, targetId}) => {
-  await transaction.execute(
-    'UPDATE joinedNetworkBssids SET networkId = ? WHERE networkId = ?',
-    [targetId, sourceId],
-  );
-  await transaction.execute(
-    'UPDATE wifiSurveys SET networkId = ? WHERE networkId = ?',
-    [targetId, sourceId],
-  );
-  await transaction.execute(
-    'UPDATE joinedNetworks SET mergedIntoId = ?, lastLinkId = NULL WHERE id = ?',
-    [targetId, sourceId],
-  );
-};

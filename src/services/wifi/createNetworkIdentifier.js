@@ -3,9 +3,9 @@ import {v4 as createUuid} from 'uuid';
 import {
   getMatchingNetworkIds,
   getNetworkIdsByBssids,
-  mergeJoinedNetwork,
   saveJoinedNetwork,
 } from '../../storage/joinedNetworkRepository';
+import {mergeJoinedNetworks} from '../../storage/mergeJoinedNetworks';
 
 /**
  * Maps links to joined networks. Two links are on one network if they share a
@@ -20,7 +20,7 @@ export const createNetworkIdentifier = context => {
     database.runTransaction(async transaction => {
       await saveJoinedNetwork(transaction, {id, link, seenAt: clock.now()});
       for (const sourceId of duplicateIds) {
-        await mergeJoinedNetwork(transaction, {sourceId, targetId: id});
+        await mergeJoinedNetworks(transaction, {sourceId, targetId: id});
       }
     });
 
@@ -45,7 +45,11 @@ export const createNetworkIdentifier = context => {
     const id = storedId ?? createUuid();
     try {
       await saveNetwork({id, link, duplicateIds});
-      if (id !== cachedIdentity?.networkId) {
+      const wasMerged = duplicateIds.length > 0;
+      if (wasMerged) {
+        context.onRecordsChanged(['Host']);
+      }
+      if (wasMerged || id !== cachedIdentity?.networkId) {
         await resolveFindingsOfOtherNetworks(id, allTrustedNetworks);
       }
     } catch (error) {
