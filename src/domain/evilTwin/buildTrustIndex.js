@@ -1,6 +1,6 @@
 import {getOui} from '../network/macAddress';
 import {isProtected} from './compareProfiles';
-import {buildSsidForms} from './lookalikeSsids';
+import {getSsidForms, splitIntoSegments} from './lookalikeSsids';
 
 // A campus has hundreds of access points but few combinations of OUI and profile.
 const listEquipmentTypes = accessPoints => {
@@ -18,7 +18,8 @@ const buildEntry = network => ({
     network.accessPoints.map(accessPoint => [accessPoint.bssid, accessPoint]),
   ),
   equipmentTypes: listEquipmentTypes(network.accessPoints),
-  ssidForms: buildSsidForms(network.ssid),
+  ssidForms: getSsidForms(network.ssid),
+  ssidSegments: splitIntoSegments(network.ssid),
   isProtected: network.accessPoints.some(({profile}) => isProtected(profile)),
 });
 

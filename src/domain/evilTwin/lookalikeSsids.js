@@ -2,6 +2,7 @@ import {distance as calculateEditDistance} from 'fastest-levenshtein';
 import unhomoglyph from 'unhomoglyph';
 
 const MAX_EDIT_DISTANCE = 2;
+const MAX_CACHED_SSID_COUNT = 5000;
 
 // U+2800, the blank Braille pattern, draws as a space but is not whitespace.
 const WHITESPACE_RUN = /[\s\u2800]+/g;
@@ -28,8 +29,7 @@ const buildSkeleton = text => {
   return skeleton;
 };
 
-/** The forms in which `ssid` equals its look-alikes. */
-export const buildSsidForms = ssid => {
+const buildSsidForms = ssid => {
   const visibleText = ssid
     .replace(INVISIBLE_CHARACTER, '')
     .replace(WHITESPACE_RUN, ' ')
@@ -42,12 +42,37 @@ export const buildSsidForms = ssid => {
   };
 };
 
-const isWithinEditDistance = (first, second) =>
-  Math.abs(first.length - second.length) <= MAX_EDIT_DISTANCE &&
-  calculateEditDistance(first, second) <= MAX_EDIT_DISTANCE;
+// Consecutive scans list mostly the same names.
+const formsBySsid = new Map();
+
+/** The forms in which `ssid` equals its look-alikes. */
+export const getSsidForms = ssid => {
+  if (formsBySsid.size >= MAX_CACHED_SSID_COUNT) {
+    formsBySsid.clear();
+  }
+  if (!formsBySsid.has(ssid)) {
+    formsBySsid.set(ssid, buildSsidForms(ssid));
+  }
+  return formsBySsid.get(ssid);
+};
+
+/** Splits `ssid` so that `MAX_EDIT_DISTANCE` edits leave at least one segment intact. */
+export const splitIntoSegments = ssid => {
+  const segmentCount = MAX_EDIT_DISTANCE + 1;
+  const getOffset = index => Math.floor((index * ssid.length) / segmentCount);
+  return Array.from({length: segmentCount}, (_, index) =>
+    ssid.slice(getOffset(index), getOffset(index + 1)),
+  );
+};
+
+// The first two conditions are cheap, and reject most pairs.
+const isWithinEditDistance = (ssid, {network, ssidSegments}) =>
+  Math.abs(ssid.length - network.ssid.length) <= MAX_EDIT_DISTANCE &&
+  ssidSegments.some(segment => ssid.includes(segment)) &&
+  calculateEditDistance(ssid, network.ssid) <= MAX_EDIT_DISTANCE;
 
 const classifyLookalike = ({ssid, forms, isOpen}, trustEntry) => {
-  const {network, ssidForms, isProtected} = trustEntry;
+  const {ssidForms, isProtected} = trustEntry;
   const lacksProtection = isOpen && isProtected;
   if (forms.skeleton === ssidForms.skeleton) {
     return 'ssid_confusable';
@@ -55,7 +80,7 @@ const classifyLookalike = ({ssid, forms, isOpen}, trustEntry) => {
   if (forms.foldedSkeleton === ssidForms.foldedSkeleton) {
     return lacksProtection ? 'ssid_variant_open' : 'ssid_variant';
   }
-  return lacksProtection && isWithinEditDistance(ssid, network.ssid)
+  return lacksProtection && isWithinEditDistance(ssid, trustEntry)
     ? 'ssid_similar_open'
     : null;
 };
@@ -70,7 +95,7 @@ export const createLookalikeFinder = trustEntries => {
   );
 
   return (ssid, isOpen) => {
-    const forms = buildSsidForms(ssid);
+    const forms = getSsidForms(ssid);
     // Most rows end here: only an open one needs its distance to every trusted SSID.
     if (
       !isOpen &&
