@@ -43,7 +43,7 @@ const recordVisibleProblems = async ({connection, findings}) => {
 
 const checkLinkOnly = async context => {
   const {link} = await context.connection.getConnection();
-  await context.evaluateObservation({accessPoints: [], link});
+  await context.evilTwin.evaluateObservation({accessPoints: [], link});
   return buildLinkOnlyOutcome(await recordLinkFindings(context, []));
 };
 

@@ -24,14 +24,7 @@ const hasChanged = (state, previousState) =>
 
 /** Knows which Wi-Fi network the phone is on, and reports each join and roam to the alarm. */
 export const createConnectionService = context => {
-  const {
-    platform,
-    database,
-    evilTwin,
-    evaluateObservation,
-    onRecordsChanged,
-    reportError,
-  } = context;
+  const {platform, database, evilTwin, onRecordsChanged, reportError} = context;
   const enqueue = pLimit(1);
   const networkIdentifier = createNetworkIdentifier(context);
   const listeners = new Set();
@@ -47,7 +40,9 @@ export const createConnectionService = context => {
     // The alarm runs first, because a conflict that it finds withdraws trust.
     if (hasChanged(link, evaluatedLink)) {
       evaluatedLink = link;
-      await evaluateObservation({accessPoints: [], link}).catch(reportError);
+      await evilTwin
+        .evaluateObservation({accessPoints: [], link})
+        .catch(reportError);
     }
     if (link === null) {
       return {...state, ...NO_NETWORK};

@@ -1,7 +1,11 @@
 import pLimit from 'p-limit';
 
 import {parseLink} from '../../domain/wifi/parseLink';
-import {buildScanCursor, INITIAL_SCAN_CURSOR, parseScan} from '../../domain/wifi/parseScan';
+import {
+  buildScanCursor,
+  INITIAL_SCAN_CURSOR,
+  parseScan,
+} from '../../domain/wifi/parseScan';
 import {
   getLatestSurvey,
   insertSurvey,
@@ -15,7 +19,7 @@ export const createScanProcessor = context => {
     clock,
     scans,
     connection,
-    evaluateObservation,
+    evilTwin,
     onRecordsChanged,
   } = context;
   const enqueue = pLimit(1);
@@ -52,7 +56,7 @@ export const createScanProcessor = context => {
     // The alarm precedes every write, so that a full disk cannot suppress it.
     try {
       const {link} = await platform.localNetwork.getNetworkState();
-      await evaluateObservation({accessPoints, link: parseLink(link)});
+      await evilTwin.evaluateObservation({accessPoints, link: parseLink(link)});
       cursor = nextCursor;
       totalNewRowCount += newRowCount;
     } finally {
