@@ -86,6 +86,11 @@ const createHarness = async (platform, state) => {
       services.findings.setFindingStatus({id: (await getFinding()).id, status}),
     approveSuspects: suspects =>
       services.trustedNetworks.approveSuspects({id: state.networkId, suspects}),
+    disableAlarm: () =>
+      services.trustedNetworks.setAlarmEnabled({
+        id: state.networkId,
+        isEnabled: false,
+      }),
     restartProcess: async () =>
       createHarness(await restartPlatform(platform), state),
   };

@@ -14,8 +14,9 @@ const MAX_CHECK_INTERVAL_MS = 2 * HOUR_MS;
  * @property {'none' | 'foreground' | 'limited' | 'connection' | 'full'} coverage
  *   An enabled alarm cannot alert at all; works only while the app is open; works in
  *   the background with gaps; sees only the joined access point (iOS); or has no obstacle.
- * @property {import('../system/obstacles').Obstacle[]} obstacles The gravest first.
+ * @property {import('../system/obstacles').Obstacle[]} obstacles Most severe first.
  * @property {?number} lastCheckAt The last check that brought new rows.
+ * @property {boolean} isLinkOnly A check covers only the joined access point.
  */
 
 const ALERTS_SWITCHED_OFF = {
@@ -76,7 +77,7 @@ const getForegroundOnlyObstacle = ({os, runtimeStatus, scanObstacle}) => {
 
 const listAndroidGaps = facts => {
   const {runtimeStatus, backgroundLocationStatus, lastCheckAt, now} = facts;
-  const intervalMs = now - (lastCheckAt ?? now);
+  const intervalMs = now - (lastCheckAt ?? facts.firstTrustedAt ?? now);
   return [
     runtimeStatus.canScanInBackground &&
       backgroundLocationStatus !== 'granted' &&
@@ -116,5 +117,6 @@ export const assessAlarmHealth = facts => {
       Boolean,
     ),
     lastCheckAt: facts.lastCheckAt,
+    isLinkOnly: facts.os === 'ios',
   };
 };

@@ -2,7 +2,7 @@ import {DAY_MS} from '../time/units';
 import {pickProfile} from './compareProfiles';
 import {compareEvidenceTypes, reduceEvidenceTypes} from './evidenceTypes';
 import {mergeIpSettings} from './ipBaseline';
-import {getBeaconKey, getStrongestEvidence, isConflict} from './suspects';
+import {getBeaconKey, getStrongestEvidence, isLookalike} from './suspects';
 
 // Bounds a finding under a beacon flood. The weakest and oldest suspects are dropped.
 const MAX_SUSPECT_COUNT = 10000;
@@ -15,12 +15,21 @@ const buildEvidenceKey = (suspect, fact) => {
   return `${fact}${addresses} ${getBeaconKey(suspect)}`;
 };
 
+// Roams between access points that match the approved ones are routine on a large network.
+const isConnectionEvidence = suspect => {
+  const {severity, evidenceClass} = getStrongestEvidence(suspect);
+  return (
+    suspect.wasConnected &&
+    (isLookalike(suspect) ||
+      (severity === 'high' && evidenceClass !== 'profile_match'))
+  );
+};
+
 /** What ignoring a finding covers of `suspect`. A key outside that set reopens it. */
 export const listEvidenceKeys = suspect => {
-  const facts =
-    suspect.wasConnected && isConflict(suspect)
-      ? [...suspect.evidenceTypes, 'connected']
-      : suspect.evidenceTypes;
+  const facts = isConnectionEvidence(suspect)
+    ? [...suspect.evidenceTypes, 'connected']
+    : suspect.evidenceTypes;
   return facts.map(fact => buildEvidenceKey(suspect, fact));
 };
 

@@ -7,34 +7,32 @@ import {findConnectedSuspect, hasApprovedBssid, isConflict} from './suspects';
  * @property {import('./suspects').Suspect[]} suspects Strongest first.
  * @property {?string} updateId The latest observation that calls for a notification.
  * @property {?string} escalationId The latest observation that calls for a sound.
- * @property {?string} dangerousLinkKey The latest connection that called for a sound.
+ * @property {?string} dangerousLinkId The latest connection that called for a sound.
+ * @property {boolean} [isApproved] The user approved all of `suspects`.
  */
 export const EMPTY_INCIDENT = {
   suspects: [],
   updateId: null,
   escalationId: null,
-  dangerousLinkKey: null,
+  dangerousLinkId: null,
 };
 
 const hasUnapprovedConnection = suspects =>
   suspects.some(suspect => suspect.wasConnected && !hasApprovedBssid(suspect));
 
-// The key is constant while one connection stays dangerous in one way.
-const getDangerousLinkKey = (suspects, matches) => {
+// Roams keep the `linkId`, so moving between the suspects of one mesh sounds once.
+const findDangerousLinkId = (suspects, matches) => {
   const link = matches.find(({sighting}) => sighting.isLink)?.sighting;
   const suspect = findConnectedSuspect(suspects, link);
   if (!suspect) {
     return null;
   }
-  if (isConflict(suspect)) {
-    return `${link.linkId} conflict ${link.bssid}`;
-  }
   const hasChangedIp = matches.some(
     ({evidenceType}) => evidenceType === 'ip_changed',
   );
-  return hasChangedIp && !hasApprovedBssid(suspect)
-    ? `${link.linkId} ip_changed`
-    : null;
+  const isDangerous =
+    isConflict(suspect) || (hasChangedIp && !hasApprovedBssid(suspect));
+  return isDangerous ? link.linkId : null;
 };
 
 const hasStrongerEvidence = (suspects, previousSuspects) =>
@@ -61,11 +59,11 @@ export const updateIncident = (
     return {incident: {...previous, suspects}, additions};
   }
 
-  const dangerousLinkKey =
-    getDangerousLinkKey(suspects, matches) ?? previous.dangerousLinkKey;
+  const dangerousLinkId =
+    findDangerousLinkId(suspects, matches) ?? previous.dangerousLinkId;
   const isEscalated =
     hasStrongerEvidence(suspects, previous.suspects) ||
-    dangerousLinkKey !== previous.dangerousLinkKey ||
+    dangerousLinkId !== previous.dangerousLinkId ||
     (hasUnapprovedConnection(suspects) &&
       !hasUnapprovedConnection(previous.suspects));
   const isUpdated = isEscalated || additions.length > 0 || hasReturningSuspect;
@@ -73,7 +71,7 @@ export const updateIncident = (
     suspects,
     updateId: isUpdated ? observationId : previous.updateId,
     escalationId: isEscalated ? observationId : previous.escalationId,
-    dangerousLinkKey,
+    dangerousLinkId,
   };
   return {incident, additions};
 };

@@ -60,6 +60,10 @@ export const createBackgroundService = context => {
     );
     await syncRuntime().catch(reportError);
     await runtime.recordBootTime().catch(reportError);
+    // A cold start raises no change of the app state.
+    if (platform.appState.isActive()) {
+      dispatchEvent('launch');
+    }
   };
 
   const stop = async () => {

@@ -22,11 +22,18 @@ export const createEventHandlers = (context, {runtime, syncRuntime}) => {
     }
   };
 
-  const checkAlarms = async signal => {
+  const hasActiveAlarm = async () => {
     const {isPaused} = await platform.monitorRuntime.getStatus();
     const {alarmCount} = await runtime.getWatchers();
-    return !isPaused && alarmCount > 0 ? wifi.runWifiCheck({signal}) : null;
+    return !isPaused && alarmCount > 0;
   };
+
+  const checkAlarms = async signal =>
+    (await hasActiveAlarm()) ? wifi.runWifiCheck({signal}) : null;
+
+  // Android may have withheld these rows in the background. Reading them uses no scan quota.
+  const checkCachedScan = async () =>
+    (await hasActiveAlarm()) ? wifi.processSystemScan() : null;
 
   const runScheduledChecks = async signal => {
     const wifiOutcome = await checkAlarms(signal).catch(context.reportError);
@@ -53,10 +60,11 @@ export const createEventHandlers = (context, {runtime, syncRuntime}) => {
     status_changed: chainSteps(refreshStatus, syncListeners),
     honeypot_connection: chainSteps(() => honeypot.drainConnections()),
     // iOS reports nothing to a suspended app, so it checks the alarms on each return.
-    foreground: chainSteps(
-      syncRuntime,
-      platform.os === 'ios' ? runScheduledChecks : runDueMonitors,
-    ),
+    foreground:
+      platform.os === 'ios'
+        ? chainSteps(syncRuntime, runScheduledChecks)
+        : chainSteps(syncRuntime, checkCachedScan, runDueMonitors),
+    launch: chainSteps(platform.os === 'ios' ? checkAlarms : checkCachedScan),
     timer: chainSteps(runDueMonitors),
     resume: chainSteps(syncListeners, signal =>
       runDueMonitors(signal, {runnableSince: clock.now()}),

@@ -25,7 +25,7 @@ export const approveSuspects = async (
     return 0;
   }
 
-  // The baseline is written first. If the second write fails, the finding stays open.
+  // The baseline is written first. If a later write fails, the finding stays open.
   const updatedNetwork = addSuspectsToBaseline(
     network,
     approvedSuspects,
@@ -37,6 +37,10 @@ export const approveSuspects = async (
   );
   const remainingSuspects = suspects.filter(suspect => !isApprovable(suspect));
   if (remainingSuspects.length === 0) {
+    await alarmStore.saveIncident(network, {
+      ...alarm.incident,
+      isApproved: true,
+    });
     await alarmStore.resolveAlarm(network.id);
   } else {
     await alarmStore.saveIncident(updatedNetwork, {

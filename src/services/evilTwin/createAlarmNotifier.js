@@ -5,8 +5,11 @@ import {
 } from '../../domain/evilTwin/alarmAlerts';
 import {listAlertObstacles} from '../../domain/evilTwin/alarmHealth';
 import {planNotification} from '../../domain/evilTwin/planNotification';
-import {isConflict} from '../../domain/evilTwin/suspects';
+import {hasEvidenceOfRule, isConflict} from '../../domain/evilTwin/suspects';
 import {isAlertCategoryEnabled} from '../../domain/settings/alertCategories';
+
+const isPostponable = suspect =>
+  hasEvidenceOfRule(suspect, 'bssid') && !isConflict(suspect);
 
 /** Posts and cancels each trusted network's one notification. */
 export const createAlarmNotifier = context => {
@@ -16,44 +19,8 @@ export const createAlarmNotifier = context => {
   const isMuted = (network, {status, incident}) =>
     !network.evilTwinAlarm ||
     status !== 'open' ||
-    (postponedNetworkIds.has(network.id) && !isConflict(incident.suspects[0]));
-
-  /** Resolves with true if a notification was due and was posted. */
-  const notifyIfDue = async (network, alarm, link) => {
-    const {receiptsByNetworkId} = await stateStore.getState();
-    const plan = planNotification(
-      alarm.incident,
-      receiptsByNetworkId[network.id],
-      clock.now(),
-    );
-    if (plan === null || isMuted(network, alarm)) {
-      return false;
-    }
-    const wasSent = await alerts.sendAlert({
-      ...buildAlarmAlert(network, alarm, link),
-      isAudible: plan.isAudible,
-    });
-    if (wasSent) {
-      await stateStore.updateState({
-        receiptsByNetworkId: {
-          ...receiptsByNetworkId,
-          [network.id]: plan.receipt,
-        },
-      });
-    }
-    return wasSent;
-  };
-
-  /**
-   * Postpones notifications, except for a security conflict, while the user looks
-   * for the network's other access points. Returns the function that ends this.
-   */
-  const postponeNotifications = networkId => {
-    postponedNetworkIds.add(networkId);
-    return () => {
-      postponedNetworkIds.delete(networkId);
-    };
-  };
+    (postponedNetworkIds.has(network.id) &&
+      isPostponable(incident.suspects[0]));
 
   const getAlertObstacles = async () =>
     listAlertObstacles({
@@ -66,6 +33,46 @@ export const createAlarmNotifier = context => {
         'evilTwin',
       ),
     });
+
+  // The system drops a blocked notification without an error. An open app shows a banner.
+  const canReachUser = async () =>
+    platform.appState.isActive() || (await getAlertObstacles()).length === 0;
+
+  /** A notification stays due until it has reached the user. */
+  const notifyIfDue = async (network, alarm, link) => {
+    const {receiptsByNetworkId} = await stateStore.getState();
+    const plan = planNotification(
+      alarm.incident,
+      receiptsByNetworkId[network.id],
+      clock.now(),
+    );
+    if (plan === null || isMuted(network, alarm)) {
+      return;
+    }
+    const wasSent = await alerts.sendAlert({
+      ...buildAlarmAlert(network, alarm, link),
+      isAudible: plan.isAudible,
+    });
+    if (wasSent && (await canReachUser())) {
+      await stateStore.updateState({
+        receiptsByNetworkId: {
+          ...receiptsByNetworkId,
+          [network.id]: plan.receipt,
+        },
+      });
+    }
+  };
+
+  /**
+   * Postpones notifications about unknown BSSIDs without a conflict, while the user
+   * looks for the network's other access points. Returns the function that ends this.
+   */
+  const postponeNotifications = networkId => {
+    postponedNetworkIds.add(networkId);
+    return () => {
+      postponedNetworkIds.delete(networkId);
+    };
+  };
 
   /** Takes the path of a real alarm but records nothing. Resolves with `{obstacle}`, null if sent. */
   const sendTestAlarm = async network => {

@@ -57,6 +57,7 @@ export const createAlarmQueries = context => {
       alertObstacles: await notifier.getAlertObstacles(),
       runtimeStatus: await platform.monitorRuntime.getStatus(),
       lastCheckAt: (await stateStore.getState()).lastCheckAt,
+      firstTrustedAt: (await networkStore.getNetworks())[0]?.createdAt,
       now: clock.now(),
     });
 

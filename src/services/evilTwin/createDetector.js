@@ -34,7 +34,7 @@ export const createDetector = context => {
 
   /**
    * Calls and awaits `listener` for each suspect that is new or gained evidence, with
-   * `{trustedNetworkId, ssid, findingId, suspect, newEvidenceTypes, wasNotified}`.
+   * `{trustedNetworkId, findingId, suspect, newEvidenceTypes}`.
    * The types are keys of `EVIDENCE_TYPES`. `findingId` is null if the write failed.
    * A join is evaluated inside `getConnection`, so `listener` must not await that.
    */

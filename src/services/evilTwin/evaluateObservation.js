@@ -85,19 +85,12 @@ export const evaluateObservation = async (context, observation, trustIndex) => {
       network,
       matches,
     );
-    const wasNotified = await notifier
-      .notifyIfDue(network, alarm, observation.link)
-      .catch(error => {
-        onError(error);
-        return false;
-      });
+    await notifier.notifyIfDue(network, alarm, observation.link).catch(onError);
     for (const addition of additions) {
       suspectEvents.push({
         trustedNetworkId: network.id,
-        ssid: network.ssid,
         findingId: alarm.findingId,
         ...addition,
-        wasNotified,
       });
     }
   }

@@ -23,6 +23,15 @@ const addTwin = ({clock, wifi}) => {
   });
 };
 
+// The system scans while Picket's services are stopped.
+const createPhoneWithUnreadScan = async () => {
+  const phone = await createPhoneWithAlarm();
+  await phone.services.lifecycle.stopApp();
+  addTwin(phone.platform);
+  await phone.platform.wifi.simulator.emitSystemScan();
+  return phone;
+};
+
 const getStatus = phone => phone.platform.monitorRuntime.getStatus();
 
 const getObstacleCodes = async phone =>
@@ -90,6 +99,43 @@ describe('an alarm with no monitor', () => {
     await phone.runtime.completeBoot();
 
     expect(phone.getNotifications('evilTwin')).toHaveLength(1);
+  });
+
+  it('reads the cached scan on a return to the foreground', async () => {
+    const phone = await createPhoneWithUnreadScan();
+    await phone.services.lifecycle.startApp();
+
+    await phone.platform.appState.simulator.setActive(true);
+
+    expect(phone.getNotifications('evilTwin')).toHaveLength(1);
+  });
+
+  it('reads the cached scan on a cold start', async () => {
+    const {platform, services} = await createPhoneWithUnreadScan();
+    await platform.appState.simulator.setActive(true);
+    const suspectEvent = new Promise(services.evilTwin.subscribeToSuspects);
+
+    await services.lifecycle.startApp();
+
+    expect((await suspectEvent).suspect.bssid).toBe(TWIN_BSSID);
+  });
+
+  it('sounds once in a week of process deaths and a reboot', async () => {
+    let phone = await createPhoneWithAlarm();
+    const notifications = [];
+    addTwin(phone.platform);
+
+    for (let hour = 0; hour < 7 * 24; hour += 12) {
+      phone = await phone.restartProcess();
+      if (hour === 3 * 24) {
+        phone.platform.wifi.simulator.resetUptime();
+        await phone.runtime.completeBoot();
+      }
+      await phone.wakeAfterMinutes(12 * 60);
+      notifications.push(...phone.getNotifications('evilTwin'));
+    }
+
+    expect(notifications).toMatchObject([{isAudible: true}]);
   });
 
   it('is checked on each return to the foreground on iOS', async () => {

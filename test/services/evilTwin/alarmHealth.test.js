@@ -1,4 +1,8 @@
 import {HOUR_MS, MINUTE_MS} from '../../../src/domain/time/units';
+import {
+  createWatchingPhone,
+  trustCurrentNetwork,
+} from '../../support/createWatchingPhone';
 import {CAFE_ROW, trustCafeNet} from '../../support/evilTwinHarness';
 
 const setPermission = (name, status) => harness =>
@@ -65,6 +69,19 @@ describe('getAlarmHealth', () => {
     await causeObstacle(harness);
 
     expect(await getHealthSummary(harness)).toEqual({coverage, codes: [code]});
+  });
+
+  it('reports an alarm that has never had a successful check', async () => {
+    const phone = await createWatchingPhone();
+    phone.platform.wifi.simulator.setThrottled(true);
+    await trustCurrentNetwork(phone.services);
+
+    await phone.wakeAfterMinutes(180);
+
+    expect(await getHealthSummary(phone)).toEqual({
+      coverage: 'limited',
+      codes: ['check_overdue'],
+    });
   });
 
   it('reports a service that the system stopped', async () => {
@@ -138,12 +155,19 @@ describe('the last successful check', () => {
 });
 
 describe('sendTestAlarm', () => {
-  it('sounds without recording a finding', async () => {
-    const {services, getNetwork, getSounds, getFinding} = await trustCafeNet();
+  it('sounds', async () => {
+    const {services, getNetwork, getSounds} = await trustCafeNet();
 
     await services.evilTwin.sendTestAlarm(await getNetwork());
 
     expect(getSounds()).toEqual([true]);
+  });
+
+  it('records no finding', async () => {
+    const {services, getNetwork, getFinding} = await trustCafeNet();
+
+    await services.evilTwin.sendTestAlarm(await getNetwork());
+
     expect(await getFinding()).toBeNull();
   });
 

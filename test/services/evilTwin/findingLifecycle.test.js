@@ -70,6 +70,15 @@ describe('the finding of a trusted network', () => {
     ]);
   });
 
+  it('is recorded while the alarm is off', async () => {
+    const {disableAlarm, processScan, getFinding} = await trustCafeNet();
+    await disableAlarm();
+
+    await processScan([OPEN_TWIN_ROW]);
+
+    expect(await getFinding()).toMatchObject({status: 'open'});
+  });
+
   it('stays open after the suspect disappears', async () => {
     const {processScan, getFinding} = await trustCafeNet();
     await processScan([OPEN_TWIN_ROW]);
@@ -174,15 +183,24 @@ describe('an ignored finding', () => {
     expect(harness.getSounds()).toHaveLength(2);
   });
 
-  it('sounds when the phone first joins a conflicting suspect', async () => {
-    const harness = await closeFinding(OPEN_TWIN_ROW, 'ignored');
+  it.each([
+    ['a security conflict', OPEN_TWIN_ROW, 'open'],
+    ['a profile mismatch', OTHER_VENDOR_ROW, 'psk'],
+    ['a confusable SSID', {...OTHER_VENDOR_ROW, ssid: 'CafeNet '}, 'psk'],
+  ])('sounds when the phone first joins %s', async (_, row, securityType) => {
+    const harness = await closeFinding(row, 'ignored');
 
-    await harness.joinNetwork({
-      bssid: OPEN_TWIN_ROW.bssid,
-      securityType: 'open',
-    });
+    await harness.joinNetwork({ssid: row.ssid, bssid: row.bssid, securityType});
 
     expect(harness.getSounds()).toEqual([true, true]);
+  });
+
+  it('stays ignored when the phone joins a listed profile match', async () => {
+    const harness = await closeFinding(buildMeshRow(1), 'ignored');
+
+    await harness.joinNetwork({bssid: buildMeshRow(1).bssid});
+
+    expect(await harness.getFinding()).toMatchObject({status: 'ignored'});
   });
 
   it.each([
