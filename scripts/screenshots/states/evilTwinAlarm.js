@@ -82,7 +82,7 @@ export default [
   defineState(
     'resolved',
     {},
-    'Reopen',
+    'Review what you trust',
     openAlarm(MESH_NODE),
     pressButton('It’s mine'),
     pressButton('Trust it'),

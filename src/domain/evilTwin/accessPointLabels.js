@@ -14,9 +14,9 @@ export const formatProfile = profile =>
 
 export const formatVendor = bssid => findVendor(bssid) ?? 'Not registered';
 
-/** The user's label for an approved access point, or else its maker. */
-export const formatApprovedName = ({label, bssid}) =>
-  label ?? findVendor(bssid) ?? 'Access point';
+/** The user's label for an approved access point, or else its number among `accessPoints`. */
+export const formatApprovedName = (accessPoint, accessPoints) =>
+  accessPoint.label ?? `Access point ${accessPoints.indexOf(accessPoint) + 1}`;
 
 /** "WPA2 · 2.4 GHz · channel 6", or the security alone where the band is unknown. */
 export const formatRadio = accessPoint =>

@@ -80,5 +80,6 @@ export const describeNetworkStatus = ({network, alarm, health, now}) => {
   if (!health?.lastCheckAt) {
     return suspectText ?? 'Not checked yet';
   }
-  return `${suspectText ?? 'No copies found'} · ${describeLastCheck(health, now)}`;
+  const passText = health.isLinkOnly ? 'Not on a copy' : 'No copies found';
+  return `${suspectText ?? passText} · ${describeLastCheck(health, now)}`;
 };

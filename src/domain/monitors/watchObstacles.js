@@ -34,7 +34,7 @@ const getGuardianObstacles = facts => [
   !facts.areGuardianAlertsEnabled && GUARDIAN_ALERTS_OFF,
 ];
 
-/** Lists what keeps the enabled watchers from running or alerting, the gravest first. */
+/** Lists what keeps the enabled watchers from running or alerting, most severe first. */
 export const getWatchObstacles = facts => {
   const {os, status, watchers} = facts;
   const config = buildRuntimeConfig(watchers);

@@ -13,3 +13,13 @@ export const describeChannelLoad = ({directCount, totalCount}) => {
     ? `${directText}, ${formatNumber(totalCount - directCount)} overlapping`
     : directText;
 };
+
+/** The channel chart in words, for screen readers. */
+export const summarizeLoads = loads =>
+  loads
+    .filter(load => load.directCount > 0)
+    .map(
+      load =>
+        `Channel ${load.channel}: ${describeChannelLoad(load)}, ${load.congestion} congestion`,
+    )
+    .join('. ');

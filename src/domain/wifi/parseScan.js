@@ -14,7 +14,11 @@ const ABSENT_ROW_RETENTION_MS = 10 * MINUTE_MS;
  * @property {Map<string, number>} timestamps The latest `timestampMs` by access point key.
  */
 
-export const INITIAL_SCAN_CURSOR = {scannedAt: 0, elapsedRealtimeMs: 0, timestamps: new Map()};
+export const INITIAL_SCAN_CURSOR = {
+  scannedAt: 0,
+  elapsedRealtimeMs: 0,
+  timestamps: new Map(),
+};
 
 /** @returns {ScanCursor} The cursor after `scan`. */
 export const buildScanCursor = (scan, previousTimestamps = new Map()) => {
@@ -57,10 +61,9 @@ const parseRow = (row, {bootTime, scannedAt}) => {
 export const parseScan = (results, scannedAt, cursor) => {
   const elapsedRealtimeMs = Math.floor(results.elapsedRealtimeMs);
   const bootTime = scannedAt - elapsedRealtimeMs;
-  const timestamps =
-    isSameBoot(cursor, {elapsedRealtimeMs, bootTime})
-      ? cursor.timestamps
-      : new Map();
+  const timestamps = isSameBoot(cursor, {elapsedRealtimeMs, bootTime})
+    ? cursor.timestamps
+    : new Map();
 
   const sightings = results.rows
     .map(row => parseRow(row, {bootTime, scannedAt}))

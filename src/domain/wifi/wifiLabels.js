@@ -1,7 +1,7 @@
 import {formatNumber} from '../text/numberFormat';
 import {escapeUntrustedText} from '../text/untrustedText';
 
-export const SECURITY_LABELS = {
+const SECURITY_LABELS = {
   open: 'Open',
   wep: 'WEP',
   wpa: 'WPA',

@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
-import ActionBar from '../../components/ActionBar';
 import AppHeader from '../../components/AppHeader';
-import Button from '../../components/Button';
 import CardList from '../../components/CardList';
 import SectionHeader from '../../components/SectionHeader';
 import {buildEvidenceText} from '../../domain/evilTwin/buildTwinDetection';
@@ -14,6 +12,7 @@ import {formatCount} from '../../domain/text/numberFormat';
 import {useGetTrustedNetworkQuery} from '../../store/evilTwinQueries';
 import {useCommand} from '../../store/useCommand';
 import {useGetConnectionQuery} from '../../store/wifiQueries';
+import AlarmActions from './AlarmActions';
 import AlarmVerdict from './AlarmVerdict';
 import SuspectEvidence from './SuspectEvidence';
 import SuspectRow from './SuspectRow';
@@ -47,9 +46,6 @@ const AlarmContent = ({title, finding, suspectKey}) => {
   });
   const [shareEvidence] = useCommand(({system}) =>
     system.shareText(buildEvidenceText(evidence, suspect)),
-  );
-  const [openWifiSettings] = useCommand(({system}) =>
-    system.openSettingsPage('wifi'),
   );
   useNotificationDismissal(finding);
 
@@ -100,25 +96,12 @@ const AlarmContent = ({title, finding, suspectKey}) => {
         }
       />
       {isTrusted && (
-        <ActionBar>
-          {status !== 'resolved' && (
-            <Button
-              variant="secondary"
-              label="It’s mine"
-              onPress={startApproval}
-            />
-          )}
-          {status === 'open' ? (
-            <Button label="Wi-Fi settings" onPress={openWifiSettings} />
-          ) : (
-            <Button
-              variant="secondary"
-              icon="restore"
-              label="Reopen"
-              onPress={menu.reopenFinding}
-            />
-          )}
-        </ActionBar>
+        <AlarmActions
+          finding={finding}
+          onApprove={startApproval}
+          onReopen={menu.reopenFinding}
+          onOpenNetwork={menu.openNetwork}
+        />
       )}
       {menu.modals}
       {approvalModals}

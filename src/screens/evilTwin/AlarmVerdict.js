@@ -17,6 +17,9 @@ const AlarmVerdict = ({finding, suspect, link, color}) => {
     findConnectedSuspect([suspect], link) !== undefined,
   );
   const isResolved = finding.status === 'resolved';
+  const resolvedText = finding.evidence.incident.isApproved
+    ? 'You confirmed this as yours. Below is what Picket recorded.'
+    : 'This alarm is closed. Below is what Picket recorded.';
   const suspectCount = finding.evidence.incident.suspects.length;
   const chips = [
     finding.status === 'open'
@@ -38,9 +41,7 @@ const AlarmVerdict = ({finding, suspect, link, color}) => {
         {isResolved ? finding.title : headline}
       </AppText>
       <AppText color="onHeader">
-        {isResolved
-          ? 'This alarm is closed. Below is what Picket recorded.'
-          : `${explanation} ${advice}`}
+        {isResolved ? resolvedText : `${explanation} ${advice}`}
       </AppText>
       <HeaderChips chips={chips.filter(Boolean)} color="headerShade" />
     </HeaderExtension>

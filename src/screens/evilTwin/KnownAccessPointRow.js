@@ -1,14 +1,13 @@
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import Monospace from '../../components/Monospace';
-import {formatApprovedName} from '../../domain/evilTwin/accessPointLabels';
 import {RECENT_SIGHTING_MS} from '../../domain/evilTwin/trustCandidates';
 import {formatAge} from '../../domain/time/timeFormat';
 import {DAY_MS} from '../../domain/time/units';
 import {formatBand, formatRssi} from '../../domain/wifi/wifiLabels';
 import {useGetRecentSignalHistoriesQuery} from '../../store/wifiQueries';
 
-const KnownAccessPointRow = ({accessPoint, now, onPress}) => {
+const KnownAccessPointRow = ({accessPoint, name, now, onPress}) => {
   const {bssid, bands} = accessPoint;
   const {data: histories} = useGetRecentSignalHistoriesQuery({
     bssids: [bssid],
@@ -21,7 +20,7 @@ const KnownAccessPointRow = ({accessPoint, now, onPress}) => {
     <ListRow
       icon="router-wireless"
       tone={isInRange ? 'primary' : 'neutral'}
-      title={formatApprovedName(accessPoint)}
+      title={name}
       subtitle={
         <>
           <Monospace>{bssid}</Monospace>

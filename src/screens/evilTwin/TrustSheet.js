@@ -33,8 +33,9 @@ const TrustSheet = ({link, onConfirm, onClose, ...sheetProps}) => {
     choicesByBssid[accessPoint.bssid] ?? !different.includes(accessPoint);
   const accessPoints = [...matching, ...different].filter(isSelected);
   const alertWarning = explainLikelyAlerts(link.ssid, matching.length);
+  // The link alone gives a baseline without the WPA version or the other access points.
   const isAwaitingScan =
-    nearbyAccessPoints.length === 0 && (isScanning || isFetching);
+    Boolean(matching[0].isLink) && (isScanning || isFetching);
   const listProps = {
     link,
     isSelected,

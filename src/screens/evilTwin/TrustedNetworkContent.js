@@ -6,9 +6,11 @@ import CardList from '../../components/CardList';
 import HeaderExtension from '../../components/HeaderExtension';
 import HeaderStats from '../../components/HeaderStats';
 import SectionHeader from '../../components/SectionHeader';
+import {formatApprovedName} from '../../domain/evilTwin/accessPointLabels';
 import {findStrongestProfile} from '../../domain/evilTwin/trustedNetwork';
 import {formatNumber} from '../../domain/text/numberFormat';
-import {formatDuration} from '../../domain/time/timeFormat';
+import {formatAge} from '../../domain/time/timeFormat';
+import {MINUTE_MS} from '../../domain/time/units';
 import {formatShortSecurity} from '../../domain/wifi/wifiLabels';
 import {useNow} from '../../hooks/useNow';
 import AlarmControls from './AlarmControls';
@@ -23,6 +25,15 @@ import {useAlarmHealth} from './useAlarmHealth';
 
 const COLLAPSED_ROW_COUNT = 8;
 
+const formatCheckAge = (lastCheckAt, now) => {
+  if (!lastCheckAt) {
+    return 'None yet';
+  }
+  return now - lastCheckAt < MINUTE_MS
+    ? 'Just now'
+    : formatAge(lastCheckAt, now);
+};
+
 const buildStats = ({accessPoints}, health, now) => [
   {
     value: formatShortSecurity(findStrongestProfile(accessPoints)),
@@ -32,10 +43,7 @@ const buildStats = ({accessPoints}, health, now) => [
     value: formatNumber(accessPoints.length),
     label: accessPoints.length === 1 ? 'Access point' : 'Access points',
   },
-  {
-    value: health?.lastCheckAt ? formatDuration(now - health.lastCheckAt) : '–',
-    label: 'Since last check',
-  },
+  {value: formatCheckAge(health?.lastCheckAt, now), label: 'Last check'},
 ];
 
 const TrustedNetworkContent = ({network}) => {
@@ -91,6 +99,7 @@ const TrustedNetworkContent = ({network}) => {
         renderRow={accessPoint => (
           <KnownAccessPointRow
             accessPoint={accessPoint}
+            name={formatApprovedName(accessPoint, accessPoints)}
             now={now}
             onPress={() => showMenu(accessPoint)}
           />

@@ -26,7 +26,7 @@ export const useAccessPointMenu = network => {
 
   const showMenu = accessPoint =>
     showOptions({
-      title: formatApprovedName(accessPoint),
+      title: formatApprovedName(accessPoint, network.accessPoints),
       options: [
         {
           icon: 'pencil-outline',

@@ -4,13 +4,20 @@ import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {useOptionSheet} from '../../hooks/useOptionSheet';
 import {useFindingActions} from '../findings/useFindingActions';
 
-/** Returns `modals` to render, `showMenu()` and `reopenFinding()`. */
+/** Returns `modals` to render, `showMenu()`, `openNetwork()` and `reopenFinding()`. */
 export const useAlarmMenu = (finding, isNetworkTrusted) => {
   const navigation = useNavigation();
   const [optionSheet, showOptions] = useOptionSheet();
   const {setStatus, confirmDelete, deleteDialog} = useFindingActions(
     finding.id,
   );
+
+  const openNetwork = () =>
+    navigation.navigate(
+      'TrustedNetwork',
+      {trustedNetworkId: finding.subject},
+      {pop: true},
+    );
 
   const options = [
     finding.status !== 'resolved' && {
@@ -29,12 +36,7 @@ export const useAlarmMenu = (finding, isNetworkTrusted) => {
       icon: 'shield-check-outline',
       label: 'See the trusted network',
       description: formatSsid(finding.evidence.baseline.ssid),
-      onSelect: () =>
-        navigation.navigate(
-          'TrustedNetwork',
-          {trustedNetworkId: finding.subject},
-          {pop: true},
-        ),
+      onSelect: openNetwork,
     },
     {
       icon: 'trash-can-outline',
@@ -52,6 +54,7 @@ export const useAlarmMenu = (finding, isNetworkTrusted) => {
       </>
     ),
     showMenu: () => showOptions({title: 'This alarm', options}),
+    openNetwork,
     reopenFinding: () => setStatus('open'),
   };
 };

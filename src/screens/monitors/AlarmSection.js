@@ -5,14 +5,22 @@ import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
 import {useGetTrustedNetworksQuery} from '../../store/evilTwinQueries';
 import TrustedNetworkRow from '../evilTwin/TrustedNetworkRow';
+import {useAlarmHealth} from '../evilTwin/useAlarmHealth';
+import WatchObstacles from '../evilTwin/WatchObstacles';
 
-const AlarmSection = () => {
+/** The alarm switches, and the alarm's obstacles that are not among `listedObstacles`. */
+const AlarmSection = ({listedObstacles}) => {
   const navigation = useNavigation();
+  const health = useAlarmHealth();
   const {data: networks} = useGetTrustedNetworksQuery();
   if (!networks) {
     return null;
   }
 
+  const hasEnabledAlarm = networks.some(network => network.evilTwinAlarm);
+  const unlistedObstacles = (health?.obstacles ?? []).filter(({code}) =>
+    listedObstacles.every(listed => listed.code !== code),
+  );
   const openSurvey = () =>
     navigation.navigate(
       'Tabs',
@@ -23,6 +31,7 @@ const AlarmSection = () => {
   return (
     <>
       <SectionHeader title="Evil-twin alarm" />
+      {hasEnabledAlarm && <WatchObstacles obstacles={unlistedObstacles} />}
       <RowGroup>
         {networks.map(network => (
           <TrustedNetworkRow key={network.id} network={network} />

@@ -6,11 +6,12 @@ import ScrollContent from '../../components/ScrollContent';
 import {getUnusedTypes} from '../../domain/monitors/monitorTypes';
 import {useGetWatchStatusQuery} from '../../store/monitorQueries';
 import {useServices} from '../../store/RuntimeProvider';
+import WatchObstacles from '../evilTwin/WatchObstacles';
 import AlarmSection from './AlarmSection';
+import DelayNotice from './DelayNotice';
 import GuardianSection from './GuardianSection';
 import ScheduleSection from './ScheduleSection';
 import {useAddMonitor} from './useAddMonitor';
-import WatchNotices from './WatchNotices';
 
 const FOOTNOTES = {
   android:
@@ -34,9 +35,12 @@ const MonitorsScreen = () => {
       <QueryView query={statusQuery}>
         {watchStatus => (
           <ScrollContent>
-            <WatchNotices watchStatus={watchStatus} />
+            <WatchObstacles obstacles={watchStatus.obstacles} />
+            {!watchStatus.isPaused && (
+              <DelayNotice monitors={watchStatus.monitors} />
+            )}
             <GuardianSection watchStatus={watchStatus} />
-            <AlarmSection />
+            <AlarmSection listedObstacles={watchStatus.obstacles} />
             <ScheduleSection
               watchStatus={watchStatus}
               onAdd={canAdd ? addMonitor : null}

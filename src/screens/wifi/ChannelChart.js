@@ -1,17 +1,17 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, G, Line, Rect, Text} from 'react-native-svg';
 
 import {
   CONGESTION_LEVELS,
-  describeChannelLoad,
+  summarizeLoads,
 } from '../../domain/wifi/congestionLabels';
 import {usePalette} from '../../theme/ThemeProvider';
 import {TONES} from '../../theme/tones';
 import {buildCountTicks, selectLabelledChannels} from './channelChartLayout';
 
 const PLOT_HEIGHT = 150;
-const PLOT_INSET = 6;
+const PLOT_INSET = 8;
 const X_AXIS_HEIGHT = 22;
 const Y_AXIS_WIDTH = 25;
 const MARKER_HEIGHT = 18;
@@ -19,19 +19,12 @@ const MAX_BAR_WIDTH = 18;
 const BAR_WIDTH_RATIO = 0.72;
 const MIN_BAR_HEIGHT = 3;
 const OVERLAP_OPACITY = 0.28;
+const FONT_SIZE = 11;
+const MAX_TEXT_SCALE = 1.75;
 
 const ChartText = props => (
-  <Text fontSize={11} textAnchor="middle" {...props} />
+  <Text fontSize={FONT_SIZE} textAnchor="middle" {...props} />
 );
-
-const summarizeLoads = loads =>
-  loads
-    .filter(load => load.directCount > 0)
-    .map(
-      load =>
-        `Channel ${load.channel}: ${describeChannelLoad(load)}, ${load.congestion} congestion`,
-    )
-    .join('. ');
 
 const countMarkers = load =>
   Number(load.isOwn) + Number(load.rogueNames.length > 0);
@@ -40,6 +33,13 @@ const countMarkers = load =>
 const ChannelChart = ({loads}) => {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
+  // SVG text ignores the system's font scale.
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const fontSize = FONT_SIZE * textScale;
+  const xAxisHeight = X_AXIS_HEIGHT * textScale;
+  const yAxisWidth = Y_AXIS_WIDTH * textScale;
+  const plotInset = PLOT_INSET * textScale;
+  const markerHeight = MARKER_HEIGHT * textScale;
 
   const ticks = buildCountTicks(
     Math.max(...loads.map(load => load.totalCount)),
@@ -47,30 +47,31 @@ const ChannelChart = ({loads}) => {
   const getHeight = count => (count / ticks.at(-1)) * PLOT_HEIGHT;
   // The tallest bar may need room above the plot for its markers.
   const baselineY = Math.max(
-    PLOT_HEIGHT + MARKER_HEIGHT / 2,
+    PLOT_HEIGHT + markerHeight / 2,
     ...loads.map(
-      load => getHeight(load.totalCount) + countMarkers(load) * MARKER_HEIGHT,
+      load => getHeight(load.totalCount) + countMarkers(load) * markerHeight,
     ),
   );
   const slotWidth =
-    Math.max(0, width - Y_AXIS_WIDTH - 2 * PLOT_INSET) / loads.length;
+    Math.max(0, width - yAxisWidth - 2 * plotInset) / loads.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
-  const labelledChannels = selectLabelledChannels(loads, slotWidth);
+  const labelledChannels = selectLabelledChannels(loads, slotWidth / textScale);
 
   const renderTick = tick => {
     const y = baselineY - getHeight(tick);
     return (
       <G key={tick}>
         <Line
-          x1={Y_AXIS_WIDTH}
+          x1={yAxisWidth}
           x2={width}
           y1={y}
           y2={y}
           stroke={palette.border}
         />
         <ChartText
-          x={Y_AXIS_WIDTH - 6}
-          y={y + 4}
+          x={yAxisWidth - 6}
+          y={y + fontSize / 3}
+          fontSize={fontSize}
           textAnchor="end"
           fill={palette.textMuted}>
           {String(tick)}
@@ -79,8 +80,29 @@ const ChannelChart = ({loads}) => {
     );
   };
 
+  const renderMarkers = (load, x, y) => (
+    <G transform={`translate(${x} ${y}) scale(${textScale})`}>
+      {load.rogueNames.length > 0 && (
+        <G>
+          <Circle cy={-10} r={7} fill={palette.severityHigh} />
+          <ChartText y={-6} fontWeight="700" fill={palette.surface}>
+            !
+          </ChartText>
+        </G>
+      )}
+      {load.isOwn && (
+        <ChartText
+          y={12 - countMarkers(load) * MARKER_HEIGHT}
+          fontWeight="700"
+          fill={palette.text}>
+          You
+        </ChartText>
+      )}
+    </G>
+  );
+
   const renderChannel = (load, index) => {
-    const x = Y_AXIS_WIDTH + PLOT_INSET + (index + 0.5) * slotWidth;
+    const x = yAxisWidth + plotInset + (index + 0.5) * slotWidth;
     const topY = baselineY - getHeight(load.totalCount);
     const {foreground} = TONES[CONGESTION_LEVELS[load.congestion].tone];
     const buildBarProps = count => {
@@ -101,31 +123,12 @@ const ChannelChart = ({loads}) => {
           <Rect {...buildBarProps(load.totalCount)} opacity={OVERLAP_OPACITY} />
         )}
         {load.directCount > 0 && <Rect {...buildBarProps(load.directCount)} />}
-        {load.rogueNames.length > 0 && (
-          <G>
-            <Circle cx={x} cy={topY - 10} r={7} fill={palette.severityHigh} />
-            <ChartText
-              x={x}
-              y={topY - 6}
-              fontWeight="700"
-              fill={palette.surface}>
-              !
-            </ChartText>
-          </G>
-        )}
-        {load.isOwn && (
-          <ChartText
-            x={x}
-            y={topY + 12 - countMarkers(load) * MARKER_HEIGHT}
-            fontWeight="700"
-            fill={palette.text}>
-            You
-          </ChartText>
-        )}
+        {renderMarkers(load, x, topY)}
         {labelledChannels.includes(load.channel) && (
           <ChartText
             x={x}
-            y={baselineY + X_AXIS_HEIGHT - 4}
+            y={baselineY + xAxisHeight - 4}
+            fontSize={fontSize}
             fontWeight={load.isOwn ? '700' : '400'}
             fill={load.isOwn ? palette.text : palette.textMuted}>
             {String(load.channel)}
@@ -142,7 +145,7 @@ const ChannelChart = ({loads}) => {
       aria-label={summarizeLoads(loads)}
       style={styles.chart}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <Svg width={width} height={baselineY + X_AXIS_HEIGHT}>
+      <Svg width={width} height={baselineY + xAxisHeight}>
         {ticks.map(renderTick)}
         {loads.map(renderChannel)}
       </Svg>

@@ -1,5 +1,8 @@
 import {revealSsid} from '../../../src/domain/evilTwin/accessPointLabels';
-import {describeAlarmStatus} from '../../../src/domain/evilTwin/describeAlarmStatus';
+import {
+  describeAlarmStatus,
+  describeNetworkStatus,
+} from '../../../src/domain/evilTwin/describeAlarmStatus';
 import {
   describeConnection,
   describeSuspect,
@@ -89,4 +92,16 @@ describe('describeAlarmStatus', () => {
       expect(`${title} ${status}`).not.toMatch(/\bon\b/i);
     },
   );
+});
+
+describe('describeNetworkStatus', () => {
+  it.each([
+    [false, 'No copies found · checked just now'],
+    [true, 'Not on a copy · checked just now'],
+  ])('with isLinkOnly %s says "%s"', (isLinkOnly, expectedText) => {
+    const network = {evilTwinAlarm: true};
+    const health = {isLinkOnly, lastCheckAt: 1};
+
+    expect(describeNetworkStatus({network, health, now: 1})).toBe(expectedText);
+  });
 });

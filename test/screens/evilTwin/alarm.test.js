@@ -89,6 +89,18 @@ describe('the alarm screen', () => {
     expect(screen.getByText(statusText)).toBeOnTheScreen();
   });
 
+  it('leads from an approved suspect to the known access points', async () => {
+    await openAlarm();
+    await pressButton('It’s mine');
+    await pressButton('Trust it anyway');
+
+    await pressButton('Review what you trust');
+
+    expect(
+      screen.getByRole('button', {name: /^Access point 2/}),
+    ).toHaveTextContent(new RegExp(OPEN_TWIN_ROW.bssid));
+  });
+
   it('cancels its notification when it opens', async () => {
     const {platform} = await openAlarm();
 

@@ -17,7 +17,7 @@ import {pressButton, runInApp, typeText} from '../../support/renderApp';
 const openNetwork = async scenarioId => {
   const app = await renderWithTrustedNetwork(scenarioId);
   await openTrustedTab();
-  await pressButton(/No copies found/);
+  await pressButton(/ · checked/);
   return app;
 };
 
@@ -25,7 +25,7 @@ describe('a trusted network’s screen', () => {
   it('labels an access point', async () => {
     await openNetwork();
 
-    await pressButton(/TP-Link/);
+    await pressButton(/^Access point 1/);
     await pressButton('Add a label');
     await typeText('Label', 'Counter');
     await pressButton('Save');
@@ -41,6 +41,12 @@ describe('a trusted network’s screen', () => {
     await pressButton('Remove');
 
     expect(screen.getByText('You removed 74:83:c2:51:3e:70')).toBeOnTheScreen();
+  });
+
+  it('says that a recent check was just now', async () => {
+    await openNetwork();
+
+    expect(screen.getByText('Just now')).toBeOnTheScreen();
   });
 
   it('sends a test alarm', async () => {

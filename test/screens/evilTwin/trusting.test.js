@@ -47,6 +47,20 @@ describe('the trust sheet', () => {
     expect(screen.getByText(/^1 possible copy/)).toBeOnTheScreen();
   });
 
+  it('waits for a running scan if earlier ones missed the network', async () => {
+    const app = await renderApp();
+    await addAccessPoints(app, []);
+    await runInApp(() => app.platform.localNetwork.simulator.joinSite('cafe'));
+    jest
+      .spyOn(app.platform.wifi, 'requestScan')
+      .mockReturnValue(new Promise(() => {}));
+
+    await pressButton(/Turn on the evil-twin alarm/);
+    await pressButton('Trust this network');
+
+    expect(screen.getByText('Scanning')).toBeOnTheScreen();
+  });
+
   it('trusts the joined access point on an iPhone', async () => {
     const app = await openTrustSheet({scenarioId: 'iphone'});
 

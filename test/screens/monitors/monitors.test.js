@@ -240,3 +240,20 @@ describe('the Guardian timeline', () => {
     },
   );
 });
+
+describe('an alarm with blocked notifications', () => {
+  it.each(['audit', 'guardian'])(
+    'offers the fix once beside the %s monitor',
+    async type => {
+      const {platform} = await renderWithMonitor(type);
+      platform.permissions.simulator.setStatus('notifications', 'blocked');
+      await runInApp(() => platform.appState.simulator.setActive(true));
+
+      await openMonitors();
+
+      expect(
+        screen.getByRole('button', {name: /^Notifications are blocked/}),
+      ).toBeOnTheScreen();
+    },
+  );
+});
