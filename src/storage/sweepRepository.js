@@ -4,7 +4,9 @@ const SELECT_ENDED_SWEEPS = `
       SELECT type, COUNT(*) AS count FROM hostDifferences
       WHERE scanId = sweeps.scanId GROUP BY type
     )
-  ) AS differenceCounts
+  ) AS differenceCounts, (
+    SELECT MIN(bssid) FROM joinedNetworkBssids WHERE networkId = sweeps.networkId
+  ) AS networkBssid
   FROM sweeps JOIN scans ON scans.id = sweeps.scanId
   WHERE scans.status != 'running'`;
 

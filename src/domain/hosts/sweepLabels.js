@@ -28,6 +28,16 @@ const FAILED_OBSTACLE = {
 export const getNetworkName = ssid =>
   ssid === null ? 'Unnamed Wi-Fi' : escapeUntrustedText(ssid);
 
+/** Names the network of `sweep`, with a BSSID if another network in `sweeps` has its SSID. */
+export const getDistinctNetworkName = (sweep, sweeps) => {
+  const {ssid, networkId, networkBssid} = sweep;
+  const name = getNetworkName(ssid);
+  const isSsidShared = sweeps.some(
+    other => other.ssid === ssid && other.networkId !== networkId,
+  );
+  return isSsidShared && networkBssid ? `${name} (${networkBssid})` : name;
+};
+
 /** Returns the obstacle that kept a stored `sweep` from checking every host, or null. */
 export const getIncompleteSweepObstacle = ({isComplete, problem, status}) => {
   if (problem !== null) {

@@ -15,6 +15,7 @@ import {buildClippedObstacle} from '../../domain/hosts/sweepObstacles';
 import {formatNumber} from '../../domain/text/numberFormat';
 import HostRow from './HostRow';
 import NoHostsState from './NoHostsState';
+import UnidentifiedNetworkNotice from './UnidentifiedNetworkNotice';
 
 const buildFilterOptions = hosts =>
   Object.keys(HOST_FILTERS)
@@ -48,6 +49,9 @@ const HostList = ({target, inventory, searchText, onStart}) => {
           tone="low"
           obstacle={buildClippedObstacle(range.sweepCidr)}
         />
+      )}
+      {link.bssid === null && searchText === '' && (
+        <UnidentifiedNetworkNotice />
       )}
       {filterOptions.length > 0 && (
         <FilterChips

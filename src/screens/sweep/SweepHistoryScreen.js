@@ -8,8 +8,8 @@ import Screen from '../../components/Screen';
 import {
   describeHostCount,
   describeSweepResult,
+  getDistinctNetworkName,
   getIncompleteSweepObstacle,
-  getNetworkName,
 } from '../../domain/hosts/sweepLabels';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useDeletion} from '../../hooks/useDeletion';
@@ -39,7 +39,7 @@ const SweepHistoryScreen = ({navigation}) => {
     <ListRow
       icon={getIncompleteSweepObstacle(sweep)?.icon ?? 'lan'}
       tone={getIncompleteSweepObstacle(sweep) ? 'medium' : 'primary'}
-      title={getNetworkName(sweep.ssid)}
+      title={getDistinctNetworkName(sweep, sweepsQuery.data)}
       subtitle={`${formatDateTime(sweep.startedAt, now)} · ${describeHostCount(sweep)}`}
       hasChevron
       onPress={() => navigation.navigate('PastSweep', {scanId: sweep.scanId})}>

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 
+import {sortHosts} from '../../domain/hosts/hostList';
 import {
   useGetLatestSweepQuery,
   useGetNetworkHostsQuery,
 } from '../../store/hostQueries';
-import {sortHosts} from '../../domain/hosts/hostList';
 import {useLiveState} from '../../store/liveSlice';
 
 /** The sorted hosts of a network: those of the running sweep, or else the stored ones. */

@@ -51,6 +51,15 @@ it('says that a large subnet is clipped', async () => {
   ).toBeOnTheScreen();
 });
 
+it('warns that the list starts over without location access', async () => {
+  await renderApp({scenarioId: 'denied'});
+  await openTab('Network');
+
+  expect(
+    screen.getByText('Picket won’t recognise this Wi-Fi later'),
+  ).toBeOnTheScreen();
+});
+
 it('shows a blocked sweep as not checked', async () => {
   const {platform} = await renderApp({scenarioId: 'cafe'});
   platform.probes.simulator.setVpnBlocking(true);

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {pressButton, runInApp} from '../../support/renderApp';
-import {renderSweptCafe} from '../../support/sweepActions';
+import {renderSweptCafe, startFirstSweep} from '../../support/sweepActions';
 
 it('names the host that left', async () => {
   const {platform} = await renderSweptCafe();
@@ -24,6 +24,23 @@ it('opens the sweep of another network', async () => {
   await pressButton(/^CafeNet/);
 
   expect(screen.getByText('Lobby camera')).toBeOnTheScreen();
+});
+
+it('tells apart two sites with the same SSID and subnet', async () => {
+  const bssid = '02:11:22:33:44:55';
+  const {platform} = await renderSweptCafe();
+  const accessPoint = platform.wifi.simulator
+    .getAccessPoints()
+    .find(({ssid}) => ssid === 'CafeNet');
+  platform.wifi.simulator.addAccessPoint({...accessPoint, bssid});
+  await runInApp(() => platform.localNetwork.simulator.disconnect());
+  await runInApp(() => platform.localNetwork.simulator.connectTo(bssid));
+  await startFirstSweep();
+
+  await pressButton('Past sweeps');
+
+  expect(screen.getByText(`CafeNet (${bssid})`)).toBeOnTheScreen();
+  expect(screen.getByText(`CafeNet (${accessPoint.bssid})`)).toBeOnTheScreen();
 });
 
 it('deletes a sweep', async () => {
