@@ -40,7 +40,7 @@ export const HOST_ARTICLES = [
     title: 'A new device joined your network',
     body: [
       'The first full sweep of a network records what is normally there. A device that turns up after that counts as new until the following sweep. One that was only asleep or away doesn’t.',
-      'Most new devices are a guest’s phone or something you just bought. Phones and laptops also change their addresses for privacy, which can make a familiar one look new.',
+      'Most new devices are a guest’s phone or something you just bought. Phones and laptops also change their addresses for privacy, which can make a familiar one look new. A new device costs points only on a network that you trust.',
     ].join('\n\n'),
     fix: [
       'Open the device in Picket and look at its name, maker and services.',
