@@ -41,10 +41,19 @@ export const selectResults = (results, statuses) =>
     results.filter(result => result.status === status),
   );
 
-export const countResults = results => ({
-  passCount: selectResults(results, ['pass']).length,
-  uncheckedCount: selectResults(results, UNCHECKED_STATUSES).length,
-});
+const SUMMARY_GROUPS = [
+  {statuses: ['pass'], label: 'passed'},
+  {statuses: PROBLEM_STATUSES, label: 'to review'},
+  {statuses: ['unreadable'], label: 'didn’t run'},
+  {statuses: ['manual'], label: 'to check manually'},
+];
+
+/** Counts every row, for example "12 passed · 1 to review · 1 to check manually". */
+export const summarizeResults = results =>
+  SUMMARY_GROUPS.flatMap(({statuses, label}) => {
+    const count = selectResults(results, statuses).length;
+    return count > 0 ? [`${count} ${label}`] : [];
+  }).join(' · ');
 
 /** The `{status, headline}` of a whole audit. */
 export const getAuditVerdict = results => {

@@ -1,5 +1,5 @@
 import {AUDIT_CHECKS} from './auditChecks';
-import {PROBLEM_STATUSES, selectResults} from './auditResults';
+import {selectResults, summarizeResults} from './auditResults';
 
 const UNREADABLE_OBSTACLE = {
   code: 'audit_unreadable',
@@ -7,20 +7,6 @@ const UNREADABLE_OBSTACLE = {
   title: 'Picket couldn’t read this setting',
   message: 'Device Audit shows how to check it yourself.',
   fix: {label: 'Open Device Audit', route: {name: 'DeviceAudit'}},
-};
-
-const summarizeResults = results => {
-  const countStatuses = statuses => selectResults(results, statuses).length;
-  const remainders = [
-    {count: countStatuses(PROBLEM_STATUSES), label: 'to review'},
-    {count: countStatuses(['unreadable']), label: 'couldn’t be checked'},
-    {count: countStatuses(['manual']), label: 'to check manually'},
-  ].filter(({count}) => count > 0);
-
-  return [
-    `${countStatuses(['pass'])} of ${results.length} checks passed`,
-    ...remainders.map(({count, label}) => `${count} ${label}`),
-  ].join(' · ');
 };
 
 /** @returns {import('../grade/gradeChecks').CheckOutcome} */

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
-import {countResults, selectResults} from '../../domain/audit/auditResults';
+import {selectResults, summarizeResults} from '../../domain/audit/auditResults';
 import {RADIUS, SPACING} from '../../theme/metrics';
 import {usePalette} from '../../theme/ThemeProvider';
 
@@ -17,7 +17,6 @@ const SEGMENT_COLORS = {
 /** One segment per row, with the counts in words below. */
 const AuditResultBar = ({results}) => {
   const palette = usePalette();
-  const {passCount, uncheckedCount} = countResults(results);
 
   return (
     <View style={styles.container}>
@@ -35,7 +34,7 @@ const AuditResultBar = ({results}) => {
         )}
       </View>
       <AppText variant="secondary" color="onHeaderMuted">
-        {`${passCount} of ${results.length} passed · ${uncheckedCount} not checked`}
+        {summarizeResults(results)}
       </AppText>
     </View>
   );

@@ -20,9 +20,12 @@ const describeGradeContext = (grade, now) =>
     .join(' · ');
 
 /** The dial beside the verdict, on the header. `children` follow the verdict. */
-const GradeSummary = ({grade, onDialPress, children}) => {
+const GradeSummary = ({grade, isRunning, onDialPress, children}) => {
   const now = useNow();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const emptyCaption = isRunning
+    ? 'Working out your grade'
+    : 'No grade yet – tap Run grade';
   const dial = <GradeDial grade={grade} size={isNarrow ? 116 : 132} />;
 
   return (
@@ -34,9 +37,7 @@ const GradeSummary = ({grade, onDialPress, children}) => {
             {grade?.verdict ?? 'How safe are you?'}
           </AppText>
           <AppText variant="secondary" color="onHeaderMuted">
-            {grade
-              ? describeGradeContext(grade, now)
-              : 'No grade yet – tap Run grade'}
+            {grade ? describeGradeContext(grade, now) : emptyCaption}
           </AppText>
         </View>
         {children}

@@ -20,7 +20,7 @@ import HardwareChips from './HardwareChips';
 import ToolShortcuts from './ToolShortcuts';
 
 const listSkippedChecks = grade =>
-  [...new Set(grade.skippedChecks.map(check => check.name))].join(', ');
+  [...new Set(grade.skippedChecks.map(check => check.name))].join(' · ');
 
 const HomeScreen = ({navigation}) => {
   const gradeQuery = useGetCurrentGradeQuery();
@@ -49,7 +49,10 @@ const HomeScreen = ({navigation}) => {
         {grade => (
           <ScrollContent>
             <HeaderExtension>
-              <GradeSummary grade={grade} onDialPress={grade && openResult}>
+              <GradeSummary
+                grade={grade}
+                isRunning={progress !== null}
+                onDialPress={grade && openResult}>
                 <RunGradeButton
                   label="Run grade"
                   onGraded={openResultIfFocused}

@@ -100,7 +100,7 @@ describe('the outcome', () => {
     const {outcome} = await createAuditedPhone({scenarioId: 'cafe'});
 
     expect(outcome.summary).toBe(
-      '12 of 14 checks passed · 1 to review · 1 to check manually',
+      '12 passed · 1 to review · 1 to check manually',
     );
   });
 
@@ -109,7 +109,7 @@ describe('the outcome', () => {
 
     expect(outcome).toEqual({
       status: 'done',
-      summary: '3 of 11 checks passed · 8 to check manually',
+      summary: '3 passed · 8 to check manually',
       skippedChecks: [],
     });
   });
