@@ -1,22 +1,20 @@
 // Usage: npm run screenshots -- [name filter ...] [--variants light,dark,narrow,wide,large-text]
 import {mkdirSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 
-import {
-  buildPreview,
-  launchBrowser,
-  openPreviewPage,
-  resetPreviewPage,
-} from './previewBrowser';
+import pLimit from 'p-limit';
+
+import {createPagePool, PHONE_VIEWPORT} from './createPagePool';
+import {buildPreview} from './previewBrowser';
 import {loadScreenStates, showScreenState} from './screenStates';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const REDRAW_DELAY_MS = 200;
 
 const DEFAULT_VARIANT = {
-  width: 390,
-  height: 844,
+  ...PHONE_VIEWPORT,
   colorScheme: 'light',
   fontScale: 1,
 };
@@ -54,9 +52,6 @@ const captureVariant = async (page, stateName, variantName) => {
 };
 
 const captureState = async ({page, errors}, state, variantNames) => {
-  const {width, height} = DEFAULT_VARIANT;
-  await resetPreviewPage(page);
-  await page.setViewportSize({width, height});
   try {
     await showScreenState(page, state);
   } catch (error) {
@@ -65,7 +60,10 @@ const captureState = async ({page, errors}, state, variantNames) => {
   for (const variantName of variantNames) {
     await captureVariant(page, state.name, variantName);
   }
-  return errors.splice(0);
+  if (errors.length > 0) {
+    console.error(`${state.name} failed:\n${errors.join('\n')}`);
+    process.exitCode = 1;
+  }
 };
 
 const captureScreenshots = async () => {
@@ -81,20 +79,13 @@ const captureScreenshots = async () => {
 
   buildPreview();
   mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-  const browser = await launchBrowser();
-  const preview = await openPreviewPage(browser);
-  for (const state of states) {
-    const errors = await captureState(
-      preview,
-      state,
-      values.variants.split(','),
-    );
-    if (errors.length > 0) {
-      console.error(`${state.name} failed:\n${errors.join('\n')}`);
-      process.exitCode = 1;
-    }
-  }
-  await browser.close();
+  const pagePool = await createPagePool();
+  await pLimit(availableParallelism()).map(states, state =>
+    pagePool.runWithPage(preview =>
+      captureState(preview, state, values.variants.split(',')),
+    ),
+  );
+  await pagePool.close();
   console.log(`Captured ${states.length} states in ${OUTPUT_DIRECTORY}`);
 };
 

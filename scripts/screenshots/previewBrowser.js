@@ -54,14 +54,3 @@ export const openPreviewPage = async (browser, contextOptions) => {
   });
   return {page, errors};
 };
-
-/** Empties the storage of `page`, which is much faster than opening a new one. */
-export const resetPreviewPage = async page => {
-  await page.goto('about:blank');
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Storage.clearDataForOrigin', {
-    origin: PREVIEW_ORIGIN,
-    storageTypes: 'indexeddb',
-  });
-  await devTools.detach();
-};

@@ -2,11 +2,9 @@ import {
   loadScreenStates,
   showScreenState,
 } from '../../scripts/screenshots/screenStates';
-import {setUpBrowser} from './setUpBrowser';
+import {runWithPage} from './runWithPage';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
-
-const session = setUpBrowser();
 
 const findSeriousViolations = async (page, colorScheme) => {
   await page.emulateMedia({colorScheme});
@@ -24,18 +22,18 @@ const findSeriousViolations = async (page, colorScheme) => {
     );
 };
 
-it.each(loadScreenStates())(
+it.concurrent.each(loadScreenStates())(
   '$name has no serious accessibility violation',
-  async state => {
-    const {page} = session;
-    await showScreenState(page, state);
-    await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
+  state =>
+    runWithPage(async page => {
+      await showScreenState(page, state);
+      await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
 
-    const violations = [
-      ...(await findSeriousViolations(page, 'light')),
-      ...(await findSeriousViolations(page, 'dark')),
-    ];
+      const violations = [
+        ...(await findSeriousViolations(page, 'light')),
+        ...(await findSeriousViolations(page, 'dark')),
+      ];
 
-    expect(violations).toEqual([]);
-  },
+      expect(violations).toEqual([]);
+    }),
 );

@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 module.exports = {
   rootDir: '../..',
   testMatch: ['<rootDir>/test/e2e/*.test.js'],
@@ -15,4 +17,5 @@ module.exports = {
   },
   testTimeout: 120000,
   maxWorkers: 1,
+  maxConcurrency: availableParallelism(),
 };
