@@ -13,7 +13,6 @@ const INTENT_ACTIONS = {
   developer: 'android.settings.APPLICATION_DEVELOPMENT_SETTINGS',
   location: 'android.settings.LOCATION_SOURCE_SETTINGS',
   nfc: 'android.settings.NFC_SETTINGS',
-  notificationAccess: 'android.settings.ACTION_NOTIFICATION_LISTENER_SETTINGS',
   privacy: 'android.settings.PRIVACY_SETTINGS',
   screenLock: 'android.app.action.SET_NEW_PASSWORD',
   security: 'android.settings.SECURITY_SETTINGS',

@@ -158,6 +158,16 @@ describe('components', () => {
   );
 });
 
+describe('package visibility', () => {
+  const [queries] = findElements(manifest, 'queries');
+
+  it.each(
+    findCaptures(ADAPTER_FILES, /'(android\.(?:settings|app\.action)\.\w+)'/g),
+  )('queries the handler of %s', action => {
+    expect(findElements(queries, 'action').map(getName)).toContain(action);
+  });
+});
+
 describe('hardware', () => {
   it.each([
     'bluetooth',

@@ -53,8 +53,8 @@
     <uses-feature android:name="android.hardware.screen.portrait" android:required="false" />
     <uses-feature android:name="android.hardware.wifi" android:required="false" />
 
-    <!-- The apps that Device Audit and Traffic Monitor can see without QUERY_ALL_PACKAGES. -->
     <queries>
+        <!-- The apps that Device Audit and Traffic Monitor can see without QUERY_ALL_PACKAGES. -->
         <intent>
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
@@ -68,9 +68,22 @@
         <intent>
             <action android:name="android.service.notification.NotificationListenerService" />
         </intent>
-        <intent>
-            <action android:name="android.settings.SYSTEM_UPDATE_SETTINGS" />
-        </intent>
+
+        <!-- Linking.sendIntent rejects unless the package that handles the action is visible. -->
+        <intent><action android:name="android.app.action.SET_NEW_PASSWORD" /></intent>
+        <intent><action android:name="android.settings.ACCESSIBILITY_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.APPLICATION_DEVELOPMENT_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.BLUETOOTH_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.LOCATION_SOURCE_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.MANAGE_APPLICATIONS_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.NFC_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.PRIVACY_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.SECURITY_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.SETTINGS" /></intent>
+        <intent><action android:name="android.settings.SYSTEM_UPDATE_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.VPN_SETTINGS" /></intent>
+        <intent><action android:name="android.settings.WIFI_SETTINGS" /></intent>
     </queries>
 
     <application
