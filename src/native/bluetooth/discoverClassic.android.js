@@ -1,5 +1,7 @@
 import BluetoothClassic from 'react-native-bluetooth-classic';
 
+import {appState} from '../core/appState';
+
 // An inquiry takes about 12 s, and name requests follow it. The library
 // ignores a failed start, and its promise then never settles.
 const DISCOVERY_TIMEOUT_MS = 30000;
@@ -77,7 +79,10 @@ export const discoverClassic = async ({signal, onResult}) => {
     DISCOVERY_TIMEOUT_MS,
   );
   subscription.remove();
-  if (outcome === 'cancelled' || outcome === 'timeout') {
+  const isInterrupted = outcome === 'cancelled' || outcome === 'timeout';
+  // In the background the library has already cancelled, without settling
+  // `discovery`, and no timer would fire to end the wait.
+  if (isInterrupted && appState.isActive()) {
     await cancelDiscovery(discovery);
   }
   return outcome;

@@ -1,5 +1,6 @@
 import {DeviceEventEmitter, Platform} from 'react-native';
 
+import {appState} from '../../../src/native/core/appState';
 import {RNBluetoothClassic} from './bluetoothModules';
 
 jest.replaceProperty(Platform, 'OS', 'android');
@@ -80,6 +81,19 @@ it('cancels the native discovery after an abort', async () => {
   await runDiscovery({isAborted: true});
 
   expect(RNBluetoothClassic.cancelDiscovery).toHaveBeenCalledTimes(1);
+});
+
+it('ends without a timer after an abort in the background', async () => {
+  jest.spyOn(appState, 'isActive').mockReturnValueOnce(false);
+  const controller = new AbortController();
+  const completion = discoverClassic({
+    signal: controller.signal,
+    onResult: jest.fn(),
+  });
+
+  controller.abort();
+
+  expect(await completion).toBe('cancelled');
 });
 
 it('is not completed when the adapter was switched off', async () => {
