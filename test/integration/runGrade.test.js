@@ -53,7 +53,7 @@ it.each([
   ],
   ['nmbd', 'files', {hostname: 'LAB-FILES'}],
   ['minidlna', 'media', {friendlyName: 'Lab media', deviceType: 'storage'}],
-  ['an FTP banner', 'camera', {vendor: 'Axis', deviceType: 'camera'}],
+  ['an FTP banner', 'camera', {bannerVendor: 'Axis', deviceType: 'camera'}],
 ])('identifies the host that answers with %s', (_, name, expected) => {
   expect(findHost(name)).toMatchObject(expected);
 });
