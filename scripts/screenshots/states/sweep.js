@@ -55,6 +55,17 @@ const addLongNamedDevice = phone =>
     }),
   );
 
+const joinSecondCafe = phone =>
+  phone.simulate(async ({platform: {wifi, localNetwork}}) => {
+    const bssid = '02:11:22:33:44:55';
+    const accessPoint = wifi.simulator
+      .getAccessPoints()
+      .find(({ssid}) => ssid === 'CafeNet');
+    wifi.simulator.addAccessPoint({...accessPoint, bssid});
+    await localNetwork.simulator.disconnect();
+    await localNetwork.simulator.connectTo(bssid);
+  });
+
 const press = name => phone => phone.pressButton(name);
 const trigger = label => phone => phone.triggerEvent(label);
 const scrollTo = text => phone => phone.scrollToText(text);
@@ -213,6 +224,12 @@ export default [
     press('Past sweeps'),
   ]),
   buildState('history-list', 'First full sweep', HISTORY_STEPS),
+  buildState('history-same-name', 'CafeNet (02:11:22:33:44:55)', [
+    runFirstSweep,
+    joinSecondCafe,
+    runFirstSweep,
+    press('Past sweeps'),
+  ]),
   buildState('history-changes', 'Opened port 23', [
     ...HISTORY_STEPS,
     press(/1 appeared/),

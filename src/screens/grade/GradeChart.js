@@ -23,10 +23,9 @@ const GradeChart = () => {
       </Card>
     );
   }
-  const summary = `From ${grades[0].score} to ${grades.at(-1).score} over ${grades.length} grades`;
   return (
     <Card>
-      <AppText variant="bodyStrong">{summary}</AppText>
+      <AppText variant="bodyStrong">{`Your last ${grades.length} grades`}</AppText>
       <LineChart
         summary={`Scores, oldest first: ${grades.map(grade => grade.score).join(', ')}`}
         series={[

@@ -1,8 +1,7 @@
-import ListRow from '../../components/ListRow';
 import ObstacleNotice from '../../components/ObstacleNotice';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
-import {GRADE_CHECKS} from '../../domain/grade/gradeChecks';
+import CompletedCheckRow from './CompletedCheckRow';
 
 /** What a grade did not check, with each fix, and what it did. */
 const GradeCoverage = ({grade: {skippedChecks, completedChecks}}) => (
@@ -23,11 +22,10 @@ const GradeCoverage = ({grade: {skippedChecks, completedChecks}}) => (
         <SectionHeader title="Checked" />
         <RowGroup>
           {completedChecks.map(({checkId, summary}) => (
-            <ListRow
+            <CompletedCheckRow
               key={checkId}
-              icon={GRADE_CHECKS[checkId].icon}
-              title={GRADE_CHECKS[checkId].name}
-              subtitle={summary}
+              checkId={checkId}
+              summary={summary}
             />
           ))}
         </RowGroup>

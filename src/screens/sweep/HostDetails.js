@@ -33,7 +33,7 @@ const HostDetails = ({host}) => {
     buildTextRow('Host name', host.hostname),
     {label: 'Maker', value: describeVendor(host)},
     buildTextRow('Model', host.model),
-    buildTextRow('Why this guess', host.deviceTypeBasis),
+    buildTextRow('Why this type', host.deviceTypeBasis),
     {label: 'Services', value: describeServices(host)},
     {label: 'Found by', value: describeMethods(host)},
     {label: 'First seen', value: formatDateTime(host.firstSeen, now)},

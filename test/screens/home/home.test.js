@@ -132,3 +132,11 @@ describe('the grade history', () => {
     expect(screen.getByText(/^No grade yet/)).toBeOnTheScreen();
   });
 });
+
+it('leads from an iPhone’s grade to the settings to check manually', async () => {
+  await runFirstGrade({scenarioId: 'iphone'});
+
+  await pressButton(/8 to check manually/);
+
+  expect(screen.getByText('8 settings to check yourself')).toBeOnTheScreen();
+});
