@@ -2,8 +2,9 @@
  * Starts and stops the app. A service may export `start()`, which runs after the
  * database is open, and `stop()`, which cancels its work, waits for it,
  * unsubscribes and drops its in-memory state. Services stop in reverse order.
+ * `beforeOpen()` is awaited at each start, before the database opens.
  */
-export const createLifecycleService = ({database, getServices}) => {
+export const createLifecycleService = ({database, getServices, beforeOpen}) => {
   let startup = null;
 
   const stopServices = async () => {
@@ -18,6 +19,7 @@ export const createLifecycleService = ({database, getServices}) => {
   };
 
   const startServices = async () => {
+    await beforeOpen();
     await database.open();
     try {
       for (const service of getServices()) {

@@ -50,7 +50,11 @@ export const createServices = ({platform, onRecordsChanged, onProgress}) => {
   const database = createDatabase(platform.database);
   const services = {};
   const getServices = () => Object.values(services);
-  services.lifecycle = createLifecycleService({database, getServices});
+  services.lifecycle = createLifecycleService({
+    database,
+    getServices,
+    beforeOpen: () => services.erasure.finishPendingErasure(),
+  });
 
   /** Handles the rejection of work that an event started and no caller awaits. */
   const reportError = error => {

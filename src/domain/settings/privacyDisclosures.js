@@ -48,13 +48,13 @@ const buildStoredRows = retentionDays => [
     icon: 'history',
     title: `For ${formatRetentionPeriod(retentionDays)}`,
     subtitle:
-      'Grades, audits, nearby networks and devices, scanned codes and tags, portal checks, connections, Guardian and honeypot events, and breach results with the address masked.',
+      'Grades, audits, networks you joined, nearby networks and devices, scanned codes and tags, portal checks, connections, Guardian and honeypot events, and breach results with the address masked.',
   },
   {
     icon: 'pin-outline',
     title: 'Until you delete or erase them',
     subtitle:
-      'Findings, reports, monitors, settings, networks you joined or trust, devices you named or marked, and the baselines that tell Picket what is new.',
+      'Findings, reports, monitors, settings, trusted networks, devices you named or marked, and the baselines that tell Picket what is new. A network’s name stays as long as its findings and devices do.',
   },
   {
     icon: 'eye-off-outline',

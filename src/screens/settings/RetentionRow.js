@@ -13,7 +13,7 @@ const buildConfirmation = days => ({
   icon: 'trash-can-outline',
   title: `Delete history older than ${formatRetentionPeriod(days)}?`,
   message:
-    'Older scans, checks and connections are deleted now, and from then on every day. Findings, reports, trusted networks and devices you named stay.',
+    'Older scans, checks, connections and network visits are deleted now, and from then on every day. Findings, reports, trusted networks and devices you named stay.',
   confirmLabel: 'Delete',
   isDestructive: true,
 });

@@ -3,6 +3,7 @@ import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {BREACHED_EMAIL} from '../../../dev/fakes/exposure/sampleBreaches';
 import {HOUR_MS} from '../../../src/domain/time/units';
 import {createExposureHarness} from '../../support/createExposureHarness';
+import {restartPlatform, startServices} from '../../support/createTestServices';
 import {trustCurrentNetwork} from '../../support/createWatchingPhone';
 import {countRows, readDiskText} from '../../support/readDisk';
 
@@ -162,4 +163,56 @@ it('deletes the rest and rejects when one deletion fails', async () => {
   await expect(services.erasure.eraseAllData()).rejects.toThrow('EIO');
 
   expect(await countRows(platform, 'findings')).toBe(0);
+});
+
+it('erases although the disk is full', async () => {
+  const {platform, services} = await createUsedPhone();
+  platform.keyValueStore.simulator.setWriteError(new Error('ENOSPC'));
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  await services.erasure.eraseAllData();
+
+  expect(await countRows(platform, 'findings')).toBe(0);
+});
+
+it.each([
+  ['a service stops', ({services}) => [services.grades, 'stop']],
+  [
+    'the database is deleted',
+    ({platform}) => [platform.database, 'deleteFile'],
+  ],
+  ['the files are deleted', ({platform}) => [platform.files, 'deletePath']],
+  [
+    'AsyncStorage is cleared',
+    ({platform}) => [platform.keyValueStore, 'clear'],
+  ],
+])(
+  'finishes at the next start if the process dies while %s',
+  async (_, getMethod) => {
+    const phone = await createUsedPhone();
+    await phone.platform.localNetwork.simulator.disconnect();
+    await new Promise(resolve => {
+      jest.spyOn(...getMethod(phone)).mockImplementation(() => {
+        resolve();
+        return new Promise(() => {});
+      });
+      phone.services.erasure.eraseAllData();
+    });
+
+    const {platform} = await startServices(
+      await restartPlatform(phone.platform),
+    );
+
+    expect(readDiskText(platform)).not.toMatch(/maple house|stored report/);
+  },
+);
+
+it('keeps the records made after a finished erasure at the next start', async () => {
+  const phone = await createUsedPhone();
+  await phone.services.erasure.eraseAllData();
+  await phone.services.audit.runAudit();
+
+  const {platform} = await startServices(await restartPlatform(phone.platform));
+
+  expect(await countRows(platform, 'audits')).toBe(1);
 });
