@@ -26,6 +26,9 @@ const recordPersonalResults = async app => {
   await exposure.checkEmail(BREACHED_EMAIL);
 };
 
+const expandLazyTable = ({buildCells, ...block}) =>
+  buildCells ? {...block, rows: block.rows.map(buildCells)} : block;
+
 /** The real services with a manual clock. A report covers everything of 7 days by default. */
 export const createReportHarness = async options => {
   const clock = createManualClock();
@@ -41,13 +44,15 @@ export const createReportHarness = async options => {
     networkId: null,
     ...overrides,
   });
-  const getContent = async overrides =>
-    buildReportContent(
+  const getContent = async overrides => {
+    const content = buildReportContent(
       await readReportRecords(
         {...services, database, clock},
         buildOptions(overrides),
       ),
     );
+    return {...content, blocks: content.blocks.map(expandLazyTable)};
+  };
 
   return {
     ...app,

@@ -1,5 +1,6 @@
-import {buildTwinDetection} from '../evilTwin/buildTwinDetection';
 import {FINDING_KINDS} from '../findings/findingKinds';
+import {SEVERITY_PENALTIES} from '../findings/severity';
+import {isIncidentOfNetwork, limitIncident} from './limitIncident';
 import {PERSONAL_SECTION_IDS} from './reportSections';
 
 // The source of a personal finding is also the id of its section.
@@ -15,57 +16,47 @@ export const limitFindingsToSections = (findings, sections) =>
       !isPersonalFinding(finding) || sections.includes(getSource(finding)),
   );
 
-// An incident has no networkId, and an SSID does not identify a network.
-const isIncidentOfNetwork = (finding, network) =>
-  finding.kind === 'evil_twin' &&
-  finding.evidence.baseline.accessPoints.some(({bssid}) =>
-    network.bssids.includes(bssid),
-  );
-
-const WITHHELD_SUSPECT_ROW = {
-  label: 'Left out',
-  value:
-    'A suspect that the phone has joined as another network. A report on all networks shows it.',
-};
-
-// Another client's network with the same SSID is flagged as a suspect too.
-const withholdSuspects = (finding, otherBssids) => {
-  const {baseline, incident} = finding.evidence;
-  const suspects = incident.suspects.filter(
-    ({bssid}) => !otherBssids.has(bssid),
-  );
-  if (suspects.length === incident.suspects.length) {
-    return finding;
-  }
-  const rows =
-    suspects.length > 0
-      ? buildTwinDetection(baseline, {suspects}).evidence.rows
-      : [];
-  return {...finding, evidence: {rows: [...rows, WITHHELD_SUSPECT_ROW]}};
-};
+const compareSeverities = (first, second) =>
+  SEVERITY_PENALTIES[second.severity] - SEVERITY_PENALTIES[first.severity];
 
 const usesNetworkName = ({ssid, bssid}, network) =>
   ssid === network.ssid && (ssid !== null || network.bssids.includes(bssid));
 
 /**
  * Removes everything of other networks from `records`. A record that cannot be
- * attributed to `network` is removed too.
+ * attributed to `records.network` is removed too.
  * @param {import('./content/buildReportContent').ReportRecords} records
+ * @param {{onSiteBssids: string[], offSiteBssids: string[]}} suspectLocations
  */
-export const limitRecordsToNetwork = (records, network) => {
+export const limitRecordsToNetwork = (
+  records,
+  {onSiteBssids, offSiteBssids},
+) => {
+  const {network} = records;
   const isOnNetwork = ({networkId}) => network.memberIds.includes(networkId);
   const otherBssids = new Set(
     records.networks
       .filter(({id}) => id !== network.id)
       .flatMap(({bssids}) => bssids),
   );
-  const findings = records.findings.flatMap(finding => {
-    if (isIncidentOfNetwork(finding, network)) {
-      return withholdSuspects(finding, otherBssids);
-    }
-    return isOnNetwork(finding) || isPersonalFinding(finding) ? finding : [];
-  });
-  const findingIds = new Set(findings.map(({id}) => id));
+  const printableBssids = [...network.bssids, ...onSiteBssids].filter(
+    bssid => !otherBssids.has(bssid),
+  );
+  const findings = records.findings
+    .flatMap(finding => {
+      if (isIncidentOfNetwork(finding, network)) {
+        return limitIncident(finding, {offSiteBssids, printableBssids}) ?? [];
+      }
+      return isOnNetwork(finding) || isPersonalFinding(finding) ? finding : [];
+    })
+    .sort(compareSeverities);
+  // A Guardian event does not say which suspect of its incident it describes.
+  const unchangedFindings = new Set(records.findings);
+  const findingIds = new Set(
+    findings
+      .filter(finding => unchangedFindings.has(finding))
+      .map(({id}) => id),
+  );
 
   return {
     ...records,

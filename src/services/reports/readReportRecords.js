@@ -1,4 +1,5 @@
 import {findNetworkName} from '../../domain/reports/findNetworkName';
+import {listSuspectBssids} from '../../domain/reports/limitIncident';
 import {
   limitFindingsToSections,
   limitRecordsToNetwork,
@@ -6,6 +7,7 @@ import {
 import {getHostsSeenBetween} from '../../storage/hostSightingRepository';
 import * as networkRepository from '../../storage/reportNetworkRepository';
 import * as personalRepository from '../../storage/reportPersonalRepository';
+import {locateSuspects} from '../../storage/reportSuspectRepository';
 import {getLatestSweepsBetween} from '../../storage/sweepRepository';
 import {getLatestSurveyInRange} from '../../storage/wifiSurveyRepository';
 
@@ -111,5 +113,12 @@ export const readReportRecords = async (
     ),
     ...(await readPersonalRecords(database, range, sections)),
   };
-  return network ? limitRecordsToNetwork(records, network) : records;
+  if (network === null) {
+    return records;
+  }
+  const bssids = listSuspectBssids(findings, network);
+  return limitRecordsToNetwork(
+    records,
+    await locateSuspects(database, {network, bssids}),
+  );
 };

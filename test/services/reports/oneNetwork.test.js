@@ -1,6 +1,6 @@
 import {CAPABILITIES} from '../../../dev/fakes/wifi/capabilities';
 import {NETWORK_SECTION_IDS} from '../../../src/domain/reports/reportSections';
-import {mergeJoinedNetwork} from '../../../src/storage/joinedNetworkRepository';
+import {mergeJoinedNetworks} from '../../../src/storage/mergeJoinedNetworks';
 import {createReportHarness} from '../../support/createReportHarness';
 
 const CAFE_BSSID = '3c:84:6a:1f:20:b4';
@@ -127,7 +127,7 @@ it('reports an incident without the suspect that was joined as another network',
 
   const text = await harness.getText({networkId, sections: ['evilTwin']});
 
-  expect(text).toMatch(/Open copy.*joined as another network/);
+  expect(text).toMatch(/Open copy.*may belong to another network/);
   expect(text).not.toContain(SECOND_CAFE_BSSID);
 });
 
@@ -137,7 +137,7 @@ it('includes the records of a network that was merged into the chosen one', asyn
   await joinSecondCafeNet(harness);
   const targetId = await harness.getNetworkId();
 
-  await mergeJoinedNetwork(harness.database, {sourceId, targetId});
+  await mergeJoinedNetworks(harness.database, {sourceId, targetId});
 
   expect(await harness.getText(limitTo(targetId))).toContain('Office printer');
 });

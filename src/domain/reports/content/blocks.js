@@ -47,6 +47,12 @@ export const buildTable = (columns, rows, name) => ({
   name,
 });
 
+/** A table of any length. `buildCells(row)` runs during layout, one page at a time. */
+export const buildLazyTable = (columns, {rows, buildCells, name}) => ({
+  ...buildTable(columns, rows, name),
+  buildCells,
+});
+
 /** A table of the first records of a log, and a note if there are more. */
 export const buildLogBlocks = (columns, records, buildRow) => {
   const rows = records.slice(0, MAX_LOG_ROW_COUNT).map(buildRow);

@@ -3,13 +3,14 @@ import {SEVERITY_LABELS} from '../../findings/severity';
 import {splitFixSteps} from '../../library/articleText';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {findNetworkName} from '../findNetworkName';
+import {isIncident} from '../limitIncident';
 import {isUnfixed, wasClosedByLeaving} from '../reportGrade';
 import {formatReportTime} from '../reportRange';
 import {
   buildBadge,
+  buildLazyTable,
   buildParagraph,
   buildSubheading,
-  buildTable,
   buildUnrecordedSection,
   formatMonospace,
   formatMuted,
@@ -18,8 +19,6 @@ import {
 
 // More findings of one kind are printed as a table.
 const MAX_DETAILED_FINDING_COUNT = 3;
-
-const isIncident = finding => finding.kind === 'evil_twin';
 
 const buildSeverityBadge = ({severity}) =>
   buildBadge(SEVERITY_LABELS[severity], severity);
@@ -64,25 +63,27 @@ const buildDetailBlocks = (finding, records) => [
   },
 ];
 
+const buildFindingRow = (finding, records) => [
+  buildSeverityBadge(finding),
+  [
+    formatStrong(finding.title),
+    formatMuted(describeLocation(finding, records)),
+  ],
+  formatMuted(
+    finding.evidence.rows
+      .map(({label, value}) => `${label}: ${value}`)
+      .join(' · '),
+  ),
+  [
+    describeStatus(finding),
+    formatMuted(formatReportTime(finding.statusChangedAt)),
+  ],
+];
+
 const buildFindingTable = (findings, records) =>
-  buildTable(
+  buildLazyTable(
     {Severity: 12, Finding: 25, Evidence: 46, Status: 17},
-    findings.map(finding => [
-      buildSeverityBadge(finding),
-      [
-        formatStrong(finding.title),
-        formatMuted(describeLocation(finding, records)),
-      ],
-      formatMuted(
-        finding.evidence.rows
-          .map(({label, value}) => `${label}: ${value}`)
-          .join(' · '),
-      ),
-      [
-        describeStatus(finding),
-        formatMuted(formatReportTime(finding.statusChangedAt)),
-      ],
-    ]),
+    {rows: findings, buildCells: finding => buildFindingRow(finding, records)},
   );
 
 const findArticle = ({articleId}, {articles}) =>

@@ -16,10 +16,10 @@ import {listSkippedSweepChecks, MISSING_SWEEP_CHECK} from '../reportGrade';
 import {formatReportTime} from '../reportRange';
 import {
   buildBadge,
+  buildLazyTable,
   buildNote,
   buildParagraph,
   buildSubheading,
-  buildTable,
   buildUncheckedSection,
   formatMonospace,
   formatMuted,
@@ -76,13 +76,12 @@ const describeSweep = sweep =>
 
 const buildInventoryBlocks = ({network, sweep, hosts}, networks) => {
   const name = findNetworkName(networks, {networkId: network.id});
-  const rows = sortHosts(hosts, 'address').map(host =>
-    buildHostRow(host, sweep),
-  );
+  const rows = sortHosts(hosts, 'address');
+  const buildCells = host => buildHostRow(host, sweep);
   return [
     buildSubheading(name, sweep && describeSweep(sweep)),
     rows.length > 0
-      ? buildTable(HOST_COLUMNS, rows, name)
+      ? buildLazyTable(HOST_COLUMNS, {rows, buildCells, name})
       : buildNote('No device answered.'),
   ];
 };

@@ -38,7 +38,8 @@ const addRuleBelow = box => ({
 });
 
 // A generator, so that a long table is measured one page at a time.
-export function* layOutTable({titles, shares, rows, name}, fonts) {
+export function* layOutTable(table, fonts) {
+  const {titles, shares, rows, name, buildCells = cells => cells} = table;
   const grid = {columns: getColumns(shares), padding: 4};
   const titleCells = titles.map(text => ({text, style: 'label'}));
   const header = addBackground(layOutRow(titleCells, grid, fonts), {
@@ -53,9 +54,9 @@ export function* layOutTable({titles, shares, rows, name}, fonts) {
   ]);
 
   yield {...header, marginTop: 8};
-  for (const [index, cells] of rows.entries()) {
+  for (const [index, row] of rows.entries()) {
     yield {
-      ...addRuleBelow(layOutRow(cells, grid, fonts)),
+      ...addRuleBelow(layOutRow(buildCells(row), grid, fonts)),
       header: repeatedHeader,
       keepWithPrevious: index < MIN_LEADING_ROW_COUNT,
     };

@@ -21,26 +21,40 @@ import {
 // PDF numbers are text, so every further digit enlarges the file.
 const roundNumber = value => Math.round(value * 1000) / 1000;
 
-const getColor = ({type, color, tone, isSolid}, {palette, tones}) => {
-  const role = type === 'text' || isSolid ? 'foreground' : 'background';
-  const hexColor = palette[tone ? tones[tone][role] : color];
-  return rgb(
+const paintsByHexColor = new Map();
+
+const createPaint = hexColor => {
+  const color = rgb(
     ...Array.from(fromHex(hexColor.slice(1)), byte => roundNumber(byte / 255)),
   );
+  return {color, fillOperator: setFillingColor(color)};
+};
+
+const getPaint = ({type, color, tone, isSolid}, {palette, tones}) => {
+  const role = type === 'text' || isSolid ? 'foreground' : 'background';
+  const hexColor = palette[tone ? tones[tone][role] : color];
+  if (!paintsByHexColor.has(hexColor)) {
+    paintsByHexColor.set(hexColor, createPaint(hexColor));
+  }
+  return paintsByHexColor.get(hexColor);
 };
 
 // `page.drawText` would shape the text again, and add a font resource on each call.
-const drawText = (page, {text, x, y, font, size}, {color, fonts}) =>
+const drawText = (page, {text, x, y, font, size}, {fillOperator, fonts}) =>
   page.pushOperators(
     beginText(),
-    setFillingColor(color),
+    fillOperator,
     setFontAndSize(font, size),
     moveText(roundNumber(x), roundNumber(PAGE_HEIGHT - y)),
     showText(fonts[font].encodeText(text)),
     endText(),
   );
 
-const drawRectangle = (page, {x, y, width, height, radius}, {color}) => {
+const drawRectangle = (
+  page,
+  {x, y, width, height, radius},
+  {color, fillOperator},
+) => {
   const bottom = PAGE_HEIGHT - y - height;
   if (radius) {
     page.drawRectangle({
@@ -54,7 +68,7 @@ const drawRectangle = (page, {x, y, width, height, radius}, {color}) => {
     });
   } else {
     page.pushOperators(
-      setFillingColor(color),
+      fillOperator,
       rectangle(...[x, bottom, width, height].map(roundNumber)),
       fill(),
     );
@@ -84,7 +98,7 @@ export const drawPage = (document, shapes, {fonts, theme}) => {
   }
   for (const shape of shapes) {
     SHAPE_DRAWERS[shape.type](page, shape, {
-      color: getColor(shape, theme),
+      ...getPaint(shape, theme),
       fonts,
     });
   }

@@ -49,6 +49,8 @@ export const embedFonts = async (document, onFontEmbedded) => {
     fonts[name] = createCachedFont(
       await document.embedFont(fromBase64(base64), {subset: true}),
     );
+    // The first measurement decodes the font's layout tables, which is slow.
+    fonts[name].measureText('a');
     await onFontEmbedded();
   }
   return fonts;
