@@ -17,16 +17,18 @@ export const upsertBluetoothDevices = (database, scanId, devices) =>
     [scanId, JSON.stringify(devices)],
   );
 
+// One JSON value crosses from the driver faster than thousands of rows.
 export const getBluetoothDevices = async (database, scanId) => {
-  const rows = await database.query(
-    `SELECT address, name, type, rssi, kind, maker, manufacturerHex, serviceUuids, lastSeenAt
-     FROM bluetoothDevices WHERE scanId = ? ORDER BY id`,
+  const [{devices}] = await database.query(
+    `SELECT json_group_array(json_object(
+       'address', address, 'name', name, 'type', type, 'rssi', rssi, 'kind', kind,
+       'maker', maker, 'manufacturerHex', manufacturerHex,
+       'serviceUuids', json(serviceUuids), 'lastSeenAt', lastSeenAt
+     ) ORDER BY id) AS devices
+     FROM bluetoothDevices WHERE scanId = ?`,
     [scanId],
   );
-  return rows.map(row => ({
-    ...row,
-    serviceUuids: JSON.parse(row.serviceUuids),
-  }));
+  return JSON.parse(devices);
 };
 
 export const getBluetoothDevice = async (database, {scanId, address}) => {

@@ -29,24 +29,33 @@ export const orderByAddresses = (devices, addresses) => {
   );
 };
 
+// Devices are immutable, and every keystroke searches the same ones again.
+const searchTextsByDevice = new WeakMap();
+
+const buildSearchText = device =>
+  [
+    device.name ?? UNNAMED_LABEL,
+    device.address,
+    device.maker,
+    device.manufacturerHex,
+    DEVICE_KINDS[device.kind].label,
+    ...device.serviceUuids.map(formatUuid),
+    ...device.serviceUuids.map(findServiceName),
+  ].join(' ');
+
+const getSearchText = device => {
+  if (!searchTextsByDevice.has(device)) {
+    searchTextsByDevice.set(device, buildSearchText(device));
+  }
+  return searchTextsByDevice.get(device);
+};
+
 export const searchDevices = (devices, query) => {
   if (query === '') {
     return devices;
   }
   const isMatch = createSearchMatcher(query);
-  return devices.filter(device =>
-    isMatch([
-      device.name ?? UNNAMED_LABEL,
-      device.address,
-      device.maker,
-      device.manufacturerHex,
-      DEVICE_KINDS[device.kind].label,
-      ...device.serviceUuids.flatMap(uuid => [
-        formatUuid(uuid),
-        findServiceName(uuid),
-      ]),
-    ]),
-  );
+  return devices.filter(device => isMatch([getSearchText(device)]));
 };
 
 /** True for a BLE device that had stopped advertising at `time`. Classic devices answer only once. */
