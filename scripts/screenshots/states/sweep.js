@@ -66,10 +66,10 @@ const joinSecondCafe = phone =>
     await localNetwork.simulator.connectTo(bssid);
   });
 
-const press = name => phone => phone.pressButton(name);
-const trigger = label => phone => phone.triggerEvent(label);
-const scrollTo = text => phone => phone.scrollToText(text);
-const search = text => async phone => {
+const pressButton = name => phone => phone.pressButton(name);
+const triggerEvent = label => phone => phone.triggerEvent(label);
+const scrollToText = text => phone => phone.scrollToText(text);
+const searchHosts = text => async phone => {
   await phone.pressButton('Search devices');
   await phone.typeText('Name, address, maker or port', text);
 };
@@ -90,13 +90,13 @@ const RUNNING_STEPS = [
   startFirstSweep,
   phone => phone.waitForText('Lobby camera'),
 ];
-const MENU_STEPS = [runFirstSweep, press('More options')];
-const CAMERA_STEPS = [runFirstSweep, press(/^Lobby camera/)];
+const MENU_STEPS = [runFirstSweep, pressButton('More options')];
+const CAMERA_STEPS = [runFirstSweep, pressButton(/^Lobby camera/)];
 const HISTORY_STEPS = [
   runSweepWithChanges,
-  trigger('A VPN blocks the local network'),
+  triggerEvent('A VPN blocks the local network'),
   sweepAgain,
-  press('Past sweeps'),
+  pressButton('Past sweeps'),
 ];
 
 export default [
@@ -109,14 +109,17 @@ export default [
   }),
   buildState('consent', 'Are you allowed to scan CafeNet?', [
     openNetworkTab,
-    press('Start sweep'),
+    pressButton('Start sweep'),
   ]),
   buildState('starting', 'Looking for devices', [
     pauseAfter(0),
     startFirstSweep,
   ]),
   buildState('running', /addresses checked/, RUNNING_STEPS),
-  buildState('cancelled', 'Sweep cancelled', [...RUNNING_STEPS, press('Stop')]),
+  buildState('cancelled', 'Sweep cancelled', [
+    ...RUNNING_STEPS,
+    pressButton('Stop'),
+  ]),
   buildState('results', 'New 1', [runSweepWithChanges]),
   buildState('away', /^Last seen/, [
     runSweepWithChanges,
@@ -135,34 +138,34 @@ export default [
     addLongNamedDevice,
     runFirstSweep,
   ]),
-  buildState('search', 'All 2', [runFirstSweep, search('printer')]),
+  buildState('search', 'All 2', [runFirstSweep, searchHosts('printer')]),
   buildState('no-match', 'No matching devices', [
     runFirstSweep,
-    search('xylophone'),
+    searchHosts('xylophone'),
   ]),
   buildState('menu', 'Share as CSV', MENU_STEPS),
-  buildState('sort', 'Newest first', [...MENU_STEPS, press(/^Sort by/)]),
+  buildState('sort', 'Newest first', [...MENU_STEPS, pressButton(/^Sort by/)]),
   buildState('network-details', 'Sweep range', [
     ...MENU_STEPS,
-    press(/^Network details/),
+    pressButton(/^Network details/),
   ]),
   buildState('vpn-blocked', 'A VPN blocked the sweep', [
-    trigger('A VPN blocks the local network'),
+    triggerEvent('A VPN blocks the local network'),
     startFirstSweep,
   ]),
   buildState('vpn-blocked-later', 'A VPN blocked the sweep', [
     runFirstSweep,
-    trigger('A VPN blocks the local network'),
+    triggerEvent('A VPN blocks the local network'),
     sweepAgain,
   ]),
   buildState(
     'local-network-denied',
     'Local network access is off',
-    [trigger('Deny local network access (iOS)'), startFirstSweep],
+    [triggerEvent('Deny local network access (iOS)'), startFirstSweep],
     {scenario: 'iphone'},
   ),
   buildState('client-isolation', 'Only the router answered', [
-    trigger('Isolate Wi-Fi clients'),
+    triggerEvent('Isolate Wi-Fi clients'),
     startFirstSweep,
   ]),
   buildState('no-replies', 'Nothing answered', [
@@ -181,65 +184,65 @@ export default [
   buildState('host-risky', 'Why it’s risky', CAMERA_STEPS),
   buildState('host-safe', 'Nothing risky found', [
     runFirstSweep,
-    press(/^Office printer/),
+    pressButton(/^Office printer/),
   ]),
   buildState('host-changes', 'Opened port 23', [
     runSweepWithChanges,
-    press(/^Office printer/),
-    scrollTo('Opened port 23'),
+    pressButton(/^Office printer/),
+    scrollToText('Opened port 23'),
   ]),
   buildState('host-matched-by-ip', 'Matched by IP address alone', [
     runSweepWithChanges,
-    press(/192\.168\.1\.131/),
+    pressButton(/192\.168\.1\.131/),
   ]),
   buildState('host-away', 'Away or asleep', [
     runSweepWithChanges,
     phone => phone.pressByRole('radio', 'Away 1'),
-    press(/^MacBook/),
+    pressButton(/^MacBook/),
   ]),
   buildState('host-live', 'The sweep is still running', [
     ...RUNNING_STEPS,
-    press(/^Lobby camera/),
+    pressButton(/^Lobby camera/),
   ]),
   buildState('host-long-name', 'Why it’s risky', [
     addLongNamedDevice,
     runFirstSweep,
-    press(/^accounts-department/),
+    pressButton(/^accounts-department/),
   ]),
   buildState('host-rename', 'Rename this device', [
     ...CAMERA_STEPS,
-    press('Rename'),
+    pressButton('Rename'),
   ]),
   buildState('host-notes', 'About this device', [
     ...CAMERA_STEPS,
-    press(/^Notes/),
+    pressButton(/^Notes/),
   ]),
   buildState('host-delete', 'Delete this device?', [
     ...CAMERA_STEPS,
-    press('Delete device'),
+    pressButton('Delete device'),
   ]),
 
   buildState('history-empty', 'No sweeps yet', [
     openNetworkTab,
-    press('Past sweeps'),
+    pressButton('Past sweeps'),
   ]),
   buildState('history-list', 'First full sweep', HISTORY_STEPS),
   buildState('history-same-name', 'CafeNet (02:11:22:33:44:55)', [
     runFirstSweep,
     joinSecondCafe,
     runFirstSweep,
-    press('Past sweeps'),
+    pressButton('Past sweeps'),
   ]),
   buildState('history-changes', 'Opened port 23', [
     ...HISTORY_STEPS,
-    press(/1 appeared/),
+    pressButton(/1 appeared/),
   ]),
   buildState('history-baseline', /count as new/, [
     ...HISTORY_STEPS,
-    press(/First full sweep/),
+    pressButton(/First full sweep/),
   ]),
   buildState('history-blocked', 'Sweep range', [
     ...HISTORY_STEPS,
-    press(/^CafeNet.*A VPN blocked/),
+    pressButton(/^CafeNet.*A VPN blocked/),
   ]),
 ];
