@@ -31,6 +31,9 @@ const describeLatestSweep = ({hosts, latestSweep}, now) => {
   if (!latestSweep.isComplete) {
     return `Incomplete sweep ${age}`;
   }
+  if (latestSweep.problem === 'client_isolation') {
+    return `Router checked ${age}`;
+  }
   const riskyCount = filterHosts(hosts, 'risky').length;
   return `${riskyCount > 0 ? formatNumber(riskyCount) : 'None'} flagged as risky · swept ${age}`;
 };

@@ -32,7 +32,7 @@ export const getInventory = async (database, networkId) => ({
 });
 
 // Stored hosts supersede the network's snapshot, whichever scan left it.
-const closeObservation = async (
+const markObservationsStored = async (
   transaction,
   {scanId, networkId, observedHosts},
 ) => {
@@ -77,7 +77,7 @@ export const createInventoryWriter = context => {
         ...displacedHosts,
       ]);
       await saveSightings(transaction, seenHosts);
-      await closeObservation(transaction, scan);
+      await markObservationsStored(transaction, scan);
     });
     return seenHosts;
   };
@@ -111,7 +111,7 @@ export const createInventoryWriter = context => {
         transaction,
         hosts.filter(host => host.isPresent),
       );
-      await closeObservation(transaction, scan);
+      await markObservationsStored(transaction, scan);
     });
 
     const {detected, passed} = evaluateHostFindings(hosts, {

@@ -70,6 +70,16 @@ it('shows a blocked sweep as not checked', async () => {
   expect(screen.getByText('A VPN blocked the sweep')).toBeOnTheScreen();
 });
 
+it('does not call a network clean if only the router answered', async () => {
+  const {platform} = await renderApp({scenarioId: 'cafe'});
+  platform.probes.simulator.setClientIsolation(true);
+
+  await startFirstSweep();
+
+  expect(screen.getByText('Only the router answered')).toBeOnTheScreen();
+  expect(screen.queryByText(/^None flagged/)).not.toBeOnTheScreen();
+});
+
 it('reports a network change during the sweep', async () => {
   const {platform} = await renderRunningSweep();
 
