@@ -2,7 +2,7 @@ import {SEVERITY_PENALTIES} from '../findings/severity';
 
 export const MAX_SCORE = 100;
 
-export const LETTER_THRESHOLDS = [
+const LETTER_THRESHOLDS = [
   {letter: 'A', minScore: 90},
   {letter: 'B', minScore: 80},
   {letter: 'C', minScore: 70},
