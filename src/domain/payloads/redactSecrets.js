@@ -1,10 +1,20 @@
-import {redactLinks} from '../links/redactLinks';
+import {redactLinks, SECRET_MASK} from '../links/redactLinks';
 import {isMeCard, isVCard} from './contactText';
 import {parseFields} from './fields';
 import {parseVCardFields} from './vCardFields';
-import {redactWifiText} from './wifiText';
+import {isWifiText, redactWifiText} from './wifiText';
 
-const redactPlainText = text => redactLinks(redactWifiText(text));
+// The rest of a line after a label, as in "Password: value" or "PrivateKey = value".
+const LABELLED_SECRET_PATTERN =
+  /((?:^|[\s",;])(?:pass(?:word|phrase|code)|pwd|pin|psk|(?:private|preshared|network) ?key)"? ?[:=]\s*)[^\r\n]+/gi;
+
+const redactLabelledSecrets = text =>
+  isWifiText(text)
+    ? text
+    : text.replace(LABELLED_SECRET_PATTERN, `$1${SECRET_MASK}`);
+
+const redactPlainText = text =>
+  redactLabelledSecrets(redactLinks(redactWifiText(text)));
 
 const hasSecret = ({value}) => redactPlainText(value) !== value;
 
@@ -30,7 +40,7 @@ const redactContactFields = text => {
     : text;
 };
 
-/** Masks Wi-Fi passwords, link passwords and authenticator keys. Text without any is returned as it is. */
+/** Masks the secrets in Wi-Fi codes, links and labelled lines. Text without any is returned as it is. */
 export const redactSecrets = text =>
   isVCard(text) || isMeCard(text)
     ? redactContactFields(text)
