@@ -18,6 +18,7 @@ export const QR_EVENTS = [
   createCodeEvent('Show an authenticator key', SAMPLE_CODES.authenticatorKey),
   createCodeEvent('Show a contact', SAMPLE_CODES.contact),
   createCodeEvent('Show plain text', SAMPLE_CODES.text),
+  createCodeEvent('Show text with a link', SAMPLE_CODES.textWithLink),
   {
     label: 'Fail the camera',
     trigger: ({platform}) => platform.camera.simulator.failCamera(),

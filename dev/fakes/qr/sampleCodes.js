@@ -12,5 +12,6 @@ export const SAMPLE_CODES = {
     'otpauth://totp/Example:desk@example.com?secret=JBSWY3DPEHPK3PXP&issuer=Example',
   contact:
     'MECARD:N:Desk,Front;ORG:Example Hotel;TEL:+12025550100;EMAIL:desk@example.com;URL:https://hotel.example.com;;',
+  textWithLink: 'Parking fine due\nPay at http://192.0.2.10/fine today.',
   text: 'Locker 17\nReturn the key by 18:00.',
 };

@@ -42,6 +42,7 @@ export default [
     ['open-wifi', 'Show an open Wi-Fi code', 'This network has no password'],
     ['authenticator', 'Show an authenticator key', 'Raw text'],
     ['contact', 'Show a contact', 'Organization'],
+    ['text-link', 'Show text with a link', 'This link is not https'],
     ['text', 'Show plain text', 'Raw text'],
   ].map(buildEventState),
   buildState('confirm-open', 'Open example.test?', async phone => {

@@ -29,7 +29,9 @@ const SHORTENER_DOMAINS = [
 ];
 
 // An inner label that reads as the end of a name, as in "bank.com.example.net".
-const INNER_SUFFIX_PATTERN = /\.(?:com|net|org|gov|edu|co\.[a-z]{2})[.-]/;
+// "bank.com-login.example" counts too, but many real names start with "net-" or "edu-".
+const INNER_SUFFIX_PATTERN =
+  /\.(?:com|gov|co\.[a-z]{2})[.-]|\.(?:net|org|edu)\./;
 
 // Supplementary service (USSD) codes contain "*" or "#".
 const SERVICE_CODE_PATTERN = /[*#]|%2a|%23/i;

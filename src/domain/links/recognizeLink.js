@@ -25,6 +25,10 @@ const SCRIPT_SCHEMES = ['javascript', 'vbscript'];
 const LABELLED_VALUE_PATTERN = /^[^:]*:(?:\s|$)/;
 const AUTHORITY_PATTERN = /^[^:]*:\/\//;
 const SCHEMELESS_ADDRESS_PATTERN = /^([^\s/?#:@]+)(?::\d+)?(?:[/?#]\S*)?$/;
+const WORD_PATTERN = /[^\s<>"“”]+/g;
+const WEB_LINK_PATTERN = /https?:\/\/.*[^.,;:!?)]/i;
+// Without a path or "www.", a missing space after a full stop would read as a domain.
+const SCHEMELESS_LINK_PATTERN = /^\(?((?:www\.|[^/]+\/).*[^.,;:!?)])/i;
 
 /** Whether `text` is meant as an absolute URL, valid or not. */
 export const hasLinkScheme = text => {
@@ -63,3 +67,19 @@ export const recognizeLink = text => {
 /** Prefixes https to `text`, which is known to be an address, if it has no scheme. */
 export const completeLink = text =>
   hasLinkScheme(text) ? text : `https://${text.trim()}`;
+
+export const hasTextAfterLink = text => /^\s*https?:\S+\s+\S/i.test(text);
+
+const findLinkInWord = word => {
+  const address = SCHEMELESS_LINK_PATTERN.exec(word)?.[1] ?? '';
+  return isSchemelessAddress(address)
+    ? completeLink(address)
+    : WEB_LINK_PATTERN.exec(word)?.[0];
+};
+
+/** Lists the distinct web links within free `text`, as absolute URLs. */
+export const findLinks = text => {
+  // Bookmark (MEBKM) codes escape the colon of their link.
+  const words = text.replaceAll('\\:', ':').match(WORD_PATTERN) ?? [];
+  return [...new Set(words.map(findLinkInWord).filter(Boolean))];
+};

@@ -7,7 +7,6 @@ import {
   buildTextPayload,
   buildWifiPayload,
 } from '../payloads/buildPayload';
-import {isVCard} from '../payloads/contactText';
 import {parseQrPayload} from '../qr/parseQrPayload';
 import {getRecordKind} from './getRecordKind';
 import {splitNdefMessage} from './ndefFraming';
@@ -33,7 +32,7 @@ const decodeText = ({payload}) => {
     return INVALID_RECORD;
   }
   const {text, language, encoding} = fields;
-  return {decoded: text, language, encoding, content: buildTextPayload(text)};
+  return {decoded: text, language, encoding, content: parseQrPayload(text)};
 };
 
 const decodeSmartPoster = ({payload}) => {
@@ -52,10 +51,7 @@ const decodeSmartPoster = ({payload}) => {
 const decodeMimeText = ({payload}) => {
   // UTF-8, unless a byte order mark names another encoding.
   const text = legacyHookDecode(payload, 'utf-8');
-  return {
-    decoded: text,
-    content: isVCard(text) ? parseQrPayload(text) : buildTextPayload(text),
-  };
+  return {decoded: text, content: parseQrPayload(text)};
 };
 
 const decodeWifi = ({payload}) => {

@@ -1,5 +1,5 @@
 import {checkLink} from '../links/checkLink';
-import {completeLink} from '../links/recognizeLink';
+import {completeLink, findLinks} from '../links/recognizeLink';
 
 /**
  * @typedef {object} Payload The content of a QR code or an NDEF record. Each type adds its own fields.
@@ -9,6 +9,8 @@ import {completeLink} from '../links/recognizeLink';
  * @property {object[]} links The `checkLink` result of each link in the payload.
  * @property {string[]} warnings Sorted codes, including those of `links`.
  */
+
+const MAX_EMBEDDED_LINK_COUNT = 20;
 
 const DEFAULT_FIELDS = {host: null, canOpen: false, links: [], warnings: []};
 
@@ -27,6 +29,16 @@ export const buildTextPayload = (text, warnings = []) => ({
   text,
   warnings,
 });
+
+/** A text payload with the warnings of each link within `text`. */
+export const buildFreeTextPayload = text => {
+  const urls = findLinks(text);
+  if (urls.length > MAX_EMBEDDED_LINK_COUNT) {
+    return buildTextPayload(text, ['payload_too_long']);
+  }
+  const links = urls.map(checkLink);
+  return {...buildTextPayload(text, mergeWarningCodes(links)), links};
+};
 
 /** An invalid or blocked link is a text payload, which cannot be opened. */
 export const buildLinkPayload = text => {

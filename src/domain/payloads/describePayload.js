@@ -14,7 +14,7 @@ const AUTHENTICATION_LABELS = new Map([
 const describeText = ({text, warnings, links}) => {
   const [firstLine] = text.trim().split(/[\r\n]/, 1);
   const title = escapeUntrustedText(firstLine, MAX_TITLE_LENGTH) || 'No text';
-  if (links.length === 0) {
+  if (links.length === 0 || links.some(link => link.url !== null)) {
     return {icon: 'text', label: 'Text', title};
   }
   const label = warnings.includes('blocked_scheme')

@@ -39,11 +39,17 @@ const PAYLOAD_WARNINGS = {
   },
 };
 
-/** Words every warning of a `Payload` and its links as `Warning`s, the most severe first. */
-export const describePayloadWarnings = ({warnings, links}) =>
-  sortWarnings([
+/** Words the distinct warnings of a `Payload` and its links as `Warning`s, the most severe first. */
+export const describePayloadWarnings = ({warnings, links}) => {
+  const linkWarningsByMessage = new Map(
+    links
+      .flatMap(describeLinkWarnings)
+      .map(warning => [warning.message, warning]),
+  );
+  return sortWarnings([
     ...warnings
       .filter(code => code in PAYLOAD_WARNINGS)
       .map(code => ({code, ...PAYLOAD_WARNINGS[code]})),
-    ...links.flatMap(describeLinkWarnings),
+    ...linkWarningsByMessage.values(),
   ]);
+};

@@ -1,13 +1,22 @@
 import {checkLink} from '../links/checkLink';
-import {completeLink, hasLinkScheme} from '../links/recognizeLink';
+import {
+  completeLink,
+  findLinks,
+  hasLinkScheme,
+  hasTextAfterLink,
+} from '../links/recognizeLink';
 import {formatNumber} from '../text/numberFormat';
 import {MAX_PAYLOAD_LENGTH, parseQrPayload} from './parseQrPayload';
 
 const ENCLOSED_TEXT_PATTERN = /^[<"'“‘(](.*)[>"'”’)]$/;
-const EMBEDDED_LINK_PATTERN = /https?:\/\/[^\s<>"”]*[^\s<>"”.,;:!?)]/gi;
+const EMAIL_ADDRESS_PATTERN = /^[^\s/:@]+@[^\s/:@]+$/;
 
 const isAbsoluteLink = text =>
   hasLinkScheme(text) && !checkLink(text).warnings.includes('invalid_url');
+
+const isWholePayload = text =>
+  !hasTextAfterLink(text) &&
+  (isAbsoluteLink(text) || parseQrPayload(text).parsedType !== 'text');
 
 const isTypedAddress = text =>
   !/\s/.test(text) &&
@@ -27,13 +36,16 @@ export const parsePastedLink = input => {
     };
   }
   const text = input.trim().replace(ENCLOSED_TEXT_PATTERN, '$1');
-  if (isAbsoluteLink(text) || parseQrPayload(text).parsedType !== 'text') {
+  if (isWholePayload(text)) {
     return {text};
+  }
+  if (EMAIL_ADDRESS_PATTERN.test(text)) {
+    return {error: 'That looks like an e-mail address, not a link.'};
   }
   if (isTypedAddress(text)) {
     return {text: completeLink(text)};
   }
-  const links = [...new Set(text.match(EMBEDDED_LINK_PATTERN))];
+  const links = findLinks(text);
   if (links.length > 1) {
     return {error: `That has ${links.length} links. Paste one at a time.`};
   }

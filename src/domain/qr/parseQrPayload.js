@@ -1,5 +1,14 @@
-import {recognizeLink} from '../links/recognizeLink';
-import {buildLinkPayload, buildTextPayload} from '../payloads/buildPayload';
+import {checkLink} from '../links/checkLink';
+import {
+  findLinks,
+  hasTextAfterLink,
+  recognizeLink,
+} from '../links/recognizeLink';
+import {
+  buildFreeTextPayload,
+  buildLinkPayload,
+  buildTextPayload,
+} from '../payloads/buildPayload';
 import {
   isMeCard,
   isVCard,
@@ -10,6 +19,11 @@ import {isWifiText, parseWifiText} from '../payloads/wifiText';
 
 // The largest QR code holds 7,089 digits.
 export const MAX_PAYLOAD_LENGTH = 8000;
+
+// A valid URL can contain spaces, as in "https://example.com/lunch menu.pdf".
+const isMessage = text =>
+  hasTextAfterLink(text) &&
+  (findLinks(text).length > 1 || checkLink(text).url === null);
 
 /** Classifies the text of a QR code as a `Payload` (see payloads/buildPayload.js). */
 export const parseQrPayload = text => {
@@ -26,5 +40,7 @@ export const parseQrPayload = text => {
     return parseVCard(text);
   }
   const url = recognizeLink(text);
-  return url === null ? buildTextPayload(text) : buildLinkPayload(url);
+  return url === null || isMessage(text)
+    ? buildFreeTextPayload(text)
+    : buildLinkPayload(url);
 };

@@ -9,14 +9,14 @@ import {listPayloadFields} from '../../domain/payloads/describePayload';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADIUS} from '../../theme/metrics';
 
-/** The rows of a Wi-Fi network or contact. Without `onOpenLink`, a contact's links cannot be opened. */
+/** The fields of a `Payload` and the links within it. Without `onOpenLink`, they cannot be opened. */
 const PayloadFields = ({payload, onOpenLink}) => {
   const styles = useStyles();
   const fields = listPayloadFields(payload);
   const links =
-    payload.parsedType === 'contact'
-      ? payload.links.filter(link => link.url !== null)
-      : [];
+    payload.parsedType === 'url'
+      ? []
+      : payload.links.filter(link => link.url !== null);
   if (fields.length === 0 && links.length === 0) {
     return null;
   }

@@ -34,6 +34,7 @@ it.each([
 it.each([
   ['https://пример.test/', 'international_host'],
   ['https://bank.com.example.net/', 'misleading_subdomain'],
+  ['https://bank.com-login.example/', 'misleading_subdomain'],
   ['https://bit.ly/example', 'shortened_link'],
   ['tel:**21*2025550100%23', 'service_code'],
 ])('gives %s the advisory %s', (text, expectedAdvisory) => {
@@ -54,9 +55,12 @@ it.each([
   });
 });
 
-it('does not take a two-label public suffix for a misleading subdomain', () => {
-  expect(checkLink('https://shop.example.com.au/').advisories).toEqual([]);
-});
+it.each(['https://shop.example.com.au/', 'https://www.net-shop.example/'])(
+  'finds no misleading subdomain in %s',
+  text => {
+    expect(checkLink(text).advisories).toEqual([]);
+  },
+);
 
 it('does not open an unknown scheme', () => {
   expect(checkLink('sampleapp://login?token=1').canOpen).toBe(false);

@@ -61,6 +61,13 @@ it('blocks a script URI', () => {
   ]);
 });
 
+it.each(['http://example.test/', 'Pay at http://example.test/'])(
+  'checks the link in the text record %j',
+  text => {
+    expect(parseRecords(buildTextRecord(text)).warnings).toEqual(['not_https']);
+  },
+);
+
 it('decodes a Wi-Fi credential', () => {
   const [record] = parseRecords(buildWifiRecord('Net', 'sample-pass')).records;
 

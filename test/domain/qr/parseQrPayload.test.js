@@ -32,6 +32,7 @@ it.each([
 it.each([
   [' https://example.test/\n', {url: 'https://example.test/'}],
   ['\ufeffhttps://example.test/', {url: 'https://example.test/'}],
+  ['https://example.test/a b.pdf', {url: 'https://example.test/a%20b.pdf'}],
   ['example.com/menu', {url: 'https://example.com/menu'}],
   ['SMSTO:+12025550100:Hello', {parsedType: 'url', host: null}],
   ['javascript: void(0)', {warnings: ['blocked_scheme']}],
@@ -49,6 +50,8 @@ it.each([
   ['WIFI:S:SHOP:1;T:WPA;P:sample;;', {ssid: 'SHOP:1', password: 'sample'}],
   ['WIFI:S:"CAFE";T:WPA;P:"sample";;', {ssid: 'CAFE', password: '"sample"'}],
   ['WIFI:S:Net;T:WPA;P:sample\n', {password: 'sample'}],
+  ['WIFI:S:Net;P:sample;;', {authentication: 'Unknown', warnings: []}],
+  ['WIFI:S:Net\nT:WPA\nP:sample', {ssid: 'Net', password: 'sample'}],
   ['WIFI:S:;;', {warnings: ['invalid_wifi']}],
 ])('parses the Wi-Fi code %j', (text, expected) => {
   expect(parseQrPayload(text)).toMatchObject(expected);
@@ -74,6 +77,28 @@ it.each([
   ],
 ])('parses the contact %j', (text, expected) => {
   expect(parseQrPayload(text)).toMatchObject(expected);
+});
+
+it.each([
+  ['Pay here: http://bank.test@other.test/fee.', ['other.test']],
+  ['URL:http://example.test/a', ['example.test']],
+  ['MEBKM:TITLE:Menu;URL:http\\://example.test/;;', ['example.test']],
+  ['BEGIN:VEVENT\nURL:http://example.test\nEND:VEVENT', ['example.test']],
+  ['https://example.test Visit us', ['example.test']],
+  ['https://a.test\nhttp://b.test', ['a.test', 'b.test']],
+  ['Menu (www.example.com)', ['www.example.com']],
+  ['See example.com/go?to=https://other.test', ['example.com']],
+  ['Open 24/7, tea and/or cake.It is free', []],
+])('checks the links within the text %j', (text, expectedHosts) => {
+  expect(parseQrPayload(text).links.map(link => link.host)).toEqual(
+    expectedHosts,
+  );
+});
+
+it('says that it did not check a text with over 20 links', () => {
+  const urls = Array.from({length: 21}, (_, index) => `https://${index}.test/`);
+
+  expect(parseQrPayload(urls.join(' ')).warnings).toEqual(['payload_too_long']);
 });
 
 it('refuses text over the length limit', () => {
