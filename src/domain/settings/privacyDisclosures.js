@@ -57,6 +57,12 @@ const buildStoredRows = retentionDays => [
       'Findings, reports, monitors, settings, trusted networks, devices you named or marked, and the baselines that tell Picket what is new. A network’s name stays as long as its findings and devices do.',
   },
   {
+    icon: 'school-outline',
+    title: 'Until you reset Traffic Monitor',
+    subtitle:
+      'The sites and addresses your apps contacted, even after their sessions expire or are deleted. Reset is under Past sessions.',
+  },
+  {
     icon: 'eye-off-outline',
     tone: 'pass',
     title: 'Never',
