@@ -27,13 +27,20 @@ const ALLOWED_ATTRIBUTES = new Set([
 ]);
 const HIDDEN_TEXT_TAGS = ['iframe', 'noembed', 'noframes', 'script', 'title'];
 
+// The values of these fields are session tokens or credentials.
+const SECRET_INPUT_TYPES = ['hidden', 'password'];
+
 const isAllowedAttribute = ([name, value]) =>
   ALLOWED_ATTRIBUTES.has(name) ||
   (name === 'src' && value.startsWith('data:image/'));
 
 const formatOpenTag = (tagName, attributes) => {
+  const hasSecretValue = SECRET_INPUT_TYPES.includes(
+    attributes.type?.toLowerCase(),
+  );
   const attributeText = Object.entries(attributes)
     .filter(isAllowedAttribute)
+    .filter(([name]) => name !== 'value' || !hasSecretValue)
     .map(([name, value]) => ` ${name}="${escapeHtml(value)}"`)
     .join('');
   const state = CONTROL_TAGS.includes(tagName) ? ' disabled' : '';

@@ -48,6 +48,10 @@ export const parseTypedAddress = typedText => {
   if (!scheme && authority.includes('@')) {
     return {error: 'That looks like an e-mail address, not a web address.'};
   }
+  // The address is stored, so it must not carry a password.
+  if (authority.includes('@')) {
+    return {error: 'Leave out the @ and the login before it.'};
+  }
   // The URL parser would read "192.168.1" as 192.168.0.1.
   if (INCOMPLETE_IP_PATTERN.test(authority)) {
     return {error: 'An IP address has four numbers, like 192.168.1.1.'};

@@ -24,6 +24,13 @@ export const ABSENCE_REASONS = {
     message:
       'Your phone hasn’t told Picket that this Wi-Fi reaches the internet, so there may still be one.',
   },
+  unreported: {
+    severity: 'low',
+    icon: 'information-outline',
+    title: 'No sign-in page answered',
+    message:
+      'That’s normal on most Wi-Fi, but an iPhone doesn’t let Picket confirm it. If websites load, you don’t need to sign in.',
+  },
   unexpected_answer: {
     severity: 'low',
     icon: 'help-circle-outline',

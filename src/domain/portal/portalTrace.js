@@ -11,7 +11,7 @@ import {checkLink} from '../links/checkLink';
  * @typedef {object} Trace What a check observed.
  * @property {?('reserved' | 'example' | 'gateway' | 'typed')} source The target that led
  *   to the portal. If none did, it is null and `hops` lists every attempt.
- * @property {'portal' | 'validated' | 'undetermined'} systemState
+ * @property {'portal' | 'validated' | 'undetermined' | 'unreported'} systemState
  * @property {Hop[]} hops
  * @property {string} ending "page", or why the chain stopped before one.
  * @property {?{asksForPassword: boolean, asksForCardNumber: boolean, hasHttpForm: boolean, isComplete: boolean}} page
@@ -39,4 +39,7 @@ export const mayBeRouterPage = trace => {
 
 /** Whether the sign-in page may be at an address that `check` did not reach. */
 export const needsAddress = ({verdict, trace}) =>
-  verdict === 'unknown' || verdict === 'incomplete' || mayBeRouterPage(trace);
+  verdict === 'unknown' ||
+  verdict === 'incomplete' ||
+  trace.source === 'typed' ||
+  mayBeRouterPage(trace);

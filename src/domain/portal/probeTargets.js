@@ -4,10 +4,13 @@ const EXAMPLE_TARGET = {source: 'example', url: 'http://example.com/'};
 
 const EXAMPLE_TITLE = '<title>Example Domain</title>';
 
-/** Returns the system's own verdict on `link`. iOS never shares one. */
+/** Returns the system's own verdict on `link`. On iOS it is always "unreported". */
 export const getSystemState = ({hasCaptivePortal, isValidated}) => {
   if (hasCaptivePortal) {
     return 'portal';
+  }
+  if (isValidated === null) {
+    return 'unreported';
   }
   return isValidated ? 'validated' : 'undetermined';
 };

@@ -17,27 +17,35 @@ export const VERDICTS = {
     icon: 'progress-question',
     label: 'Page not reached',
     headline: 'Couldn’t reach the page',
-    advice: 'Portal found, but its page wasn’t checked.',
+    advice: 'The sign-in page wasn’t checked.',
   },
   encrypted: {
     tone: 'pass',
     icon: 'lock-check-outline',
     label: 'Encrypted sign-in',
     headline: 'Sign-in is encrypted',
-    advice: 'Portal found. Check that you expect this site.',
+    advice: 'Check that you expect this site.',
   },
   caution: {
     tone: 'medium',
     icon: 'alert-outline',
     label: 'Sign in with care',
     headline: 'Sign in with care',
-    advice: 'Portal found. Type nothing private into it.',
+    advice: 'Type nothing private into it.',
   },
   unsafe: {
     tone: 'high',
     icon: 'alert-octagon-outline',
     label: 'Unsafe sign-in',
     headline: 'Don’t sign in here',
-    advice: 'Portal found. Others may see what you type.',
+    advice: 'Others may see what you type.',
   },
+};
+
+/** Returns the advice for a stored `check`, or null. A typed address can be any site, so it proves no portal. */
+export const describeAdvice = ({verdict, trace}) => {
+  const {advice} = VERDICTS[verdict];
+  const origin =
+    trace.source === 'typed' ? 'You typed this address.' : 'Portal found.';
+  return advice ? `${origin} ${advice}` : null;
 };

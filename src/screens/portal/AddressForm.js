@@ -6,7 +6,7 @@ const AddressForm = ({address, error, isPending, onChange, onSubmit}) => (
   <Card>
     <TextField
       label="Sign-in page address"
-      hint="It’s at the top of your phone’s Wi-Fi sign-in screen."
+      hint="If your phone shows a sign-in screen, it’s at the top."
       placeholder="wifi.example.net"
       value={address}
       error={error}

@@ -9,7 +9,6 @@ import {formatHost} from '../../domain/links/describeLink';
 import {describeTlsStatus} from '../../domain/portal/certificateProblems';
 import {describeRequestedSecrets} from '../../domain/portal/portalLabels';
 import {findInvalidTlsHop, getFinalLink} from '../../domain/portal/portalTrace';
-import {escapeUntrustedText} from '../../domain/text/untrustedText';
 
 const PageSection = ({check: {id, trace}}) => {
   const navigation = useNavigation();
@@ -58,11 +57,7 @@ const PageSection = ({check: {id, trace}}) => {
           />
         )}
       </RowGroup>
-      <CodeBlock
-        label="Full address"
-        text={escapeUntrustedText(link.url)}
-        copiedText={link.url}
-      />
+      <CodeBlock label="Full address" text={link.url} />
     </>
   );
 };

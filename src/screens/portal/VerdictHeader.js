@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import HeaderExtension from '../../components/HeaderExtension';
 import IconTile from '../../components/IconTile';
 import {getNetworkName} from '../../domain/hosts/sweepLabels';
-import {VERDICTS} from '../../domain/portal/verdicts';
+import {describeAdvice, VERDICTS} from '../../domain/portal/verdicts';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useNow} from '../../hooks/useNow';
 import {SPACING} from '../../theme/metrics';
@@ -14,7 +14,8 @@ export const getHeaderColor = check =>
 
 const VerdictHeader = ({check}) => {
   const now = useNow();
-  const {icon, tone, headline, advice} = VERDICTS[check.verdict];
+  const {icon, tone, headline} = VERDICTS[check.verdict];
+  const advice = describeAdvice(check);
 
   return (
     <HeaderExtension color={getHeaderColor(check)}>
@@ -33,7 +34,7 @@ const VerdictHeader = ({check}) => {
           </AppText>
         </View>
       </View>
-      {advice && <AppText color="onHeader">{advice}</AppText>}
+      {advice !== null && <AppText color="onHeader">{advice}</AppText>}
     </HeaderExtension>
   );
 };

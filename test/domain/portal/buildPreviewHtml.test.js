@@ -37,6 +37,12 @@ it.each([
   expect(buildContent(html)).toBe(html);
 });
 
+it.each(['hidden', 'Password'])('drops the value of a %s field', type => {
+  expect(buildContent(`<input type=${type} value=s3cr3t>`)).not.toContain(
+    's3cr3t',
+  );
+});
+
 it('disables fields', () => {
   expect(buildContent('<input type=password>')).toBe(
     '<input type="password" disabled>',

@@ -47,3 +47,9 @@ it('returns a message or web URLs for any text', () => {
     {seed: 1, numRuns: 1000},
   );
 });
+
+it('refuses an address with a password', () => {
+  expect(parseTypedAddress('http://user:sample@portal.test').error).toMatch(
+    /login/,
+  );
+});
