@@ -37,6 +37,8 @@ export const createConnectionRecorder = (context, getNetworkId) => {
   let isStarted = false;
   // Between drains it holds only the events of failed writes, for the next drain to retry.
   let unsavedEvents = [];
+  // The sources of `unsavedEvents` that the notifier has handled.
+  let notifiedKeys = new Set();
 
   const takeEvents = async () => {
     const {connections, previews} = await platform.honeypot.takeBatch();
@@ -67,13 +69,13 @@ export const createConnectionRecorder = (context, getNetworkId) => {
     if (events.length === 0 && Object.keys(previews).length === 0) {
       return;
     }
-    const notifiedKeys = new Set(unsavedEvents.map(getSourceKey));
     unsavedEvents = events.slice(-MAX_EVENTS);
     const hits = await Promise.all(groupEventsBySource(events).map(buildHit));
     // Alerts precede the writes, so that a full disk cannot suppress them.
     await notifier.notifySources(
       hits.filter(({source}) => !notifiedKeys.has(getSourceKey(source))),
     );
+    notifiedKeys = new Set(events.map(getSourceKey));
     await database.runTransaction(transaction =>
       storeEvents(transaction, {events, previews, hits}),
     );
@@ -82,6 +84,7 @@ export const createConnectionRecorder = (context, getNetworkId) => {
       await findings.recordFindings({detected: hits.map(hit => hit.detection)});
     }
     unsavedEvents = [];
+    notifiedKeys.clear();
   };
 
   return {
@@ -95,6 +98,7 @@ export const createConnectionRecorder = (context, getNetworkId) => {
       isStarted = false;
       return enqueue(async () => {
         unsavedEvents = [];
+        notifiedKeys.clear();
         notifier.clearHistory();
         await platform.honeypot.takeBatch();
       });

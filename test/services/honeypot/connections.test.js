@@ -234,3 +234,16 @@ describe('notifications', () => {
     expect(phone.getNotifications()).toHaveLength(2);
   });
 });
+
+it('notifies on the retry after a read failed before the alert', async () => {
+  const phone = await createHoneypotPhone();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest
+    .spyOn(phone.services.hosts, 'findHostByIp')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+  await phone.connectClient();
+
+  await phone.honeypot.syncListeners();
+
+  expect(phone.getNotifications()).toHaveLength(1);
+});
