@@ -1,12 +1,16 @@
 import {parseSearchWords} from '../domain/traffic/connectionSearch';
 
+export const RECENT_FLOW_COUNT = 2000;
+
+const NEWEST_FIRST = 'ORDER BY at DESC, id DESC';
+
 const parseConnectionRow = row => ({
   ...row,
   flagged: row.flagged === 1,
   flagReasons: row.flagReason?.split(',') ?? [],
 });
 
-/** Returns `{sql, parameters}`: a condition that selects the matching endpoints, or their flows. */
+/** Returns `{sql, parameters}`: a condition that selects the matching endpoints. */
 const buildEndpointCondition = ({sessionId, appLabel, query = ''}) => {
   const words = parseSearchWords(query);
   const conditions = [
@@ -18,11 +22,47 @@ const buildEndpointCondition = ({sessionId, appLabel, query = ''}) => {
     conditions.push('appLabel = ?');
     parameters.push(appLabel ?? '');
   }
-  const sql =
-    conditions.length === 1
-      ? conditions[0]
-      : `endpointKey IN (SELECT endpointKey FROM trafficEndpoints WHERE ${conditions.join(' AND ')})`;
-  return {sql, parameters};
+  return {sql: conditions.join(' AND '), parameters};
+};
+
+const buildFlowCondition = ({maxId, isFlaggedOnly}) => ({
+  sql: `id <= ? ${isFlaggedOnly ? 'AND flagReason IS NOT NULL' : ''}`,
+  parameters: [maxId ?? Number.MAX_SAFE_INTEGER],
+});
+
+const searchRecentFlows = (database, filter) => {
+  const flows = buildFlowCondition(filter);
+  const endpoints = buildEndpointCondition(filter);
+  return database.query(
+    `SELECT * FROM connections WHERE id IN (
+       SELECT id FROM (
+         SELECT id, at, endpointKey FROM trafficFlows WHERE sessionId = ? AND ${flows.sql}
+         ${NEWEST_FIRST} LIMIT ?
+       ) CROSS JOIN trafficEndpoints USING (endpointKey)
+       WHERE ${endpoints.sql} ${NEWEST_FIRST} LIMIT ?
+     ) ${NEWEST_FIRST}`,
+    [
+      filter.sessionId,
+      ...flows.parameters,
+      Math.max(RECENT_FLOW_COUNT, filter.limit),
+      ...endpoints.parameters,
+      filter.limit,
+    ],
+  );
+};
+
+const searchAllEndpoints = (database, filter) => {
+  const flows = buildFlowCondition(filter);
+  const endpoints = buildEndpointCondition(filter);
+  return database.query(
+    `SELECT * FROM connections WHERE id IN (
+       SELECT id FROM trafficFlows
+       WHERE endpointKey IN (SELECT endpointKey FROM trafficEndpoints WHERE ${endpoints.sql})
+         AND ${flows.sql}
+       ${NEWEST_FIRST} LIMIT ?
+     ) ${NEWEST_FIRST}`,
+    [...endpoints.parameters, ...flows.parameters, filter.limit],
+  );
 };
 
 /**
@@ -36,15 +76,14 @@ const buildEndpointCondition = ({sessionId, appLabel, query = ''}) => {
  * @param {?number} [filter.maxId] Leaves out connections that were stored later.
  */
 export const getConnections = async (database, filter) => {
-  const {sql, parameters} = buildEndpointCondition(filter);
-  const rows = await database.query(
-    `SELECT * FROM connections WHERE id IN (
-       SELECT id FROM trafficFlows
-       WHERE ${sql} AND id <= ? ${filter.isFlaggedOnly ? 'AND flagReason IS NOT NULL' : ''}
-       ORDER BY at DESC, id DESC LIMIT ?
-     ) ORDER BY at DESC, id DESC`,
-    [...parameters, filter.maxId ?? Number.MAX_SAFE_INTEGER, filter.limit],
-  );
+  // A frequent match fills the page from the newest flows, whatever the session's size.
+  const recentRows = await searchRecentFlows(database, filter);
+  const hasEndpointFilter =
+    Boolean(filter.query) || filter.appLabel !== undefined;
+  const rows =
+    hasEndpointFilter && recentRows.length < filter.limit
+      ? await searchAllEndpoints(database, filter)
+      : recentRows;
   return rows.map(parseConnectionRow);
 };
 

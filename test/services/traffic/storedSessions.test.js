@@ -3,6 +3,7 @@ import {
   UNUSUAL_PORT_REQUEST,
 } from '../../../dev/fakes/traffic/sampleTraffic';
 import {DAY_MS, MINUTE_MS} from '../../../src/domain/time/units';
+import {RECENT_FLOW_COUNT} from '../../../src/storage/connectionListRepository';
 import {startTestCapture} from '../../support/createTrafficHarness';
 
 const NEWS_IP = '203.0.113.24';
@@ -27,6 +28,7 @@ const recordSession = async () => {
 it.each([
   [{}, [UNUSUAL_IP, MAIL_IP, NEWS_IP]],
   [{limit: 1}, [UNUSUAL_IP]],
+  [{limit: 1, query: 'example'}, [MAIL_IP]],
   [{maxId: 1}, [NEWS_IP]],
   [{isFlaggedOnly: true}, [UNUSUAL_IP]],
   [{isFlaggedOnly: true, query: 'news'}, []],
@@ -44,6 +46,17 @@ it.each([
   expect((await getConnections(filter)).map(row => row.destIp)).toEqual(
     expectedIps,
   );
+});
+
+it('finds a connection that is older than the recent flows', async () => {
+  const {tunnel, getConnections} = await recordSession();
+  await tunnel.sendRequests(
+    Array(RECENT_FLOW_COUNT).fill({kind: 'http', hostname: 'example.org'}),
+  );
+
+  expect(await getConnections({query: 'news'})).toMatchObject([
+    {destIp: NEWS_IP},
+  ]);
 });
 
 it('searches only the given session', async () => {

@@ -31,6 +31,9 @@ export const TRAFFIC_SCHEMA = [
     flaggedCount INTEGER NOT NULL,
     UNIQUE (sessionId, appLabel, destHost, destIp, destPort, protocol, dnsQuery)
   )`,
+  // It covers search and the totals, which then need no table lookup.
+  `CREATE INDEX trafficEndpointsByApp ON trafficEndpoints
+    (sessionId, appLabel, destinationKey, connectionCount, flaggedCount, searchText)`,
   `CREATE TABLE trafficFlows (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     sessionId TEXT NOT NULL,
