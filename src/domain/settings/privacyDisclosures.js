@@ -67,7 +67,7 @@ const buildStoredRows = retentionDays => [
     tone: 'pass',
     title: 'Never',
     subtitle:
-      'Passwords you check or their fingerprints, Wi-Fi passwords and sign-in secrets from codes and tags, camera pictures, GPS positions, and what your apps send or receive.',
+      'Passwords you check or their fingerprints, the passwords and keys that Picket recognises in codes and tags, camera pictures, GPS positions, and what your apps send or receive.',
   },
 ];
 

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {buildTag, buildWifiRecord} from '../../../dev/fakes/nfc/ndefRecords';
 import {SAMPLE_TAGS} from '../../../dev/fakes/nfc/sampleTags';
 import {pressButton, runInApp} from '../../support/renderApp';
 import {openNfcReader} from '../../support/scannerScreens';
@@ -125,4 +126,13 @@ describe('on an iPhone', () => {
 
     expect(screen.getByText('The NFC reader didn’t respond')).toBeOnTheScreen();
   });
+});
+
+it('keeps a Wi-Fi password out of the store', async () => {
+  const {tapTag, store} = await openNfcReader();
+  await tapTag(buildTag([buildWifiRecord('Net', 's3cr3t')]));
+
+  await pressButton('Past tags');
+
+  expect(JSON.stringify(store.getState())).not.toContain('s3cr3t');
 });

@@ -158,3 +158,13 @@ it('deletes a past code', async () => {
 
   expect(screen.getByText('No past codes')).toBeOnTheScreen();
 });
+
+it('opens a link within a text after confirmation', async () => {
+  const {scanCode, getRequestValues} = await openQrScanner();
+  await scanCode(SAMPLE_CODES.textWithLink);
+
+  await pressButton('Open 192.0.2.10');
+  await pressButton('Open');
+
+  expect(getRequestValues('openUrl')).toEqual(['http://192.0.2.10/fine']);
+});
