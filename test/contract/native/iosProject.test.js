@@ -129,6 +129,7 @@ describe('permissions', () => {
     ...findCaptures(permissionHandlerFiles, /"(NS\w+UsageDescription)"/g),
     'NFCReaderUsageDescription',
     'NSLocalNetworkUsageDescription',
+    'NSPhotoLibraryUsageDescription',
   ])('Info.plist has the usage string %s', key => {
     expect(infoPlist[key]).toContain('Picket');
   });
@@ -166,6 +167,20 @@ describe('Info.plist', () => {
       BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
       UIBackgroundModes: ['fetch'],
     });
+  });
+
+  it('names the scene delegate', () => {
+    const [className] = findCaptures(
+      SWIFT_FILES,
+      /class (\w+): UIResponder, UIWindowSceneDelegate/g,
+    );
+    const {UISceneConfigurations} = infoPlist.UIApplicationSceneManifest;
+
+    expect(
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([
+      {UISceneDelegateClassName: `$(PRODUCT_MODULE_NAME).${className}`},
+    ]);
   });
 
   it('requires no radio or camera', () => {
