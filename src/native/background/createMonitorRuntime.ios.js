@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import {MIN_INTERVAL_MIN} from '../../domain/monitors/monitorInterval';
@@ -7,6 +8,7 @@ const isRefreshAvailable = async () =>
 
 /** iOS has no service to pause: it grants about 30 s of refresh when it chooses. */
 export const createMonitorRuntime = () => {
+  const runExclusively = pLimit(1);
   let handleEvent = null;
   let isScheduled = false;
 
@@ -21,7 +23,7 @@ export const createMonitorRuntime = () => {
     BackgroundFetch.finish(taskId);
   };
 
-  const applyConfig = async ({isScheduleNeeded}) => {
+  const updateSchedule = async isScheduleNeeded => {
     // configure() rejects while Background App Refresh is off.
     const shouldSchedule = isScheduleNeeded && (await isRefreshAvailable());
     if (shouldSchedule && !isScheduled) {
@@ -39,8 +41,12 @@ export const createMonitorRuntime = () => {
   return {
     registerTask: handler => {
       handleEvent = handler;
+      // A launch for a refresh renders no screen, so only its event starts the
+      // services, and the library holds that event until configure() is called.
+      runExclusively(updateSchedule, true).catch(console.error);
     },
-    applyConfig,
+    applyConfig: ({isScheduleNeeded}) =>
+      runExclusively(updateSchedule, isScheduleNeeded),
     clearPause: async () => {},
     getStatus: async () => ({
       isServiceRunning: false,

@@ -91,6 +91,16 @@ describe('the iOS runtime', () => {
     return runtime;
   };
 
+  it('listens for a refresh before the services have started', async () => {
+    jest.clearAllMocks();
+    BackgroundFetch.status.mockResolvedValue(BackgroundFetch.STATUS_AVAILABLE);
+
+    createIosRuntime().registerTask(jest.fn());
+    await jest.runAllTimersAsync();
+
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+  });
+
   it('finishes a refresh after its periodic event', async () => {
     const handler = jest.fn(async () => {});
     await startRuntime(handler);
