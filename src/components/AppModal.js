@@ -4,9 +4,9 @@ import {KeyboardAvoidingView, Modal, Platform, Pressable} from 'react-native';
 import {createThemedStyles} from '../theme/createThemedStyles';
 
 /**
- * The scrim under dialogs and sheets. `onClose` is a tap on the scrim or
- * Android's back button, and `onHidden` runs once the modal is gone. To show a
- * modal above another, render it among the other's children.
+ * The scrim under dialogs and sheets. `onClose` is a tap on the scrim, Android's
+ * back button or VoiceOver's escape gesture, and `onHidden` runs once the modal
+ * is gone. To show a modal above another, render it among the other's children.
  */
 const AppModal = ({label, isVisible, onClose, onHidden, children}) => {
   const styles = useStyles();
@@ -30,7 +30,10 @@ const AppModal = ({label, isVisible, onClose, onHidden, children}) => {
       visible={isVisible}
       onRequestClose={onClose}
       onDismiss={Platform.OS === 'ios' ? onHidden : undefined}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={styles.scrim}>
         <Pressable
           role="button"
           aria-label="Dismiss"

@@ -4,6 +4,7 @@ import {Notifier, NotifierRoot} from 'react-native-notifier';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {setLiveState, useLiveState} from '../store/liveSlice';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {RADIUS, SPACING} from '../theme/metrics';
@@ -21,6 +22,7 @@ const Banner = ({title, description, category, hasRoute}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {tone, icon} = CATEGORY_STYLES[category];
+  useAnnouncement(description ? `${title}. ${description}` : title);
 
   return (
     <View

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {TextInput, View} from 'react-native';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../theme/metrics';
 import {usePalette} from '../theme/ThemeProvider';
@@ -12,6 +13,7 @@ const TextField = ({label, hint, error, control, ...inputProps}) => {
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

@@ -1,5 +1,5 @@
-import {createContext, useContext} from 'react';
-import {useColorScheme} from 'react-native';
+import {createContext, useContext, useEffect} from 'react';
+import {Appearance, useColorScheme} from 'react-native';
 
 import {DARK_PALETTE, LIGHT_PALETTE} from './palette';
 
@@ -11,6 +11,11 @@ export const usePalette = () => useContext(PaletteContext);
 const ThemeProvider = ({theme = 'system', children}) => {
   const systemScheme = useColorScheme();
   const scheme = theme === 'system' ? systemScheme : theme;
+
+  // The keyboard, scroll indicators, pickers and share sheet follow this override.
+  useEffect(() => {
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   return (
     <PaletteContext value={scheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE}>
