@@ -27,6 +27,14 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
+const buildAppConfig = defaultPlatform => ({
+  ...sharedConfig,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform, platforms: ['android', 'ios', 'native']},
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  fakeTimers: {enableGlobally: true},
+});
+
 module.exports = {
   testTimeout: 120000,
   projects: [
@@ -38,18 +46,16 @@ module.exports = {
       ],
     },
     {
-      ...sharedConfig,
+      ...buildAppConfig('android'),
       displayName: 'app',
-      preset: '@react-native/jest-preset',
-      haste: {
-        defaultPlatform: 'android',
-        platforms: ['android', 'ios', 'native'],
-      },
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      fakeTimers: {enableGlobally: true},
       testMatch: [
         '<rootDir>/test/{acceptance,components,native,screens}/**/*.test.js',
       ],
+    },
+    {
+      ...buildAppConfig('ios'),
+      displayName: 'ios',
+      testMatch: ['<rootDir>/test/ios/**/*.test.js'],
     },
   ],
 };

@@ -1,4 +1,4 @@
-import './support/mockNativePackages';
+import './support/mockAndroidModules';
 
 import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {open as openConnection} from '@op-engineering/op-sqlite';

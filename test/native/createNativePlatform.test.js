@@ -1,4 +1,4 @@
-import './support/mockNativePackages';
+import './support/mockAndroidModules';
 
 import {createNativePlatform} from '../../src/native/createNativePlatform';
 import {createTestPlatform} from '../support/createTestServices';

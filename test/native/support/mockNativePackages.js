@@ -1,4 +1,4 @@
-// Replaces native code, and nothing else, as on an Android phone in airplane mode.
+// Replaces native code, and nothing else, as on a phone in airplane mode.
 import '../bluetooth/bluetoothModules';
 import './notifyKitModule';
 
@@ -17,9 +17,11 @@ jest.mock('react-native-device-info', () => ({
 }));
 jest.mock('react-native-nfc-manager', () => ({
   __esModule: true,
-  default: {setEventListener: jest.fn()},
+  default: {isSupported: async () => false, setEventListener: jest.fn()},
   NfcAdapter: {},
+  NfcError: {},
   NfcEvents: {},
+  NfcTech: {},
 }));
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
@@ -33,31 +35,12 @@ jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-webview', () => ({WebView: () => null}));
 
-Object.assign(NativeModules, {
-  Honeypot: {
-    setAddresses: async () => [],
-    takeBatch: async () => ({connections: [], previews: {}}),
-  },
-  LocalNetwork: {
-    getNetworkState: async () => ({
-      isWifiEnabled: false,
-      isLocationEnabled: true,
-      isOnline: false,
-      isVpnActive: false,
-      link: null,
-    }),
-  },
-  MonitorRuntime: {
-    applyConfig: jest.fn(async () => {}),
-    getStatus: async () => ({
-      isServiceRunning: false,
-      canScanInBackground: false,
-      isBatteryRestricted: false,
-      isPaused: false,
-      bootTime: 0,
-    }),
-  },
-  TrafficVpn: {
-    getStatus: async () => ({isRunning: false, privateDnsMode: 'off'}),
-  },
-});
+NativeModules.LocalNetwork = {
+  getNetworkState: async () => ({
+    isWifiEnabled: false,
+    isLocationEnabled: true,
+    isOnline: false,
+    isVpnActive: false,
+    link: null,
+  }),
+};
