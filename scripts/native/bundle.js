@@ -5,11 +5,15 @@ import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 
 import reactNativeConfig from '../../react-native.config';
+import licenseList from '../../src/assets/generated/licenseList.json';
+import reportFonts from '../../src/assets/generated/reportFonts.json';
 import vendorTable from '../../src/assets/generated/vendorTable.json';
 import {
   findDevelopmentSources,
   findUnlinkedLibraries,
+  isModuleImportedDynamically,
   isModuleRequiredLazily,
+  parseModules,
 } from './bundleChecks';
 
 const PLATFORMS = ['android', 'ios'];
@@ -19,8 +23,19 @@ const HERMESC_PATHS = {
   linux: 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
   win32: 'node_modules/hermes-compiler/hermesc/win64-bin/hermesc.exe',
 };
-const VENDOR_TABLE_MARKER = vendorTable.entries.slice(0, 100);
 const BYTES_PER_MEGABYTE = 1e6;
+
+// Large modules that must not load at start-up, each with a string that only its code contains.
+const LAZY_MODULES = [
+  {name: 'the license list', marker: licenseList.packages[0].id},
+  {name: 'the password list', marker: 'diceware-common'},
+  {name: 'the vendor table', marker: vendorTable.entries.slice(0, 100)},
+];
+const DYNAMIC_MODULES = [
+  {name: 'fontkit', marker: 'Unknown font format'},
+  {name: 'pdf-lib', marker: 'Input to `PDFDocument.embedFont`'},
+  {name: 'the report fonts', marker: reportFonts.regular.slice(0, 100)},
+];
 
 const runCommand = (command, args) => {
   const {error, status, stdout, stderr} = spawnSync(command, args, {
@@ -85,6 +100,22 @@ const readSourcePaths = sourceMapPath =>
     path.relative('.', source).replaceAll(path.sep, '/'),
   );
 
+const checkLazyLoading = (platform, bundlePath) => {
+  const modules = parseModules(readFileSync(bundlePath, 'utf8'));
+  for (const {name, marker} of LAZY_MODULES) {
+    assert(
+      isModuleRequiredLazily(modules, marker),
+      `The ${platform} bundle does not require ${name} lazily`,
+    );
+  }
+  for (const {name, marker} of DYNAMIC_MODULES) {
+    assert(
+      isModuleImportedDynamically(modules, marker),
+      `The ${platform} bundle does not load ${name} through import() only`,
+    );
+  }
+};
+
 const checkBundle = (platform, {bundlePath, sourceMapPath, bytecodePath}) => {
   const sourcePaths = readSourcePaths(sourceMapPath);
   assert(
@@ -103,13 +134,7 @@ const checkBundle = (platform, {bundlePath, sourceMapPath, bytecodePath}) => {
     ),
     `The ${platform} bundle imports libraries that are not linked`,
   );
-  assert(
-    isModuleRequiredLazily(
-      readFileSync(bundlePath, 'utf8'),
-      VENDOR_TABLE_MARKER,
-    ),
-    `The ${platform} bundle does not require the vendor table lazily`,
-  );
+  checkLazyLoading(platform, bundlePath);
   const sizeMegabytes = statSync(bytecodePath).size / BYTES_PER_MEGABYTE;
   console.log(
     `${platform}: ${sourcePaths.length} modules, ${sizeMegabytes.toFixed(1)} MB of bytecode`,

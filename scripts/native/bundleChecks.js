@@ -24,8 +24,8 @@ export const findUnlinkedLibraries = (sourcePaths, dependencies, platform) =>
       ),
   );
 
-// Metro wraps each module as __d(factory, moduleId, dependencyIds).
-const parseModules = bundleCode =>
+/** Metro wraps each module as __d(factory, moduleId, dependencyIds), the entry point first. */
+export const parseModules = bundleCode =>
   parse(Lang.JavaScript, bundleCode)
     .root()
     .findAll('__d($FACTORY, $ID, $DEPENDENCY_IDS)')
@@ -49,15 +49,15 @@ const findRequireSites = ({factory, dependencyIds}, moduleId) => {
   );
 };
 
+const findModuleId = (modules, marker) =>
+  modules.find(({factory}) => factory.text().includes(marker))?.id;
+
 /**
  * Tells whether the module whose code contains `marker` is in the bundle and is
  * required only inside functions, so that loading its importers does not load it.
  */
-export const isModuleRequiredLazily = (bundleCode, marker) => {
-  const modules = parseModules(bundleCode);
-  const moduleId = modules.find(({factory}) =>
-    factory.text().includes(marker),
-  )?.id;
+export const isModuleRequiredLazily = (modules, marker) => {
+  const moduleId = findModuleId(modules, marker);
   const requireSites = modules
     .filter(({dependencyIds}) => dependencyIds.includes(moduleId))
     .flatMap(importer => findRequireSites(importer, moduleId));
@@ -66,4 +66,31 @@ export const isModuleRequiredLazily = (bundleCode, marker) => {
     requireSites.length > 0 &&
     requireSites.every(site => countEnclosingFunctions(site) > 1)
   );
+};
+
+// Metro compiles import() to asyncRequire(dependencyMap[index], dependencyMap.paths).
+const isDynamicImportSite = site =>
+  site.nextAll().some(sibling => sibling.text().endsWith('.paths'));
+
+const findStaticImporters = (modules, moduleId) =>
+  modules.filter(
+    importer =>
+      importer.dependencyIds.includes(moduleId) &&
+      !findRequireSites(importer, moduleId).every(isDynamicImportSite),
+  );
+
+/**
+ * Tells whether the entry point reaches the module whose code contains `marker` only
+ * through import(). It must be in the bundle, since a release build loads no other.
+ */
+export const isModuleImportedDynamically = (modules, marker) => {
+  const moduleId = findModuleId(modules, marker);
+  // The loop also visits the ids that it adds.
+  const dependentIds = new Set([moduleId]);
+  for (const dependentId of dependentIds) {
+    for (const importer of findStaticImporters(modules, dependentId)) {
+      dependentIds.add(importer.id);
+    }
+  }
+  return moduleId !== undefined && !dependentIds.has(modules[0].id);
 };
