@@ -1,3 +1,4 @@
+import {memoize} from '../system/memoize';
 import {createSearchMatcher} from '../text/search';
 import {SECOND_MS} from '../time/units';
 import {formatUuid, UNNAMED_LABEL} from './bluetoothLabels';
@@ -29,9 +30,6 @@ export const orderByAddresses = (devices, addresses) => {
   );
 };
 
-// Devices are immutable, and every keystroke searches the same ones again.
-const searchTextsByDevice = new WeakMap();
-
 const buildSearchText = device =>
   [
     device.name ?? UNNAMED_LABEL,
@@ -43,12 +41,8 @@ const buildSearchText = device =>
     ...device.serviceUuids.map(findServiceName),
   ].join(' ');
 
-const getSearchText = device => {
-  if (!searchTextsByDevice.has(device)) {
-    searchTextsByDevice.set(device, buildSearchText(device));
-  }
-  return searchTextsByDevice.get(device);
-};
+// Devices are immutable, and every keystroke searches the same ones again.
+const getSearchText = memoize(buildSearchText, new WeakMap());
 
 export const searchDevices = (devices, query) => {
   if (query === '') {

@@ -1,16 +1,21 @@
 import {escapeUntrustedText, formatCodePoint} from '../../text/untrustedText';
 
 const MAX_TEXT_LENGTH = 2000;
+const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
 const NON_ASCII_CHARACTER = /[^ -~]/gu;
 // A printed code point, such as <U+4E2D>, is never split across lines.
 const UNBREAKABLE_UNIT = /<U\+[0-9A-F]+>|./gu;
 
-const replaceUnprintableCharacters = (text, font) =>
-  escapeUntrustedText(text, MAX_TEXT_LENGTH).replace(
+const replaceUnprintableCharacters = (text, font) => {
+  if (text.length <= MAX_TEXT_LENGTH && PRINTABLE_ASCII_TEXT.test(text)) {
+    return text;
+  }
+  return escapeUntrustedText(text, MAX_TEXT_LENGTH).replace(
     NON_ASCII_CHARACTER,
     character =>
       font.hasCharacter(character) ? character : formatCodePoint(character),
   );
+};
 
 /** Joins consecutive `parts` with `separator` for as long as they fit in `maxWidth`. */
 const fillLines = (parts, separator, {font, maxWidth}) => {

@@ -17,26 +17,21 @@ import {
   PAGE_HEIGHT,
   PAGE_WIDTH,
 } from '../../../domain/reports/layout/pageMetrics';
+import {memoize} from '../../../domain/system/memoize';
 
 // PDF numbers are text, so every further digit enlarges the file.
 const roundNumber = value => Math.round(value * 1000) / 1000;
 
-const paintsByHexColor = new Map();
-
-const createPaint = hexColor => {
+const createPaint = memoize(hexColor => {
   const color = rgb(
     ...Array.from(fromHex(hexColor.slice(1)), byte => roundNumber(byte / 255)),
   );
   return {color, fillOperator: setFillingColor(color)};
-};
+});
 
 const getPaint = ({type, color, tone, isSolid}, {palette, tones}) => {
   const role = type === 'text' || isSolid ? 'foreground' : 'background';
-  const hexColor = palette[tone ? tones[tone][role] : color];
-  if (!paintsByHexColor.has(hexColor)) {
-    paintsByHexColor.set(hexColor, createPaint(hexColor));
-  }
-  return paintsByHexColor.get(hexColor);
+  return createPaint(palette[tone ? tones[tone][role] : color]);
 };
 
 // `page.drawText` would shape the text again, and add a font resource on each call.

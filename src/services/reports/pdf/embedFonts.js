@@ -3,6 +3,7 @@ import {PDFHexString} from '@cantoo/pdf-lib';
 import {fromBase64} from '@exodus/bytes/base64.js';
 
 import fontFiles from '../../../assets/generated/reportFonts.json';
+import {memoize} from '../../../domain/system/memoize';
 
 // Hebrew and Arabic letters are ordered and joined as a run. Shaping all text is
 // too slow for long tables, so any other character is a segment of its own.
@@ -14,30 +15,25 @@ const SEGMENT = new RegExp(
 
 const createCachedFont = pdfFont => {
   const codePoints = new Set(pdfFont.getCharacterSet());
-  const shapedSegments = new Map();
-
-  const shapeSegment = segment => {
-    if (!shapedSegments.has(segment)) {
-      shapedSegments.set(segment, {
-        width: pdfFont.widthOfTextAtSize(segment, 1),
-        glyphHex: pdfFont.encodeText(segment).asString(),
-      });
-    }
-    return shapedSegments.get(segment);
-  };
+  const shapeSegment = memoize(segment => ({
+    width: pdfFont.widthOfTextAtSize(segment, 1),
+    glyphHex: pdfFont.encodeText(segment).asString(),
+  }));
   const shapeText = text => (text.match(SEGMENT) ?? []).map(shapeSegment);
 
   return {
     ref: pdfFont.ref,
     hasCharacter: character => codePoints.has(character.codePointAt(0)),
-    measureText: text =>
+    measureText: memoize(text =>
       shapeText(text).reduce((sum, {width}) => sum + width, 0),
-    encodeText: text =>
+    ),
+    encodeText: memoize(text =>
       PDFHexString.of(
         shapeText(text)
           .map(({glyphHex}) => glyphHex)
           .join(''),
       ),
+    ),
   };
 };
 
