@@ -1,3 +1,8 @@
+import {MINUTE_MS} from '../domain/time/units';
+
+// Android's scan results include cached rows, which may be from the previous site.
+const MAX_SIGHTING_AGE_MS = 2 * MINUTE_MS;
+
 /**
  * Tells where the stored surveys saw `bssids`. A BSSID is on site if a survey saw it
  * from `network` or beside one of its access points, and off site if it was instead
@@ -10,13 +15,19 @@ export const locateSuspects = async (database, {network, bssids}) => {
        SELECT bssid, surveyKey, networkId
        FROM wifiBeacons CROSS JOIN wifiSurveys
          CROSS JOIN wifiSightings USING (surveyKey, beaconKey)
+       WHERE ageMs <= ?
      )
      SELECT bssid, MAX(networkId IS ? OR surveyKey IN (
        SELECT surveyKey FROM sightings WHERE bssid IN (SELECT value FROM json_each(?))
      )) AS isOnSite
      FROM sightings WHERE bssid IN (SELECT value FROM json_each(?))
      GROUP BY bssid HAVING isOnSite OR COUNT(networkId) > 0`,
-    [network.id, JSON.stringify(network.bssids), JSON.stringify(bssids)],
+    [
+      MAX_SIGHTING_AGE_MS,
+      network.id,
+      JSON.stringify(network.bssids),
+      JSON.stringify(bssids),
+    ],
   );
   return {
     onSiteBssids: rows.filter(row => row.isOnSite).map(row => row.bssid),

@@ -1,5 +1,6 @@
 import {FINDING_KINDS} from '../findings/findingKinds';
 import {SEVERITY_PENALTIES} from '../findings/severity';
+import {isRecentRow} from '../wifi/accessPoints';
 import {isIncidentOfNetwork, limitIncident} from './limitIncident';
 import {PERSONAL_SECTION_IDS} from './reportSections';
 
@@ -32,7 +33,7 @@ export const limitRecordsToNetwork = (
   records,
   {onSiteBssids, offSiteBssids},
 ) => {
-  const {network} = records;
+  const {network, survey} = records;
   const isOnNetwork = ({networkId}) => network.memberIds.includes(networkId);
   const otherBssids = new Set(
     records.networks
@@ -62,8 +63,13 @@ export const limitRecordsToNetwork = (
     ...records,
     networks: [network],
     findings,
+    // A cached row may be from the previous site.
     accessPoints: records.accessPoints.filter(
-      row => usesNetworkName(row, network) && !otherBssids.has(row.bssid),
+      row =>
+        usesNetworkName(row, network) &&
+        !otherBssids.has(row.bssid) &&
+        (network.bssids.includes(row.bssid) ||
+          isRecentRow(row, survey.scannedAt)),
     ),
     guardianEvents: records.guardianEvents.filter(
       event => isOnNetwork(event) || findingIds.has(event.findingId),
