@@ -54,7 +54,7 @@ const buildStoredRows = retentionDays => [
     icon: 'pin-outline',
     title: 'Until you delete or erase them',
     subtitle:
-      'Findings, reports, monitors, settings, trusted networks, devices you named or marked, and what Picket needs to tell what is new: the devices of each network’s last sweep, and the sites your apps contacted. A network’s name stays as long as its findings and devices do.',
+      'Findings, reports, monitors, settings, trusted networks, devices you named or marked, and the devices of each network’s last sweep, which tell Picket what is new. A network’s name stays as long as its findings and devices do.',
   },
   {
     icon: 'school-outline',
