@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+const MAC_ADDRESS_PATTERN =
+  /^([\da-f]{12}|[\da-f]{1,2}([:-][\da-f]{1,2}){5})$/i;
 const FINITE_NUMBER = v.pipe(v.number(), v.finite());
 
 const SCAN_SCHEMA = v.object({
@@ -9,7 +11,7 @@ const SCAN_SCHEMA = v.object({
       ssid: v.nullable(v.string(), ''),
       bssid: v.pipe(
         v.string(),
-        v.regex(/^[0-9a-f:-]{11,17}$/i, 'Expected a MAC address'),
+        v.regex(MAC_ADDRESS_PATTERN, 'Expected a MAC address'),
       ),
       capabilities: v.nullish(v.string(), null),
       frequencyMhz: FINITE_NUMBER,

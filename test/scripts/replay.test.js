@@ -143,7 +143,7 @@ describe('the input', () => {
       /^Malformed line 3: networks\.0\.rssi/,
     ],
     [
-      buildLines([[{...CAFE_ROW, bssid: 'router'}]])[0],
+      buildLines([[{...CAFE_ROW, bssid: '3c:84:6a:1f:20'}]])[0],
       /^Malformed line 3: networks\.0\.bssid/,
     ],
   ])(
