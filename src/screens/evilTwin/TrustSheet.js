@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
+import Footnote from '../../components/Footnote';
 import Notice from '../../components/Notice';
 import {
   explainLikelyAlerts,
@@ -13,11 +14,16 @@ import {formatNumber} from '../../domain/text/numberFormat';
 import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {useNow} from '../../hooks/useNow';
 import {useGetAccessPointsInRangeQuery} from '../../store/evilTwinQueries';
+import {useServices} from '../../store/RuntimeProvider';
 import {useRepeatedWifiScan} from '../wifi/useRepeatedWifiScan';
 import TrustCandidateList from './TrustCandidateList';
 
+const LINK_ONLY_WARNING =
+  'Your iPhone shows only the access point it has joined. If there are several, add the others with “Add by walking”.';
+
 /** Lets the user confirm the access points of `link`'s network. Other props go to the sheet. */
 const TrustSheet = ({link, onConfirm, onClose, ...sheetProps}) => {
+  const {wifi} = useServices();
   const now = useNow();
   const {isScanning} = useRepeatedWifiScan();
   const {data: nearbyAccessPoints = [], isFetching} =
@@ -76,6 +82,9 @@ const TrustSheet = ({link, onConfirm, onClose, ...sheetProps}) => {
         title={`${formatNumber(matching.length)} seen in the last 2 minutes`}
         accessPoints={matching}
       />
+      {!wifi.canListNetworks() && (
+        <Footnote icon="information-outline">{LINK_ONLY_WARNING}</Footnote>
+      )}
       {different.length > 0 && (
         <>
           <TrustCandidateList

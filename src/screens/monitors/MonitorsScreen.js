@@ -45,9 +45,11 @@ const MonitorsScreen = () => {
               watchStatus={watchStatus}
               onAdd={canAdd ? addMonitor : null}
             />
-            <Footnote icon="information-outline">
-              {FOOTNOTES[system.os]}
-            </Footnote>
+            {watchStatus.obstacles.length === 0 && (
+              <Footnote icon="information-outline">
+                {FOOTNOTES[system.os]}
+              </Footnote>
+            )}
           </ScrollContent>
         )}
       </QueryView>

@@ -69,6 +69,12 @@ describe('the trust sheet', () => {
     expect(await getKnownBssids(app)).toEqual(['74:83:c2:51:10:a1']);
   });
 
+  it('says that an iPhone lists no other access points', async () => {
+    await openTrustSheet({scenarioId: 'iphone'});
+
+    expect(screen.getByText(/shows only the access point/)).toBeOnTheScreen();
+  });
+
   it('asks for notifications before a twin in range sounds', async () => {
     const {platform} = await openTrustSheet({rows: [OPEN_TWIN_ROW]});
     platform.permissions.simulator.setStatus('notifications', 'requestable');

@@ -257,3 +257,14 @@ describe('an alarm with blocked notifications', () => {
     },
   );
 });
+
+describe('the footnote', () => {
+  it('promises no background checks during a pause', async () => {
+    const {platform} = await renderWithMonitor('audit');
+    await runInApp(platform.monitorRuntime.simulator.pressPause);
+
+    await openMonitors();
+
+    expect(screen.queryByText(/^Checks carry on/)).not.toBeOnTheScreen();
+  });
+});
