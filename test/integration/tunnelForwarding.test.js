@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 
+import {INTERFACE_NAME} from '../../scripts/lan/createLan';
 import {createTunnelLan} from '../../scripts/lan/tunnel/createTunnelLan';
 import {
   ECHO_PORT,
@@ -11,6 +12,7 @@ import {waitUntil} from '../../scripts/lan/waitUntil';
 
 const CLOSED_PORT = 9;
 const CURL_RECEIVE_ERROR = 56;
+const ROUTED_IPV4 = '192.0.2.1';
 
 let lan;
 let servers;
@@ -154,6 +156,25 @@ it('refuses a connection to an address that the phone has no route to', async ()
   await expect(
     lan.runAppScript('socat /dev/null TCP:[fd78::1]:80'),
   ).rejects.toThrow('Connection refused');
+});
+
+it('keeps a UDP flow open when a router reports a smaller path MTU', async () => {
+  await lan.server.runCommand('sh', [
+    '-c',
+    'echo 1 > /proc/sys/net/ipv4/ip_forward',
+  ]);
+  await lan.server.runIpCommands([
+    `route add ${ROUTED_IPV4} dev ${INTERFACE_NAME} mtu lock 1280`,
+  ]);
+  await lan.phone.runIpCommands([
+    `route add ${ROUTED_IPV4} via ${SERVER_IPV4}`,
+  ]);
+
+  await expect(
+    lan.runAppScript(
+      `head -c 1400 /dev/zero | socat -t 1 - UDP:${ROUTED_IPV4}:${ECHO_PORT}`,
+    ),
+  ).resolves.toBe('');
 });
 
 it('has no route for multicast', async () => {
