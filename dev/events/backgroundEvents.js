@@ -1,5 +1,8 @@
 import {HOUR_MS} from '../../src/domain/time/units';
-import {getMonitors, saveMonitors} from '../../src/storage/monitorRepository';
+import {
+  getMonitors,
+  saveMonitors,
+} from '../../src/storage/monitors/monitorRepository';
 
 const SLEEP_DURATION_MS = 3 * HOUR_MS;
 

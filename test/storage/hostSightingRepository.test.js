@@ -1,6 +1,6 @@
 import {createDatabase} from '../../src/storage/createDatabase';
-import {getHostsSeenBetween} from '../../src/storage/hostSightingRepository';
-import {getLatestSweepsBetween} from '../../src/storage/sweepRepository';
+import {getHostsSeenBetween} from '../../src/storage/hosts/hostSightingRepository';
+import {getLatestSweepsBetween} from '../../src/storage/sweep/sweepRepository';
 import {
   createSweepHarness,
   LAPTOP,

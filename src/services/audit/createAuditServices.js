@@ -7,7 +7,7 @@ import {
 import {buildAuditOutcome} from '../../domain/audit/buildAuditOutcome';
 import {evaluateAudit} from '../../domain/audit/evaluateAudit';
 import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
-import * as auditRepository from '../../storage/auditRepository';
+import * as auditRepository from '../../storage/audit/auditRepository';
 import {readAuditFacts} from './readAuditFacts';
 
 const waitForAbort = signal =>

@@ -3,15 +3,15 @@ import {
   deleteBluetoothDevice,
   getBluetoothDevice,
   getBluetoothDevices,
-} from '../../storage/bluetoothDeviceRepository';
+} from '../../storage/bluetooth/bluetoothDeviceRepository';
 import {
   deleteBluetoothScans,
   getBluetoothScan,
   getBluetoothScans,
   getLatestBluetoothScan,
   recountBluetoothDevices,
-} from '../../storage/bluetoothScanRepository';
-import {deleteScan} from '../../storage/scanRepository';
+} from '../../storage/bluetooth/bluetoothScanRepository';
+import {deleteScan} from '../../storage/core/scanRepository';
 import {createScanRunner} from './createScanRunner';
 import {getBluetoothObstacle} from './getBluetoothObstacle';
 

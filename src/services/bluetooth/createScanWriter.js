@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
-import {upsertBluetoothDevices} from '../../storage/bluetoothDeviceRepository';
-import {upsertBluetoothScan} from '../../storage/bluetoothScanRepository';
+import {upsertBluetoothDevices} from '../../storage/bluetooth/bluetoothDeviceRepository';
+import {upsertBluetoothScan} from '../../storage/bluetooth/bluetoothScanRepository';
 
 // Serializing thousands of devices at once would block the JavaScript thread.
 const BATCH_SIZE = 200;

@@ -4,7 +4,7 @@ import {
   applyDetection,
   createFinding,
 } from '../../domain/findings/applyDetection';
-import * as findingRepository from '../../storage/findingRepository';
+import * as findingRepository from '../../storage/findings/findingRepository';
 import {reviseGrade} from './reviseGrade';
 
 const storeDetection = async (transaction, detection, now) => {

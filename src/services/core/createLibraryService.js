@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import {BUNDLED_ARTICLES} from '../../assets/articles/index';
 import {overlayArticles} from '../../domain/library/overlayArticles';
 import {isDailyTaskDue} from '../../domain/time/isDailyTaskDue';
-import * as articleRepository from '../../storage/articleRepository';
+import * as articleRepository from '../../storage/library/articleRepository';
 import {createTaskGroup} from '../background/createTaskGroup';
 
 /** Serves the bundled articles, overlaid with the updates from the current article source. */

@@ -5,7 +5,7 @@ import {
   failInterruptedScans,
   finishScan,
   insertScan,
-} from '../../storage/scanRepository';
+} from '../../storage/core/scanRepository';
 
 /** Tracks every running scan, so that none stays "running" and all can be cancelled. */
 export const createScanService = ({database, clock, onRecordsChanged}) => {

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import {ALERT_CATEGORIES} from '../../domain/settings/alertCategories';
 import {parseSourceUrl} from '../../domain/settings/sourceUrls';
-import * as settingsRepository from '../../storage/settingsRepository';
+import * as settingsRepository from '../../storage/core/settingsRepository';
 
 /** Reads and writes the user's settings. Concurrent updates apply in order. */
 export const createSettingsService = ({platform, onRecordsChanged}) => {

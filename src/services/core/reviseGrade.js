@@ -1,12 +1,12 @@
 import {v4 as createUuid} from 'uuid';
 
 import {calculateGrade} from '../../domain/grade/calculateGrade';
-import {getOpenFindingSeverities} from '../../storage/findingRepository';
+import {getOpenFindingSeverities} from '../../storage/findings/findingRepository';
 import {
   getGradeFindingIds,
   getLatestGrade,
   insertGrade,
-} from '../../storage/gradeRepository';
+} from '../../storage/grade/gradeRepository';
 
 /** Stores a new grade if one exists and no longer matches the open findings. */
 export const reviseGrade = async (transaction, now) => {

@@ -1,7 +1,7 @@
 import {
   isErasurePending,
   markErasurePending,
-} from '../../storage/erasureRepository';
+} from '../../storage/data/erasureRepository';
 
 export const createErasureService = context => {
   const {platform, database, lifecycle, reportError} = context;

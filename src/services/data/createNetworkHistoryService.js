@@ -1,4 +1,4 @@
-import {deleteUnreferencedNetworks} from '../../storage/networkHistoryRepository';
+import {deleteUnreferencedNetworks} from '../../storage/data/networkHistoryRepository';
 
 /**
  * Applies retention to the joined networks, which amount to a location history.

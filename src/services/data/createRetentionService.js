@@ -5,7 +5,7 @@ import {isDailyTaskDue} from '../../domain/time/isDailyTaskDue';
 import {
   getLastPurgeTime,
   saveLastPurgeTime,
-} from '../../storage/retentionRepository';
+} from '../../storage/data/retentionRepository';
 import {createTaskGroup} from '../background/createTaskGroup';
 
 /** Deletes history that is older than the retention period, through each service's `purgeRecordsBefore`. */

@@ -1,7 +1,7 @@
 import {
   getDetectorState,
   saveDetectorState,
-} from '../../storage/detectorStateRepository';
+} from '../../storage/evilTwin/detectorStateRepository';
 
 /**
  * Holds the detector's state in memory, so that the rules keep working while it

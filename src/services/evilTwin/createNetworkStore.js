@@ -5,7 +5,7 @@ import {addHistoryEvent} from '../../domain/evilTwin/trustedNetwork';
 import {
   getTrustedNetworks,
   saveTrustedNetworks,
-} from '../../storage/trustedNetworkRepository';
+} from '../../storage/evilTwin/trustedNetworkRepository';
 
 /** Caches the trusted networks and their index. Callers serialize the writes. */
 export const createNetworkStore = ({platform, clock, onRecordsChanged}) => {

@@ -11,7 +11,7 @@ import {getBlockingStatus} from '../../domain/exposure/exposureObstacles';
 import {EXPOSURE_TARGETS} from '../../domain/exposure/exposureTargets';
 import {isCommonPassword} from '../../domain/exposure/isCommonPassword';
 import {splitDigest} from '../../domain/exposure/passwordRange';
-import {insertExposureResult} from '../../storage/exposureRepository';
+import {insertExposureResult} from '../../storage/exposure/exposureRepository';
 
 /**
  * @typedef {object} ExposureOutcome Only "done" stores anything.

@@ -1,9 +1,9 @@
+import {deleteScan} from '../../storage/core/scanRepository';
 import {
   deleteAllExposureResults,
   getExposureResult,
   getRecentExposureResults,
-} from '../../storage/exposureRepository';
-import {deleteScan} from '../../storage/scanRepository';
+} from '../../storage/exposure/exposureRepository';
 import {createTaskGroup} from '../background/createTaskGroup';
 import {createExposureChecks} from './createExposureChecks';
 

@@ -5,8 +5,8 @@ import {describeGrade} from '../../domain/grade/describeGrade';
 import {
   getOpenFindingSeverities,
   hasFindingResolvedByLeaving,
-} from '../../storage/findingRepository';
-import * as gradeRepository from '../../storage/gradeRepository';
+} from '../../storage/findings/findingRepository';
+import * as gradeRepository from '../../storage/grade/gradeRepository';
 import {runGradeChecks} from './runGradeChecks';
 
 /** Runs the one-tap grade and serves its history. */

@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
-import * as eventRepository from '../../storage/guardianEventRepository';
+import * as eventRepository from '../../storage/guardian/guardianEventRepository';
 
 /** Stores and serves the changes that Guardian has seen. */
 export const createGuardianTimeline = ({database, clock, onRecordsChanged}) => {

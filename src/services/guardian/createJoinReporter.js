@@ -9,7 +9,7 @@ import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {
   getReportedJoin,
   saveReportedJoin,
-} from '../../storage/guardianJoinRepository';
+} from '../../storage/guardian/guardianJoinRepository';
 
 /** Returns a connection listener that reports each visit to an open network once. */
 export const createJoinReporter = (context, publishReport) => {

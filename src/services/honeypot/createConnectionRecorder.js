@@ -12,7 +12,7 @@ import {
   getSourceKey,
   groupEventsBySource,
 } from '../../domain/honeypot/honeypotSources';
-import * as eventRepository from '../../storage/honeypotEventRepository';
+import * as eventRepository from '../../storage/honeypot/honeypotEventRepository';
 import {createSourceNotifier} from './createSourceNotifier';
 import {identifySource} from './identifySource';
 

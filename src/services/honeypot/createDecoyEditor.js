@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import {v4 as createUuid} from 'uuid';
 
 import {parseDecoyPort} from '../../domain/honeypot/decoyPorts';
-import * as portRepository from '../../storage/honeypotPortRepository';
+import * as portRepository from '../../storage/honeypot/honeypotPortRepository';
 
 /** Adds, switches and deletes decoys. Each change reaches the sockets and the background service. */
 export const createDecoyEditor = (context, syncListeners) => {

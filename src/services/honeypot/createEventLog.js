@@ -1,6 +1,6 @@
 import {getFindingKey} from '../../domain/honeypot/honeypotFindings';
 import {getSourceKey} from '../../domain/honeypot/honeypotSources';
-import * as eventRepository from '../../storage/honeypotEventRepository';
+import * as eventRepository from '../../storage/honeypot/honeypotEventRepository';
 import {identifySource} from './identifySource';
 
 /** Reads and deletes events. Hosts are looked up on each read, so a later sweep or rename shows. */

@@ -1,5 +1,5 @@
 import {buildListenerOutcome} from '../../domain/honeypot/decoyStatus';
-import {getHoneypotPorts} from '../../storage/honeypotPortRepository';
+import {getHoneypotPorts} from '../../storage/honeypot/honeypotPortRepository';
 import {createConnectionRecorder} from './createConnectionRecorder';
 import {createDecoyEditor} from './createDecoyEditor';
 import {createEventLog} from './createEventLog';

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import {getListeningObstacle} from '../../domain/honeypot/honeypotObstacles';
-import {getHoneypotPorts} from '../../storage/honeypotPortRepository';
+import {getHoneypotPorts} from '../../storage/honeypot/honeypotPortRepository';
 
 const IDLE_STATE = {decoys: [], ip: null, ssid: null, obstacle: null};
 

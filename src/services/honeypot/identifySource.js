@@ -1,4 +1,4 @@
-import {resolveEventNetworkId} from '../../storage/honeypotEventRepository';
+import {resolveEventNetworkId} from '../../storage/honeypot/honeypotEventRepository';
 
 /** Resolves with the joined `network` of `source` and the swept `host` at its address. Either may be null. */
 export const identifySource = async ({database, hosts, connection}, source) => {

@@ -1,6 +1,9 @@
 import pLimit from 'p-limit';
 
-import {getMonitors, saveMonitors} from '../../storage/monitorRepository';
+import {
+  getMonitors,
+  saveMonitors,
+} from '../../storage/monitors/monitorRepository';
 
 /** Serializes access to the monitor list, which is a single AsyncStorage record. */
 export const createMonitorStore = ({platform, onRecordsChanged}) => {

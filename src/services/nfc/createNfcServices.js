@@ -1,12 +1,12 @@
 import {NFC_OBSTACLES} from '../../domain/nfc/nfcObstacles';
 import {buildNfcRead} from '../../domain/nfc/nfcRead';
+import {deleteScan} from '../../storage/core/scanRepository';
 import {
   deleteAllNfcReads,
   getNfcRead,
   getRecentNfcReads,
   insertNfcRead,
-} from '../../storage/nfcReadRepository';
-import {deleteScan} from '../../storage/scanRepository';
+} from '../../storage/nfc/nfcReadRepository';
 import {createTagWatcher} from './createTagWatcher';
 
 /** The NFC reader and its history. A read has the id of its Scan, and retention purges both together. */

@@ -1,8 +1,8 @@
 import {parseTypedAddress} from '../../domain/portal/parseTypedAddress';
 import {getPortalObstacle} from '../../domain/portal/portalObstacles';
 import {listProbeTargets} from '../../domain/portal/probeTargets';
-import * as checkRepository from '../../storage/portalCheckRepository';
-import {deleteScan} from '../../storage/scanRepository';
+import {deleteScan} from '../../storage/core/scanRepository';
+import * as checkRepository from '../../storage/portal/portalCheckRepository';
 import {executePortalCheck} from './executePortalCheck';
 
 /**

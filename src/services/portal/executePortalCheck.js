@@ -11,7 +11,7 @@ import {
 } from '../../domain/portal/portalObstacles';
 import {getFinalLink} from '../../domain/portal/portalTrace';
 import {getSystemState} from '../../domain/portal/probeTargets';
-import {insertPortalCheck} from '../../storage/portalCheckRepository';
+import {insertPortalCheck} from '../../storage/portal/portalCheckRepository';
 import {findPortal} from './findPortal';
 
 const recordPortalFindings = async (findings, check) => {

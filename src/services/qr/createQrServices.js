@@ -1,11 +1,11 @@
 import {buildQrRead} from '../../domain/qr/buildQrRead';
 import {getCameraObstacle} from '../../domain/qr/cameraObstacles';
+import {deleteScan} from '../../storage/core/scanRepository';
 import {
   deleteAllQrReads,
   getRecentQrReads,
   insertQrRead,
-} from '../../storage/qrReadRepository';
-import {deleteScan} from '../../storage/scanRepository';
+} from '../../storage/qr/qrReadRepository';
 import {createLinkService} from '../links/createLinkService';
 
 /** The QR history. A read has the id of its Scan, and retention purges both together. */

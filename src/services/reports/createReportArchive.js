@@ -1,4 +1,4 @@
-import * as reportRepository from '../../storage/reportRepository';
+import * as reportRepository from '../../storage/reports/reportRepository';
 
 /** Keeps each report's row, its file and the file's shared copy in step. */
 export const createReportArchive = ({platform, database, onRecordsChanged}) => {

@@ -1,4 +1,4 @@
-import {getReportNetworks} from '../../storage/reportNetworkRepository';
+import {getReportNetworks} from '../../storage/reports/reportNetworkRepository';
 import {createReportArchive} from './createReportArchive';
 import {createReportGenerator} from './createReportGenerator';
 

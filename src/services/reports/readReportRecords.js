@@ -4,12 +4,12 @@ import {
   limitFindingsToSections,
   limitRecordsToNetwork,
 } from '../../domain/reports/limitRecords';
-import {getHostsSeenBetween} from '../../storage/hostSightingRepository';
-import * as networkRepository from '../../storage/reportNetworkRepository';
-import * as personalRepository from '../../storage/reportPersonalRepository';
-import {locateSuspects} from '../../storage/reportSuspectRepository';
-import {getLatestSweepsBetween} from '../../storage/sweepRepository';
-import {getLatestSurveyInRange} from '../../storage/wifiSurveyRepository';
+import {getHostsSeenBetween} from '../../storage/hosts/hostSightingRepository';
+import * as networkRepository from '../../storage/reports/reportNetworkRepository';
+import * as personalRepository from '../../storage/reports/reportPersonalRepository';
+import {locateSuspects} from '../../storage/reports/reportSuspectRepository';
+import {getLatestSweepsBetween} from '../../storage/sweep/sweepRepository';
+import {getLatestSurveyInRange} from '../../storage/wifi/wifiSurveyRepository';
 
 const PERSONAL_READERS = {
   audit: personalRepository.getLatestAuditBetween,

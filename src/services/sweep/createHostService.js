@@ -6,7 +6,7 @@ import {
 } from '../../domain/hosts/hostAnnotations';
 import {formatHostCsv} from '../../domain/hosts/hostCsv';
 import {getHostFindingKeys} from '../../domain/hosts/hostFindings';
-import * as hostRepository from '../../storage/hostRepository';
+import * as hostRepository from '../../storage/hosts/hostRepository';
 
 /** Serves stored hosts and applies the user's changes to them. */
 export const createHostService = context => {

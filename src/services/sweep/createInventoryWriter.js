@@ -9,21 +9,21 @@ import {
   getDisplacedHosts,
   mergeObservations,
 } from '../../domain/hosts/mergeObservations';
-import {insertHostDifferences} from '../../storage/hostDifferenceRepository';
-import * as hostRepository from '../../storage/hostRepository';
-import {saveSightings} from '../../storage/hostSightingRepository';
+import {insertHostDifferences} from '../../storage/hosts/hostDifferenceRepository';
+import * as hostRepository from '../../storage/hosts/hostRepository';
+import {saveSightings} from '../../storage/hosts/hostSightingRepository';
 import {
   hasSweepBaseline,
   insertSweepBaseline,
-} from '../../storage/sweepBaselineRepository';
+} from '../../storage/sweep/sweepBaselineRepository';
 import {
   markSweepComplete,
   updateSweepHostCount,
-} from '../../storage/sweepRepository';
+} from '../../storage/sweep/sweepRepository';
 import {
   deleteSweepSnapshot,
   getSweepSnapshots,
-} from '../../storage/sweepSnapshotRepository';
+} from '../../storage/sweep/sweepSnapshotRepository';
 
 /** Resolves with a network's stored hosts, and whether it has a baseline. */
 export const getInventory = async (database, networkId) => ({

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import {saveSweepSnapshot} from '../../storage/sweepSnapshotRepository';
+import {saveSweepSnapshot} from '../../storage/sweep/sweepSnapshotRepository';
 import {isOnLink} from './discovery/verifyLink';
 
 export const SNAPSHOT_INTERVAL_MS = 500;

@@ -1,10 +1,10 @@
+import {deleteScan} from '../../storage/core/scanRepository';
 import {
   getDifferingHosts,
   getHostDifferences,
-} from '../../storage/hostDifferenceRepository';
-import {getScanHosts} from '../../storage/hostSightingRepository';
-import {deleteScan} from '../../storage/scanRepository';
-import * as sweepRepository from '../../storage/sweepRepository';
+} from '../../storage/hosts/hostDifferenceRepository';
+import {getScanHosts} from '../../storage/hosts/hostSightingRepository';
+import * as sweepRepository from '../../storage/sweep/sweepRepository';
 
 /** Serves past sweeps. Deleting one leaves its hosts and the network's baseline. */
 export const createSweepHistoryService = ({database, onRecordsChanged}) => {

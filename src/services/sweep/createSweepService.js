@@ -9,7 +9,7 @@ import {buildSkippedSweepOutcome} from '../../domain/hosts/sweepOutcome';
 import {
   deleteSweepConsent,
   insertSweepConsent,
-} from '../../storage/sweepConsentRepository';
+} from '../../storage/sweep/sweepConsentRepository';
 import {createSweepRunner} from './createSweepRunner';
 import {executeRescan} from './executeRescan';
 import {getSweepTarget} from './getSweepTarget';

@@ -1,5 +1,8 @@
 import {buildSweepOutcome} from '../../domain/hosts/sweepOutcome';
-import {insertSweep, updateSweepProblem} from '../../storage/sweepRepository';
+import {
+  insertSweep,
+  updateSweepProblem,
+} from '../../storage/sweep/sweepRepository';
 import {getInventory} from './createInventoryWriter';
 import {createSnapshotRecorder} from './createSnapshotRecorder';
 import {createSweepProgress} from './createSweepProgress';

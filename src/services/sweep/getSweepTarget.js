@@ -1,6 +1,6 @@
 import {getLinkObstacle} from '../../domain/hosts/sweepObstacles';
 import {getSweepRange} from '../../domain/network/getSweepRange';
-import {hasSweepConsent} from '../../storage/sweepConsentRepository';
+import {hasSweepConsent} from '../../storage/sweep/sweepConsentRepository';
 
 /**
  * Describes the network that a sweep would cover now. Unless `obstacle` is null,

@@ -5,7 +5,7 @@ import {
   closeOpenSessions,
   finishSession,
   markSessionRunning,
-} from '../../storage/captureSessionRepository';
+} from '../../storage/traffic/captureSessionRepository';
 import {createRecorder} from './createRecorder';
 import {openSession} from './openSession';
 

@@ -5,15 +5,15 @@ import {PRIVATE_DNS_PORT} from '../../domain/traffic/standardPorts';
 import {
   markPrivateDns,
   recordSessionActivity,
-} from '../../storage/captureSessionRepository';
+} from '../../storage/traffic/captureSessionRepository';
 import {
   insertConnections,
   replaceConnection,
-} from '../../storage/connectionRepository';
+} from '../../storage/traffic/connectionRepository';
 import {
   getKnownDestinations,
   saveKnownDestinations,
-} from '../../storage/knownDestinationRepository';
+} from '../../storage/traffic/knownDestinationRepository';
 
 // Bounds one transaction when records arrive as fast as they are taken.
 const MAX_BATCHES_PER_WRITE = 4;

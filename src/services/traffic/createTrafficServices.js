@@ -1,20 +1,20 @@
 import {getActivityBuckets} from '../../domain/traffic/activityBuckets';
-import * as sessionRepository from '../../storage/captureSessionRepository';
+import * as sessionRepository from '../../storage/traffic/captureSessionRepository';
 import {
   countConnectionsByTime,
   getAppTotals,
   getConnection,
   getConnections,
   getDestinationTotals,
-} from '../../storage/connectionListRepository';
+} from '../../storage/traffic/connectionListRepository';
 import {
   deleteConnection,
   deleteConnectionsBefore,
-} from '../../storage/connectionRepository';
+} from '../../storage/traffic/connectionRepository';
 import {
   countKnownDestinations,
   deleteKnownDestinations,
-} from '../../storage/knownDestinationRepository';
+} from '../../storage/traffic/knownDestinationRepository';
 import {
   createCaptureController,
   TRAFFIC_RECORD_TYPES,

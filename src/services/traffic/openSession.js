@@ -4,8 +4,8 @@ import {
   closeOpenSessions,
   deleteSession,
   insertSession,
-} from '../../storage/captureSessionRepository';
-import {countKnownDestinations} from '../../storage/knownDestinationRepository';
+} from '../../storage/traffic/captureSessionRepository';
+import {countKnownDestinations} from '../../storage/traffic/knownDestinationRepository';
 
 const establishTunnel = async trafficVpn => {
   // Android refuses a tunnel with several exception types and no usable cause.

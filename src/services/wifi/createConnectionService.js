@@ -4,7 +4,7 @@ import {parseLink} from '../../domain/wifi/parseLink';
 import {
   getJoinedNetwork,
   getJoinedNetworks,
-} from '../../storage/joinedNetworkRepository';
+} from '../../storage/wifi/joinedNetworkRepository';
 import {createNetworkIdentifier} from './createNetworkIdentifier';
 import {createPendingTasks} from './createPendingTasks';
 

@@ -4,8 +4,8 @@ import {
   getMatchingNetworkIds,
   getNetworkIdsByBssids,
   saveJoinedNetwork,
-} from '../../storage/joinedNetworkRepository';
-import {mergeJoinedNetworks} from '../../storage/mergeJoinedNetworks';
+} from '../../storage/wifi/joinedNetworkRepository';
+import {mergeJoinedNetworks} from '../../storage/wifi/mergeJoinedNetworks';
 
 /**
  * Maps links to joined networks. Two links are on one network if they share a

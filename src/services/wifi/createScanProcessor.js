@@ -9,7 +9,7 @@ import {
 import {
   getLatestSurvey,
   insertSurvey,
-} from '../../storage/wifiSurveyRepository';
+} from '../../storage/wifi/wifiSurveyRepository';
 
 /** The one path of every Wi-Fi scan: parse, evaluate for the alarm, store. */
 export const createScanProcessor = context => {

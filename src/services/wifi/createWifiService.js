@@ -1,6 +1,6 @@
-import {deleteScan} from '../../storage/scanRepository';
-import * as sightingRepository from '../../storage/wifiSightingRepository';
-import * as surveyRepository from '../../storage/wifiSurveyRepository';
+import {deleteScan} from '../../storage/core/scanRepository';
+import * as sightingRepository from '../../storage/wifi/wifiSightingRepository';
+import * as surveyRepository from '../../storage/wifi/wifiSurveyRepository';
 import {createCheckRunner} from './createCheckRunner';
 import {createScanProcessor} from './createScanProcessor';
 import {getScanObstacle} from './getScanObstacle';

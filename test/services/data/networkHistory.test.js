@@ -1,5 +1,5 @@
 import {DAY_MS} from '../../../src/domain/time/units';
-import {mergeJoinedNetworks} from '../../../src/storage/mergeJoinedNetworks';
+import {mergeJoinedNetworks} from '../../../src/storage/wifi/mergeJoinedNetworks';
 import {buildDetection} from '../../support/buildDetection';
 import {createReportHarness} from '../../support/createReportHarness';
 import {trustCurrentNetwork} from '../../support/createWatchingPhone';

@@ -1,6 +1,6 @@
 import {CAPABILITIES} from '../../../dev/fakes/wifi/capabilities';
 import {NETWORK_SECTION_IDS} from '../../../src/domain/reports/reportSections';
-import {mergeJoinedNetworks} from '../../../src/storage/mergeJoinedNetworks';
+import {mergeJoinedNetworks} from '../../../src/storage/wifi/mergeJoinedNetworks';
 import {createReportHarness} from '../../support/createReportHarness';
 
 const CAFE_BSSID = '3c:84:6a:1f:20:b4';

@@ -2,7 +2,7 @@ import {buildUnbrandedCamera} from '../../../dev/fakes/probes/deviceTemplates';
 import {CAPABILITIES} from '../../../dev/fakes/wifi/capabilities';
 import {NETWORK_SECTION_IDS} from '../../../src/domain/reports/reportSections';
 import {HOUR_MS} from '../../../src/domain/time/units';
-import {deleteAllSurveys} from '../../../src/storage/wifiSurveyRepository';
+import {deleteAllSurveys} from '../../../src/storage/wifi/wifiSurveyRepository';
 import {createReportHarness} from '../../support/createReportHarness';
 
 const JOINED_BSSID = '74:83:c2:5e:01:9a';

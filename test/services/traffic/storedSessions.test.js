@@ -3,7 +3,7 @@ import {
   UNUSUAL_PORT_REQUEST,
 } from '../../../dev/fakes/traffic/sampleTraffic';
 import {DAY_MS, MINUTE_MS} from '../../../src/domain/time/units';
-import {RECENT_FLOW_COUNT} from '../../../src/storage/connectionListRepository';
+import {RECENT_FLOW_COUNT} from '../../../src/storage/traffic/connectionListRepository';
 import {startTestCapture} from '../../support/createTrafficHarness';
 
 const NEWS_IP = '203.0.113.24';

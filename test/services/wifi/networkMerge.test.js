@@ -1,4 +1,4 @@
-import {saveHosts} from '../../../src/storage/hostRepository';
+import {saveHosts} from '../../../src/storage/hosts/hostRepository';
 import {createTestServices} from '../../support/createTestServices';
 
 const DOWNSTAIRS_BSSID = '74:83:c2:51:10:a1';

@@ -1,7 +1,7 @@
 import {CAPABILITIES} from '../../../dev/fakes/wifi/capabilities';
 import {MINUTE_MS} from '../../../src/domain/time/units';
 import {createDatabase} from '../../../src/storage/createDatabase';
-import {getLatestSurveyInRange} from '../../../src/storage/wifiSurveyRepository';
+import {getLatestSurveyInRange} from '../../../src/storage/wifi/wifiSurveyRepository';
 import {createManualClock} from '../../support/createManualClock';
 import {createTestServices} from '../../support/createTestServices';
 

@@ -1,5 +1,5 @@
-import {DEFAULT_SETTINGS} from '../domain/settings/defaultSettings';
-import {readRecord, writeRecord} from './keyValueRecords';
+import {DEFAULT_SETTINGS} from '../../domain/settings/defaultSettings';
+import {readRecord, writeRecord} from '../keyValueRecords';
 
 const SETTINGS_KEY = 'settings';
 

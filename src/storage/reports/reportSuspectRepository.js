@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../domain/time/units';
+import {MINUTE_MS} from '../../domain/time/units';
 
 // Android's scan results include cached rows, which may be from the previous site.
 const MAX_SIGHTING_AGE_MS = 2 * MINUTE_MS;

@@ -1,4 +1,4 @@
-import {readRecord, writeRecord} from './keyValueRecords';
+import {readRecord, writeRecord} from '../keyValueRecords';
 
 const LAST_PURGE_KEY = 'lastPurgeTime';
 

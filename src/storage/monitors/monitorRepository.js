@@ -1,4 +1,4 @@
-import {readRecord, writeRecord} from './keyValueRecords';
+import {readRecord, writeRecord} from '../keyValueRecords';
 
 const MONITORS_KEY = 'monitors';
 

@@ -1,5 +1,5 @@
-import {mergeNetworkHosts} from '../domain/hosts/mergeNetworkHosts';
-import {getNetworkHosts} from './hostRepository';
+import {mergeNetworkHosts} from '../../domain/hosts/mergeNetworkHosts';
+import {getNetworkHosts} from '../hosts/hostRepository';
 
 const MOVED_TABLES = ['joinedNetworkBssids', 'wifiSurveys', 'sweepConsents'];
 

@@ -1,4 +1,4 @@
-import {readRecord, writeRecord} from './keyValueRecords';
+import {readRecord, writeRecord} from '../keyValueRecords';
 
 const REPORTED_JOIN_KEY = 'guardianReportedJoin';
 

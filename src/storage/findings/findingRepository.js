@@ -1,4 +1,4 @@
-import {NETWORK_SCOPED_KINDS} from '../domain/findings/findingKinds';
+import {NETWORK_SCOPED_KINDS} from '../../domain/findings/findingKinds';
 
 // The evidence columns are large, so lists leave them out.
 const SUMMARY_COLUMNS = `id, kind, subject, severity, penalty, status,

@@ -1,4 +1,4 @@
-import {buildSearchText} from '../domain/traffic/connectionSearch';
+import {buildSearchText} from '../../domain/traffic/connectionSearch';
 
 const serializeConnection = connection => ({
   ...connection,

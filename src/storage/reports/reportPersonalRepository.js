@@ -1,6 +1,6 @@
 // Reads the phone owner's own records, for a report. Ranges are inclusive.
-import {parseNfcReadRow} from './nfcReadRepository';
-import {parseQrReadRow} from './qrReadRepository';
+import {parseNfcReadRow} from '../nfc/nfcReadRepository';
+import {parseQrReadRow} from '../qr/qrReadRepository';
 
 /** The last audit with a run in the range. One row stands for a series of identical runs. */
 export const getLatestAuditBetween = async (database, {rangeFrom, rangeTo}) => {

@@ -1,4 +1,4 @@
-import {getAccessPointKey} from '../domain/wifi/accessPoints';
+import {getAccessPointKey} from '../../domain/wifi/accessPoints';
 import {
   getLatestScanIdWithBssid,
   getSurveyAccessPoints,
@@ -14,7 +14,7 @@ import {
  * @property {?string} connectedSsid
  * @property {?string} connectedBssid
  * @property {number} accessPointCount
- * @property {import('../domain/wifi/accessPoints').AccessPoint[]} accessPoints Strongest first.
+ * @property {import('../../domain/wifi/accessPoints').AccessPoint[]} accessPoints Strongest first.
  */
 
 const SELECT_SUMMARIES = `

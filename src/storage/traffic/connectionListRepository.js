@@ -1,4 +1,4 @@
-import {parseSearchWords} from '../domain/traffic/connectionSearch';
+import {parseSearchWords} from '../../domain/traffic/connectionSearch';
 
 export const RECENT_FLOW_COUNT = 2000;
 

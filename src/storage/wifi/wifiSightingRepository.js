@@ -1,4 +1,4 @@
-import {buildAccessPoints} from '../domain/wifi/accessPoints';
+import {buildAccessPoints} from '../../domain/wifi/accessPoints';
 
 // Bounds the cost of a query over a time range, however often the phone scanned.
 const MAX_SEARCHED_SURVEY_COUNT = 2000;
