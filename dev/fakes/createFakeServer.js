@@ -1,3 +1,5 @@
+import {waitForAbort} from '../../src/services/concurrency/waitForAbort';
+
 const RESPONSE_LATENCY_MS = 700;
 const TIMEOUT_LATENCY_MS = 10000;
 
@@ -10,9 +12,6 @@ const FAULT_RESPONSES = {
     body: '<html><h1>Sign in to Wi-Fi</h1></html>',
   },
 };
-
-const waitForAbort = signal =>
-  new Promise(resolve => signal.addEventListener('abort', resolve));
 
 /**
  * A stand-in for src/sources/sendRequest.js that reaches only `origin`.

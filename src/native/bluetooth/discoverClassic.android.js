@@ -1,6 +1,7 @@
 import BluetoothClassic from 'react-native-bluetooth-classic';
 
 import {appState} from '../core/appState';
+import {raceWithTimeout} from '../core/raceWithTimeout';
 
 // An inquiry takes about 12 s, and name requests follow it. The library
 // ignores a failed start, and its promise then never settles.
@@ -10,16 +11,6 @@ const CANCELLATION_TIMEOUT_MS = 1000;
 const ERROR_OUTCOMES = {
   BLUETOOTH_NOT_ENABLED: 'adapter_off',
   BLUETOOTH_IN_DISCOVERY: 'busy',
-};
-
-const raceWithTimeout = (promises, timeoutMs) => {
-  let timer;
-  const timeout = new Promise(resolve => {
-    timer = setTimeout(() => resolve('timeout'), timeoutMs);
-  });
-  return Promise.race([...promises, timeout]).finally(() =>
-    clearTimeout(timer),
-  );
 };
 
 const runDiscovery = async onDevice => {

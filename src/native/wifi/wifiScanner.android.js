@@ -1,6 +1,7 @@
 import {NativeModules} from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 
+import {raceWithTimeout} from '../core/raceWithTimeout';
 import {subscribeToNativeEvent} from '../core/subscribeToNativeEvent';
 
 const {LocalNetwork} = NativeModules;
@@ -26,17 +27,7 @@ const startScan = async () =>
     : 'throttled';
 
 // wifi-reborn never settles if it misses the scan's broadcast.
-const requestScan = async () => {
-  let timeoutId;
-  const timeout = new Promise(resolve => {
-    timeoutId = setTimeout(() => resolve('timeout'), SCAN_TIMEOUT_MS);
-  });
-  try {
-    return await Promise.race([startScan(), timeout]);
-  } finally {
-    clearTimeout(timeoutId);
-  }
-};
+const requestScan = () => raceWithTimeout([startScan()], SCAN_TIMEOUT_MS);
 
 const getScanResults = async () => {
   const entries = await WifiManager.loadWifiList();

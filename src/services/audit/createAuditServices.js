@@ -8,15 +8,8 @@ import {buildAuditOutcome} from '../../domain/audit/buildAuditOutcome';
 import {evaluateAudit} from '../../domain/audit/evaluateAudit';
 import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
 import * as auditRepository from '../../storage/audit/auditRepository';
+import {waitForAbort} from '../concurrency/waitForAbort';
 import {readAuditFacts} from './readAuditFacts';
-
-const waitForAbort = signal =>
-  new Promise(resolve => {
-    if (signal.aborted) {
-      resolve();
-    }
-    signal.addEventListener('abort', resolve);
-  });
 
 /** Audits this phone's settings and apps, and serves the stored audits. */
 export const createAuditServices = ({

@@ -1,7 +1,7 @@
+import {createTaskGroup} from '../concurrency/createTaskGroup';
 import {createGuardianService} from '../guardian/createGuardianService';
 import {createMonitorService} from '../monitors/createMonitorService';
 import {createBackgroundService} from './createBackgroundService';
-import {createTaskGroup} from './createTaskGroup';
 
 /** Builds the services that work without a screen. They depend on all others. */
 export const createBackgroundServices = baseContext => {

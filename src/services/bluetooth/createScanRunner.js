@@ -2,6 +2,7 @@ import {
   hasScanStarted,
   MAX_SCAN_DURATION_MS,
 } from '../../domain/bluetooth/scanLimits';
+import {createSharedRun} from '../concurrency/createSharedRun';
 import {createRadio} from './createRadio';
 import {executeScan, RadioError} from './executeScan';
 import {getBluetoothObstacle} from './getBluetoothObstacle';
@@ -16,7 +17,9 @@ export const createScanRunner = ({
   onRecordsChanged,
 }) => {
   const radio = createRadio({platform, clock});
-  let activeRun = null;
+  const sharedRun = createSharedRun(() =>
+    onRecordsChanged(['BluetoothScan', 'DeviceStatus']),
+  );
   let liveScan = null;
 
   const publishScan = scan => {
@@ -52,31 +55,22 @@ export const createScanRunner = ({
    * Scans with `type` ("ble" or "classic") unless an obstacle prevents it, and
    * resolves when the scan has ended. A call during a scan joins that scan.
    */
-  const runScan = type => {
-    if (activeRun === null) {
-      const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), MAX_SCAN_DURATION_MS);
-      const completion = recordScan(type, controller.signal).finally(() => {
-        clearTimeout(timer);
-        activeRun = null;
-        onRecordsChanged(['BluetoothScan', 'DeviceStatus']);
-      });
-      activeRun = {controller, completion};
-    }
-    return activeRun.completion;
-  };
-
-  /** Never rejects: an error goes to the caller of `runScan`. */
-  const stopScan = async () => {
-    activeRun?.controller.abort();
-    await Promise.allSettled([activeRun?.completion]);
-  };
+  const runScan = type =>
+    sharedRun.startOrJoinRun(signal => {
+      const timer = setTimeout(sharedRun.abortRun, MAX_SCAN_DURATION_MS);
+      return recordScan(type, signal).finally(() => clearTimeout(timer));
+    });
 
   /** Stops and forgets the live scan, so that screens read stored records again. */
   const clearLiveScan = async () => {
-    await stopScan();
+    await sharedRun.cancelRun();
     publishScan(null);
   };
 
-  return {runScan, stopScan, clearLiveScan, getLiveScan: () => liveScan};
+  return {
+    runScan,
+    stopScan: sharedRun.cancelRun,
+    clearLiveScan,
+    getLiveScan: () => liveScan,
+  };
 };

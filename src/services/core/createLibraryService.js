@@ -4,7 +4,7 @@ import {BUNDLED_ARTICLES} from '../../assets/articles/index';
 import {overlayArticles} from '../../domain/library/overlayArticles';
 import {isDailyTaskDue} from '../../domain/time/isDailyTaskDue';
 import * as articleRepository from '../../storage/library/articleRepository';
-import {createTaskGroup} from '../background/createTaskGroup';
+import {createTaskGroup} from '../concurrency/createTaskGroup';
 
 /** Serves the bundled articles, overlaid with the updates from the current article source. */
 export const createLibraryService = context => {

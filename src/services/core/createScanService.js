@@ -6,10 +6,12 @@ import {
   finishScan,
   insertScan,
 } from '../../storage/core/scanRepository';
+import {createTaskGroup} from '../concurrency/createTaskGroup';
 
 /** Tracks every running scan, so that none stays "running" and all can be cancelled. */
 export const createScanService = ({database, clock, onRecordsChanged}) => {
-  const activeScans = new Map();
+  const tasks = createTaskGroup({isStartRequired: false});
+  const activeIds = new Set();
 
   const recordScan = async ({id, kind, networkId, signal}, operation) => {
     const storeOutcome = async (status, error = null) => {
@@ -20,7 +22,7 @@ export const createScanService = ({database, clock, onRecordsChanged}) => {
     await insertScan(database, {id, kind, networkId, startedAt: clock.now()});
     try {
       // A scan whose outcome could not be written is still marked as running.
-      await failInterruptedScans(database, [...activeScans.keys()]);
+      await failInterruptedScans(database, [...activeIds]);
       const result = await operation({scanId: id, signal});
       await storeOutcome(signal.aborted ? 'cancelled' : 'done');
       return result;
@@ -38,30 +40,16 @@ export const createScanService = ({database, clock, onRecordsChanged}) => {
    */
   const runScan = async ({kind, networkId = null, signal}, operation) => {
     const id = createUuid();
-    const controller = new AbortController();
-    const abortScan = () => controller.abort();
-    if (signal?.aborted) {
-      abortScan();
-    }
-    signal?.addEventListener('abort', abortScan);
-
-    const completion = recordScan(
-      {id, kind, networkId, signal: controller.signal},
-      operation,
-    );
-    activeScans.set(id, {abortScan, completion});
+    activeIds.add(id);
     try {
-      return await completion;
+      return await tasks.runTask(
+        scanSignal =>
+          recordScan({id, kind, networkId, signal: scanSignal}, operation),
+        signal,
+      );
     } finally {
-      activeScans.delete(id);
-      signal?.removeEventListener('abort', abortScan);
+      activeIds.delete(id);
     }
-  };
-
-  const stop = async () => {
-    const scans = [...activeScans.values()];
-    scans.forEach(scan => scan.abortScan());
-    await Promise.allSettled(scans.map(scan => scan.completion));
   };
 
   // Records that reference a scan with ON DELETE CASCADE go with it.
@@ -74,6 +62,6 @@ export const createScanService = ({database, clock, onRecordsChanged}) => {
     runScan,
     purgeRecordsBefore,
     start: () => failInterruptedScans(database, []),
-    stop,
+    stop: tasks.cancelTasks,
   };
 };

@@ -6,7 +6,7 @@ import {
   getLastPurgeTime,
   saveLastPurgeTime,
 } from '../../storage/data/retentionRepository';
-import {createTaskGroup} from '../background/createTaskGroup';
+import {createTaskGroup} from '../concurrency/createTaskGroup';
 
 /** Deletes history that is older than the retention period, through each service's `purgeRecordsBefore`. */
 export const createRetentionService = context => {

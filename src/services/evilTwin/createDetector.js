@@ -1,19 +1,19 @@
+import {createListenerSet} from '../concurrency/createListenerSet';
 import {evaluateObservation} from './evaluateObservation';
 
 /** Evaluates observations one at a time and publishes the suspects that they raise. */
 export const createDetector = context => {
   const {enqueue, networkStore, reportError} = context;
-  const suspectListeners = new Set();
+  const suspectListeners = createListenerSet(reportError);
 
   const runEvaluation = async evaluate => {
     const {suspectEvents, errors} = await enqueue(async () =>
       evaluate(await networkStore.getTrustIndex()),
     );
     // Listeners run outside the queue, so that they can call these services.
-    const deliveries = suspectEvents.flatMap(event =>
-      [...suspectListeners].map(async listener => listener(event)),
+    await Promise.all(
+      suspectEvents.map(event => suspectListeners.notifyListeners(event)),
     );
-    await Promise.all(deliveries).catch(reportError);
     if (errors.length > 0) {
       throw errors[0];
     }
@@ -32,19 +32,6 @@ export const createDetector = context => {
       );
     });
 
-  /**
-   * Calls and awaits `listener` for each suspect that is new or gained evidence, with
-   * `{trustedNetworkId, findingId, suspect, newEvidenceTypes}`.
-   * The types are keys of `EVIDENCE_TYPES`. `findingId` is null if the write failed.
-   * A join is evaluated inside `getConnection`, so `listener` must not await that.
-   */
-  const subscribeToSuspects = listener => {
-    suspectListeners.add(listener);
-    return () => {
-      suspectListeners.delete(listener);
-    };
-  };
-
   return {
     /**
      * The one path of every scan, join and roam. If a write fails, it still notifies
@@ -56,6 +43,12 @@ export const createDetector = context => {
         evaluateObservation(context, observation, trustIndex),
       ),
     evaluateEarlierRows,
-    subscribeToSuspects,
+    /**
+     * Calls and awaits `listener` for each suspect that is new or gained evidence, with
+     * `{trustedNetworkId, findingId, suspect, newEvidenceTypes}`.
+     * The types are keys of `EVIDENCE_TYPES`. `findingId` is null if the write failed.
+     * A join is evaluated inside `getConnection`, so `listener` must not await that.
+     */
+    subscribeToSuspects: suspectListeners.addListener,
   };
 };

@@ -4,7 +4,7 @@ import {
   getExposureResult,
   getRecentExposureResults,
 } from '../../storage/exposure/exposureRepository';
-import {createTaskGroup} from '../background/createTaskGroup';
+import {createTaskGroup} from '../concurrency/createTaskGroup';
 import {createExposureChecks} from './createExposureChecks';
 
 /** Checks e-mail addresses and passwords against a breach source, and serves the masked history. */

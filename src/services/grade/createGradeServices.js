@@ -7,12 +7,13 @@ import {
   hasFindingResolvedByLeaving,
 } from '../../storage/findings/findingRepository';
 import * as gradeRepository from '../../storage/grade/gradeRepository';
+import {createSharedRun} from '../concurrency/createSharedRun';
 import {runGradeChecks} from './runGradeChecks';
 
 /** Runs the one-tap grade and serves its history. */
 export const createGradeServices = context => {
   const {database, clock, connection, onRecordsChanged, onProgress} = context;
-  let activeRun = null;
+  const sharedRun = createSharedRun(() => onProgress('grade', null));
 
   const storeGrade = async (outcomes, {networkId, link}, previousGrade) => {
     const grade = await database.runTransaction(async transaction => {
@@ -58,22 +59,7 @@ export const createGradeServices = context => {
   };
 
   /** Resolves with the new grade, or null if cancelled. A second call joins the first. */
-  const runGrade = () => {
-    if (activeRun === null) {
-      const controller = new AbortController();
-      const completion = executeRun(controller.signal).finally(() => {
-        activeRun = null;
-        onProgress('grade', null);
-      });
-      activeRun = {controller, completion};
-    }
-    return activeRun.completion;
-  };
-
-  const cancelGrade = async () => {
-    activeRun?.controller.abort();
-    await Promise.allSettled([activeRun?.completion]);
-  };
+  const runGrade = () => sharedRun.startOrJoinRun(executeRun);
 
   /** Resolves with the latest grade as it applies to the current network, or null. */
   const getCurrentGrade = async () => {
@@ -107,14 +93,14 @@ export const createGradeServices = context => {
   return {
     grades: {
       runGrade,
-      cancelGrade,
+      cancelGrade: sharedRun.cancelRun,
       getCurrentGrade,
       getRecentGrades: limit =>
         gradeRepository.getRecentGrades(database, limit),
       deleteGrade,
       deleteAllGrades,
       purgeRecordsBefore,
-      stop: cancelGrade,
+      stop: sharedRun.cancelRun,
     },
   };
 };

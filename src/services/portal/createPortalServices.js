@@ -3,6 +3,7 @@ import {getPortalObstacle} from '../../domain/portal/portalObstacles';
 import {listProbeTargets} from '../../domain/portal/probeTargets';
 import {deleteScan} from '../../storage/core/scanRepository';
 import * as checkRepository from '../../storage/portal/portalCheckRepository';
+import {createSharedRun} from '../concurrency/createSharedRun';
 import {executePortalCheck} from './executePortalCheck';
 
 /**
@@ -16,7 +17,10 @@ import {executePortalCheck} from './executePortalCheck';
 export const createPortalServices = context => {
   const {database, connection, system, scans, onProgress, onRecordsChanged} =
     context;
-  let activeRun = null;
+  const sharedRun = createSharedRun(() => {
+    onRecordsChanged(['PortalCheck']);
+    onProgress('portal', null);
+  });
 
   const getNetwork = async () => {
     const {hasWifi} = await system.getHardware();
@@ -37,20 +41,8 @@ export const createPortalServices = context => {
   };
 
   /** A call made during a check shares that check's outcome. */
-  const startRun = listTargets => {
-    if (activeRun === null) {
-      const controller = new AbortController();
-      const outcome = checkNetwork(listTargets, controller.signal).finally(
-        () => {
-          activeRun = null;
-          onRecordsChanged(['PortalCheck']);
-          onProgress('portal', null);
-        },
-      );
-      activeRun = {controller, outcome};
-    }
-    return activeRun.outcome;
-  };
+  const startRun = listTargets =>
+    sharedRun.startOrJoinRun(signal => checkNetwork(listTargets, signal));
 
   /** @returns {Promise<PortalOutcome>} */
   const runCheck = () => startRun(listProbeTargets);
@@ -85,7 +77,7 @@ export const createPortalServices = context => {
     portal: {
       runCheck,
       checkAddress,
-      cancelCheck: () => activeRun?.controller.abort(),
+      cancelCheck: sharedRun.abortRun,
       getStatus,
       getPreviewHtml: id => checkRepository.getPortalPreviewHtml(database, id),
       getCheck: id => checkRepository.getPortalCheck(database, id),
@@ -97,10 +89,7 @@ export const createPortalServices = context => {
         changeChecks(checkRepository.deleteAllPortalChecks),
       // The checks were deleted with their scans, so only the screens need to know.
       purgeRecordsBefore: () => onRecordsChanged(['PortalCheck']),
-      stop: async () => {
-        activeRun?.controller.abort();
-        await Promise.allSettled([activeRun?.outcome]);
-      },
+      stop: sharedRun.cancelRun,
     },
   };
 };

@@ -2,6 +2,7 @@ import {v4 as createUuid} from 'uuid';
 
 import {buildFileName} from '../../domain/reports/reportLabels';
 import {describeProgress} from '../../domain/reports/reportProgress';
+import {createSharedRun} from '../concurrency/createSharedRun';
 import {readReportRecords} from './readReportRecords';
 
 class CancellationError extends Error {}
@@ -28,7 +29,7 @@ const buildReport = (
 /** Generates one report at a time. The live topic "report" has `{label, fraction}`. */
 export const createReportGenerator = (context, saveReport) => {
   const {onProgress} = context;
-  let activeRun = null;
+  const sharedRun = createSharedRun(() => onProgress('report', null));
 
   const executeRun = async (options, theme, signal) => {
     const onStep = async (stage, fraction) => {
@@ -59,29 +60,20 @@ export const createReportGenerator = (context, saveReport) => {
    * @param {{palette: object, tones: object}} theme The colours to print with.
    */
   const generateReport = async (options, theme) => {
-    if (activeRun) {
+    if (sharedRun.isRunning()) {
       return null;
     }
-    const controller = new AbortController();
-    const completion = executeRun(options, theme, controller.signal);
-    activeRun = {controller, completion};
     try {
-      return await completion;
+      return await sharedRun.startOrJoinRun(signal =>
+        executeRun(options, theme, signal),
+      );
     } catch (error) {
       if (error instanceof CancellationError) {
         return null;
       }
       throw error;
-    } finally {
-      activeRun = null;
-      onProgress('report', null);
     }
   };
 
-  const cancelReport = async () => {
-    activeRun?.controller.abort();
-    await Promise.allSettled([activeRun?.completion]);
-  };
-
-  return {generateReport, cancelReport};
+  return {generateReport, cancelReport: sharedRun.cancelRun};
 };

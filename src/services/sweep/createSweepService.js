@@ -10,6 +10,7 @@ import {
   deleteSweepConsent,
   insertSweepConsent,
 } from '../../storage/sweep/sweepConsentRepository';
+import {createListenerSet} from '../concurrency/createListenerSet';
 import {createSweepRunner} from './createSweepRunner';
 import {executeRescan} from './executeRescan';
 import {getSweepTarget} from './getSweepTarget';
@@ -25,20 +26,13 @@ export const createSweepService = context => {
     reportError,
   } = context;
   const enqueueScan = pLimit(1);
-  const listeners = new Set();
+  const listeners = createListenerSet(reportError);
   let stopController = new AbortController();
-
-  const onSweepCompleted = event => {
-    const callListener = async listener => listener(event);
-    return Promise.all(
-      [...listeners].map(listener => callListener(listener).catch(reportError)),
-    );
-  };
 
   const {startOrJoinSweep, cancelSweep} = createSweepRunner({
     ...context,
     enqueueScan,
-    onSweepCompleted,
+    onSweepCompleted: listeners.notifyListeners,
   });
 
   /**
@@ -93,15 +87,6 @@ export const createSweepService = context => {
     onRecordsChanged(['JoinedNetwork']);
   };
 
-  /**
-   * `listener({scanId, networkId, isTrusted, isBaseline, changes})` is awaited
-   * after each completed sweep. For `changes`, see `detectHostChanges`.
-   */
-  const subscribeToCompletedSweeps = listener => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
-
   const start = async () => {
     stopController = new AbortController();
     await inventoryWriter.recoverSnapshots().catch(reportError);
@@ -121,7 +106,11 @@ export const createSweepService = context => {
     rescanHost: host => enqueueScan(rescanHost, host),
     grantConsent,
     revokeConsent,
-    subscribeToCompletedSweeps,
+    /**
+     * `listener({scanId, networkId, isTrusted, isBaseline, changes})` is awaited
+     * after each completed sweep. For `changes`, see `detectHostChanges`.
+     */
+    subscribeToCompletedSweeps: listeners.addListener,
     start,
     stop,
   };

@@ -10,16 +10,14 @@ import {
   buildSkippedWifiOutcome,
   getScanResultObstacle,
 } from '../../domain/wifi/wifiCheckOutcome';
+import {waitForAbort} from '../concurrency/waitForAbort';
 import {getScanObstacle} from './getScanObstacle';
 
 const NO_SCAN = {isThrottled: false, newRowCount: 0, resultObstacle: null};
 
 // The OS cannot cancel a scan, so an abort only stops the wait for it.
 const requestScan = (platform, signal) =>
-  new Promise((resolve, reject) => {
-    signal.addEventListener('abort', () => resolve('cancelled'));
-    platform.wifi.requestScan().then(resolve, reject);
-  });
+  Promise.race([platform.wifi.requestScan(), waitForAbort(signal)]);
 
 /** Records the connected network's findings. Resolves with its profile, or null without a link. */
 const recordLinkFindings = async ({connection, findings}, accessPoints) => {

@@ -1,7 +1,7 @@
 import {describeError} from '../../domain/system/describeError';
 import {SECOND_MS} from '../../domain/time/units';
+import {createTaskGroup} from '../concurrency/createTaskGroup';
 import {checkWifi} from './checkWifi';
-import {createPendingTasks} from './createPendingTasks';
 
 // Android allows a foreground app four scans in two minutes.
 const SCAN_INTERVAL_MS = 31 * SECOND_MS;
@@ -12,13 +12,13 @@ const SCAN_INTERVAL_MS = 31 * SECOND_MS;
  */
 export const createCheckRunner = context => {
   const {clock, onProgress} = context;
-  const checks = createPendingTasks();
-  const controllers = new Set();
+  const checks = createTaskGroup({isStartRequired: false});
+  let runningCount = 0;
   let lastRequestedAt = -Infinity;
   let lastResult = {};
 
   const reportProgress = () =>
-    onProgress('wifiScan', {...lastResult, isScanning: controllers.size > 0});
+    onProgress('wifiScan', {...lastResult, isScanning: runningCount > 0});
 
   const handleRequest = () => {
     lastRequestedAt = clock.now();
@@ -26,16 +26,10 @@ export const createCheckRunner = context => {
   };
 
   const runCheck = async signal => {
-    const controller = new AbortController();
-    const abortCheck = () => controller.abort();
-    if (signal?.aborted) {
-      abortCheck();
-    }
-    signal?.addEventListener('abort', abortCheck);
-    controllers.add(controller);
+    runningCount += 1;
     try {
       const outcome = await checkWifi(context, {
-        signal: controller.signal,
+        signal,
         onRequest: handleRequest,
       });
       const {isThrottled, resultObstacle} = outcome;
@@ -45,19 +39,18 @@ export const createCheckRunner = context => {
       lastResult = {errorMessage: describeError(error)};
       throw error;
     } finally {
-      signal?.removeEventListener('abort', abortCheck);
-      controllers.delete(controller);
+      runningCount -= 1;
       reportProgress();
     }
   };
 
-  const runWifiCheck = ({signal} = {}) => checks.trackTask(runCheck(signal));
+  const runWifiCheck = ({signal} = {}) => checks.runTask(runCheck, signal);
 
   /** Runs a check unless one is under way or it would exhaust Android's quota. */
   const runWifiCheckIfDue = async () => {
     // The absolute value keeps scans going after the clock is set back.
     const isDue = Math.abs(clock.now() - lastRequestedAt) >= SCAN_INTERVAL_MS;
-    if (isDue && controllers.size === 0) {
+    if (isDue && runningCount === 0) {
       await runWifiCheck();
     }
   };
@@ -69,8 +62,7 @@ export const createCheckRunner = context => {
   };
 
   const cancelChecks = async () => {
-    controllers.forEach(controller => controller.abort());
-    await checks.waitForTasks();
+    await checks.cancelTasks();
     lastRequestedAt = -Infinity;
     lastResult = {};
     onProgress('wifiScan', null);

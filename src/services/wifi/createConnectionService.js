@@ -5,8 +5,8 @@ import {
   getJoinedNetwork,
   getJoinedNetworks,
 } from '../../storage/wifi/joinedNetworkRepository';
+import {createListenerSet} from '../concurrency/createListenerSet';
 import {createNetworkIdentifier} from './createNetworkIdentifier';
-import {createPendingTasks} from './createPendingTasks';
 
 const NO_NETWORK = {
   link: null,
@@ -27,8 +27,7 @@ export const createConnectionService = context => {
   const {platform, database, evilTwin, onRecordsChanged, reportError} = context;
   const enqueue = pLimit(1);
   const networkIdentifier = createNetworkIdentifier(context);
-  const listeners = new Set();
-  const listenerCalls = createPendingTasks();
+  const listeners = createListenerSet(reportError);
   let latestConnection = NO_NETWORK;
   let evaluatedLink = null;
   let isStopped = false;
@@ -55,15 +54,6 @@ export const createConnectionService = context => {
     return {...state, link, networkId, trustedNetworkId, isTrusted};
   };
 
-  // Listeners are not awaited here, so that they may call `getConnection`.
-  const notifyListeners = (connection, previousConnection) => {
-    const callListener = async listener =>
-      listener(connection, previousConnection);
-    for (const listener of [...listeners]) {
-      listenerCalls.trackTask(callListener(listener)).catch(reportError);
-    }
-  };
-
   /**
    * Resolves with `{isWifiEnabled, isLocationEnabled, isOnline, isVpnActive,
    * link, networkId, trustedNetworkId, isTrusted}`.
@@ -79,23 +69,16 @@ export const createConnectionService = context => {
       latestConnection = connection;
       if (hasChanged(connection, previousConnection)) {
         onRecordsChanged(['JoinedNetwork']);
-        notifyListeners(connection, previousConnection);
+        // Listeners are not awaited here, so that they may call `getConnection`.
+        listeners.notifyListeners(connection, previousConnection);
       }
       return connection;
     });
 
-  /** Calls `listener(connection, previousConnection)` after each change, the first read included. */
-  const subscribeToConnection = listener => {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  };
-
   /** Handles a link event. Resolves once the alarm and every listener have finished. */
   const refreshConnection = async () => {
     await getConnection().catch(reportError);
-    await listenerCalls.waitForTasks();
+    await listeners.waitForListeners();
   };
 
   const start = () => {
@@ -109,7 +92,7 @@ export const createConnectionService = context => {
 
   const stop = async () => {
     unsubscribeFunctions.splice(0).forEach(unsubscribe => unsubscribe());
-    await listenerCalls.waitForTasks();
+    await listeners.waitForListeners();
     await enqueue(() => {
       isStopped = true;
       latestConnection = NO_NETWORK;
@@ -121,7 +104,8 @@ export const createConnectionService = context => {
   return {
     getConnection,
     refreshConnection,
-    subscribeToConnection,
+    /** Calls `listener(connection, previousConnection)` after each change, the first read included. */
+    subscribeToConnection: listeners.addListener,
     getJoinedNetworks: () => getJoinedNetworks(database),
     getJoinedNetwork: id => getJoinedNetwork(database, id),
     start,

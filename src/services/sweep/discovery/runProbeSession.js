@@ -1,6 +1,6 @@
 import {MDNS_SERVICE_TYPES} from '../../../domain/sweep/mdnsServiceTypes';
 import {PROBED_PORTS} from '../../../domain/sweep/probedPorts';
-import {createTaskGroup} from './createTaskGroup';
+import {createCompletionTracker} from './createCompletionTracker';
 import {handleDatagram, recordMdnsHost} from './replyHandlers';
 import {runDiscovery} from './runDiscovery';
 import {scanPorts} from './tcpProbes';
@@ -12,7 +12,7 @@ import {verifyLink} from './verifyLink';
  */
 export const runProbeSession = async ({platform, signal, ...context}) => {
   const {link, hostTable, progress} = context;
-  const {completion, addTask, interrupt, fail} = createTaskGroup();
+  const {completion, addTask, interrupt, fail} = createCompletionTracker();
   const session = platform.probes.createSession({localIp: link.ip});
   const sweep = {...context, session, addTask};
 

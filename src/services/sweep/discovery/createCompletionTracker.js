@@ -2,7 +2,7 @@
  * Tracks promises that can add further ones while they run. `completion` resolves
  * once none is pending or `interrupt` is called, and rejects with the first failure.
  */
-export const createTaskGroup = () => {
+export const createCompletionTracker = () => {
   let pendingCount = 0;
   let resolveCompletion;
   let rejectCompletion;
