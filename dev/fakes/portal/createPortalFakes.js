@@ -1,6 +1,6 @@
 import {utf8fromString, utf8toString} from '@exodus/bytes/utf8.js';
 
-import {parseHttpMessage} from '../../../src/domain/sweep/httpMessage';
+import {parseHttpMessage} from '../../../src/domain/network/httpMessage';
 import {buildTlsResult} from './portalAnswers';
 
 const RESPONSE_LATENCY_MS = 450;

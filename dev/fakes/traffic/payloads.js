@@ -1,11 +1,12 @@
 import {encode} from '@dnsquery/dns-packet';
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 
+import {encodeUint16} from '../../../src/domain/binary/bytes';
+
 const MAX_RECORD_LENGTH = 16384;
 // An X25519MLKEM768 key share, which makes a browser's ClientHello span two segments.
 const KEY_SHARE_LENGTH = 1216;
 
-const encodeUint16 = value => [value >> 8, value & 0xff];
 const prefixLength = bytes => [...encodeUint16(bytes.length), ...bytes];
 const buildExtension = (type, data) => [
   ...encodeUint16(type),

@@ -1,4 +1,4 @@
-import {memoize} from '../system/memoize';
+import {memoize} from '../collections/memoize';
 import {createSearchMatcher} from '../text/search';
 import {SECOND_MS} from '../time/units';
 import {formatUuid, UNNAMED_LABEL} from './bluetoothLabels';

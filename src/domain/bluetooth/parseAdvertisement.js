@@ -1,7 +1,7 @@
 import {toHex} from '@exodus/bytes/hex.js';
 import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
 
-import {createDataView} from './createDataView';
+import {createDataView} from '../binary/bytes';
 import {parseBeacons} from './parseBeacons';
 import {expandUuid} from './uuids';
 

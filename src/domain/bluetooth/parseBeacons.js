@@ -1,6 +1,6 @@
 import {fromHex, toHex} from '@exodus/bytes/hex.js';
 
-import {createDataView} from './createDataView';
+import {createDataView} from '../binary/bytes';
 import {EDDYSTONE_UUID, parseEddystoneFrame} from './parseEddystoneFrame';
 import {expandUuid} from './uuids';
 

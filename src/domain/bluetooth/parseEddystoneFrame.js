@@ -1,6 +1,6 @@
 import {toHex} from '@exodus/bytes/hex.js';
 
-import {createDataView} from './createDataView';
+import {createDataView} from '../binary/bytes';
 import {expandUuid} from './uuids';
 
 export const EDDYSTONE_UUID = expandUuid('feaa');

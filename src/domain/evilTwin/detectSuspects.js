@@ -1,3 +1,4 @@
+import {groupBy} from '../collections/groupBy';
 import {buildLinkSighting, classifySighting} from './classifySighting';
 import {isOpen} from './compareProfiles';
 import {removeExpiredHistories, trackFrequencies} from './frequencyHistory';
@@ -12,18 +13,6 @@ import {getBeaconKey} from './suspects';
  * @property {string} evidenceType
  * @property {object} [details] Further fields for the suspect.
  */
-
-const groupBy = (items, getKey) => {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  }
-  return groups;
-};
 
 const isApprovedLookalike = (network, sighting) =>
   network.approvedLookalikes.some(

@@ -1,6 +1,8 @@
 import {distance as calculateEditDistance} from 'fastest-levenshtein';
 import unhomoglyph from 'unhomoglyph';
 
+import {memoize} from '../collections/memoize';
+
 const MAX_EDIT_DISTANCE = 2;
 const MAX_CACHED_SSID_COUNT = 5000;
 
@@ -11,14 +13,7 @@ const INVISIBLE_CHARACTER =
 const SEPARATOR = /[ .\p{Pd}\p{Pc}]/gu;
 
 // unhomoglyph tries 6,000 alternatives per character, too slow for every scan on Hermes.
-const prototypesByCharacter = new Map();
-
-const getPrototype = character => {
-  if (!prototypesByCharacter.has(character)) {
-    prototypesByCharacter.set(character, unhomoglyph(character));
-  }
-  return prototypesByCharacter.get(character);
-};
+const getPrototype = memoize(unhomoglyph);
 
 // Unicode Technical Standard 39, section 4: confusable strings have equal skeletons.
 const buildSkeleton = text => {

@@ -4,8 +4,6 @@ import {latin1toString} from '@exodus/bytes/single-byte.js';
 import {formatCount} from '../text/numberFormat';
 import {MAX_PREVIEW_BYTES} from './honeypotLimits';
 
-const HEX_LINE_PATTERN = /.{1,16}/g;
-
 const SILENT_ATTEMPT = {
   title: 'It checked whether the port is open',
   message: 'It connected and sent nothing, as a port scanner does.',
@@ -44,12 +42,6 @@ const KNOWN_ATTEMPTS = [
 /** The bytes of `hex` as ASCII, with a dot for each byte that is not printable. */
 export const formatPreviewText = hex =>
   latin1toString(fromHex(hex)).replace(/[^ -~]/g, '.');
-
-/** Eight space-separated bytes on each line. */
-export const formatPreviewHex = hex =>
-  (hex.match(HEX_LINE_PATTERN) ?? [])
-    .map(line => line.match(/../g).join(' '))
-    .join('\n');
 
 export const describePreviewSize = hex => {
   const byteCount = hex.length / 2;

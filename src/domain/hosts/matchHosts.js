@@ -1,3 +1,5 @@
+import {groupBy} from '../collections/groupBy';
+
 const IDENTIFIERS = ['mac', 'ssdpUuid', 'mdnsName', 'netbiosName'];
 
 // From strongest to weakest. A match is void if a stronger identifier differs.
@@ -13,16 +15,11 @@ export const hasIdentifier = host => IDENTIFIERS.some(field => host[field]);
 
 const getKey = (host, field) => host[field]?.toLowerCase();
 
-const groupByField = (hosts, field) => {
-  const groups = new Map();
-  for (const host of hosts.filter(candidate => candidate[field])) {
-    const key = getKey(host, field);
-    const group = groups.get(key) ?? [];
-    group.push(host);
-    groups.set(key, group);
-  }
-  return groups;
-};
+const groupByField = (hosts, field) =>
+  groupBy(
+    hosts.filter(host => host[field]),
+    host => getKey(host, field),
+  );
 
 const hasConflict = (first, second, fields) =>
   fields.some(

@@ -1,5 +1,7 @@
 import {decode} from '@dnsquery/dns-packet';
 
+import {readUint16} from '../binary/bytes';
+
 // RFC 1035, section 4.1.
 const SECTION_COUNT_OFFSETS = [4, 6, 8, 10];
 const MIN_ENTRY_LENGTH = 5;
@@ -8,7 +10,7 @@ const MIN_ENTRY_LENGTH = 5;
 export const decodeDnsResponse = bytes => {
   // The decoder allocates each section at its declared size.
   const entryCount = SECTION_COUNT_OFFSETS.reduce(
-    (sum, offset) => sum + bytes[offset] * 256 + bytes[offset + 1],
+    (sum, offset) => sum + readUint16(bytes, offset),
     0,
   );
   if (entryCount * MIN_ENTRY_LENGTH > bytes.length) {

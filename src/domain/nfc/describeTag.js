@@ -1,5 +1,6 @@
 import {toHex} from '@exodus/bytes/hex.js';
 
+import {separateBytes} from '../binary/hexFormat';
 import {describePayload} from '../payloads/describePayload';
 import {formatCount} from '../text/numberFormat';
 import {escapeUntrustedText} from '../text/untrustedText';
@@ -99,9 +100,6 @@ export const formatRecordType = ({tnf, type, language, encoding}) =>
   escapeUntrustedText(
     [TNF_LABELS[tnf], type, language, encoding].filter(Boolean).join(' · '),
   );
-
-const separateBytes = (hex, separator) =>
-  hex.replace(/..(?!$)/g, `$&${separator}`);
 
 export const formatUid = uid => separateBytes(uid, ':') || 'Not reported';
 

@@ -1,3 +1,5 @@
+import {concatBytes, createDataView} from '../binary/bytes';
+
 // The record layout is that of NFC Forum NDEF 1.0, section 3.2.
 
 /** @typedef {{tnf: number, type: Uint8Array, id: Uint8Array, payload: Uint8Array}} RawRecord */
@@ -24,9 +26,6 @@ const TYPE_LENGTH_OFFSET = 1;
 const PAYLOAD_LENGTH_OFFSET = 2;
 const MAX_SHORT_PAYLOAD_BYTES = 0xff;
 
-const concatenateBytes = parts =>
-  Uint8Array.from(parts.flatMap(part => Array.from(part)));
-
 /** Reads the record or chunk at `offset`, or returns null if it overruns `bytes`. */
 const readChunk = (bytes, offset) => {
   const flags = bytes[offset];
@@ -39,7 +38,7 @@ const readChunk = (bytes, offset) => {
     return null;
   }
 
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   const payloadLength = isShort
     ? view.getUint8(payloadLengthOffset)
     : view.getUint32(payloadLengthOffset);
@@ -66,7 +65,7 @@ const joinChunks = chunks => {
     tnf,
     type,
     id,
-    payload: concatenateBytes(chunks.map(chunk => chunk.payload)),
+    payload: concatBytes(chunks.map(chunk => chunk.payload)),
     // Every chunk but the first, and only those, must be of the type "unchanged".
     isMalformed:
       tnf === TNF.unchanged ||
@@ -123,4 +122,4 @@ const encodeRecord = ({tnf, type, id, payload}, index, records) => {
 
 /** Encodes `RawRecord`s, whose byte fields may also be plain arrays. */
 export const encodeNdefMessage = records =>
-  concatenateBytes(records.flatMap(encodeRecord));
+  concatBytes(records.flatMap(encodeRecord));

@@ -1,13 +1,13 @@
 import {toHex} from '@exodus/bytes/hex.js';
 import {utf8fromStringLoose, utf8toStringLoose} from '@exodus/bytes/utf8.js';
 
+import {EMPTY_BYTES} from '../binary/bytes';
 import {redactSecrets} from '../payloads/redactSecrets';
 import {decodeRecord} from './decodeRecord';
 import {encodeNdefMessage, splitNdefMessage} from './ndefFraming';
 import {encodeTextPayload, encodeUriPayload} from './wellKnownRecords';
 import {redactWifiPayload} from './wifiRecord';
 
-const NO_BYTES = new Uint8Array();
 const MAX_TYPE_BYTES = 0xff;
 // A smart poster is the only record that holds a message, and it holds no other poster.
 const MAX_NESTING_DEPTH = 1;
@@ -54,7 +54,7 @@ const redactPayload = (record, depth) => {
 export const redactNdefMessage = (bytes, depth = 0) => {
   const records = depth <= MAX_NESTING_DEPTH ? splitNdefMessage(bytes) : null;
   if (records === null) {
-    return NO_BYTES;
+    return EMPTY_BYTES;
   }
   const redactedBytes = encodeNdefMessage(
     records.map(record => ({

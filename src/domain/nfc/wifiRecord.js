@@ -1,6 +1,7 @@
 // Wi-Fi Simple Configuration 2.0, section 12: attributes with a 16-bit type and length.
 import {utf8fromString, utf8toStringLoose} from '@exodus/bytes/utf8.js';
 
+import {encodeUint16, readUint16} from '../binary/bytes';
 import {SECRET_MASK} from '../links/redactLinks';
 
 export const WIFI_ATTRIBUTES = {
@@ -25,11 +26,6 @@ const ENTERPRISE_AUTHENTICATION_FLAGS = 0x0018;
 const SHARED_KEY_AUTHENTICATION_FLAG = 0x0004;
 const OPEN_AUTHENTICATION_FLAG = 0x0001;
 const WEP_ENCRYPTION_FLAG = 0x0002;
-
-const readUint16 = (bytes, offset = 0) =>
-  (bytes[offset] << 8) | bytes[offset + 1];
-
-const encodeUint16 = value => [value >> 8, value & 0xff];
 
 /** Lists each `{type, value}` up to the first that overruns `bytes`. */
 const parseAttributes = bytes => {
@@ -67,9 +63,11 @@ const findAttribute = (bytes, type) =>
 const getAuthentication = (credential, hasPassword) => {
   const flags = readUint16(
     findAttribute(credential, WIFI_ATTRIBUTES.authenticationType),
+    0,
   );
   const encryptionFlags = readUint16(
     findAttribute(credential, WIFI_ATTRIBUTES.encryptionType),
+    0,
   );
   if (flags & PERSONAL_AUTHENTICATION_FLAGS) {
     return 'WPA';

@@ -1,6 +1,6 @@
 import {normalizeEncoding, TextDecoder} from '@exodus/bytes/encoding-lite.js';
 
-import {parseHttpMessage} from '../sweep/httpMessage';
+import {parseHttpMessage} from '../network/httpMessage';
 
 const CHARSET_PATTERN = /charset=["']?([\w-]+)/i;
 // The bundled decoder has no tables for the multi-byte legacy encodings.

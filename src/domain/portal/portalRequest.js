@@ -1,6 +1,6 @@
 import {URL} from 'whatwg-url-minimum';
 
-import {buildHttpRequest} from '../sweep/httpMessage';
+import {buildHttpRequest} from '../network/httpMessage';
 import {MAX_RESPONSE_BYTES} from './portalLimits';
 
 const HTTP_PORT = 80;

@@ -1,3 +1,4 @@
+import {groupBy} from '../collections/groupBy';
 import {normalizeMacAddress} from '../network/macAddress';
 
 // ATF_COM in linux/if_arp.h.
@@ -15,12 +16,9 @@ export const parseArpTable = (text, gatewayIp) => {
     .map(([ip, , , mac]) => ({ip, mac: normalizeMacAddress(mac)}))
     .filter(({mac}) => mac !== null);
 
-  const addressCounts = new Map();
-  for (const {mac} of entries) {
-    addressCounts.set(mac, (addressCounts.get(mac) ?? 0) + 1);
-  }
+  const entriesByMac = groupBy(entries, ({mac}) => mac);
   return entries.filter(
-    ({ip, mac}) => ip === gatewayIp || addressCounts.get(mac) === 1,
+    ({ip, mac}) => ip === gatewayIp || entriesByMac.get(mac).length === 1,
   );
 };
 

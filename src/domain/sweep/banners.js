@@ -1,6 +1,6 @@
 import {latin1toString} from '@exodus/bytes/single-byte.js';
 
-import {buildHttpRequest, parseHttpMessage} from './httpMessage';
+import {buildHttpRequest, parseHttpMessage} from '../network/httpMessage';
 import {normalizeField} from './normalizeField';
 
 // No other port is sent any data: a printer prints what arrives on port 9100.

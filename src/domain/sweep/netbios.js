@@ -1,6 +1,7 @@
 import {toHex} from '@exodus/bytes/hex.js';
 import {latin1fromString, latin1toString} from '@exodus/bytes/single-byte.js';
 
+import {createDataView} from '../binary/bytes';
 import {normalizeMacAddress} from '../network/macAddress';
 
 export const NETBIOS_PORT = 137;
@@ -87,7 +88,7 @@ export const parseNodeStatus = bytes => {
   if (bytes.length < HEADER_LENGTH) {
     return TRUNCATED;
   }
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   const flags = view.getUint16(FLAGS_OFFSET);
   if (
     (flags & (RESPONSE_FLAG | RESULT_CODE_MASK)) !== RESPONSE_FLAG ||

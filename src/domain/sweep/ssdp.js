@@ -2,7 +2,7 @@ import {utf8fromString} from '@exodus/bytes/utf8.js';
 import ipaddr from 'ipaddr.js';
 import {URL} from 'whatwg-url-minimum';
 
-import {parseHttpMessage} from './httpMessage';
+import {parseHttpMessage} from '../network/httpMessage';
 import {normalizeField} from './normalizeField';
 
 export const SSDP_GROUP = '239.255.255.250';

@@ -2,7 +2,7 @@ import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {parseXml} from '@rgrove/parse-xml';
 import {URL} from 'whatwg-url-minimum';
 
-import {buildHttpRequest, parseHttpMessage} from './httpMessage';
+import {buildHttpRequest, parseHttpMessage} from '../network/httpMessage';
 import {normalizeField} from './normalizeField';
 
 const DEFAULT_HTTP_PORT = 80;

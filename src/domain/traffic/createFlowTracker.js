@@ -1,7 +1,7 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 
+import {concatBytes, EMPTY_BYTES} from '../binary/bytes';
 import {MINUTE_MS, SECOND_MS} from '../time/units';
-import {concatBytes, EMPTY_BYTES} from './bytes';
 import {createDnsCache} from './createDnsCache';
 import {normalizeIp} from './destinations';
 import {parseDnsReply, splitDnsStream} from './dnsReplies';
@@ -41,7 +41,7 @@ const createFlow = (
 };
 
 const readClientBytes = (flow, bytes) => {
-  flow.stream = concatBytes(flow.stream, bytes);
+  flow.stream = concatBytes([flow.stream, bytes]);
   const tls = parseServerName(flow.stream);
   const isTls = tls.hostname !== null || !tls.isComplete;
   const {isComplete, hostname} = isTls ? tls : parseHttpHost(flow.stream);
@@ -53,7 +53,9 @@ const readClientBytes = (flow, bytes) => {
 };
 
 const readDnsStream = (flow, bytes) => {
-  const {messages, remainder} = splitDnsStream(concatBytes(flow.stream, bytes));
+  const {messages, remainder} = splitDnsStream(
+    concatBytes([flow.stream, bytes]),
+  );
   flow.stream = remainder;
   return messages;
 };

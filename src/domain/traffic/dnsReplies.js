@@ -1,7 +1,7 @@
 import ipaddr from 'ipaddr.js';
 
+import {readUint16} from '../binary/bytes';
 import {decodeDnsResponse} from '../network/decodeDnsResponse';
-import {readUint16} from './bytes';
 import {normalizeHostname, normalizeIp} from './destinations';
 
 const MAX_CNAME_CHAIN_LENGTH = 16;

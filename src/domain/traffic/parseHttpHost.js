@@ -1,6 +1,6 @@
 import {latin1toString} from '@exodus/bytes/single-byte.js';
 
-import {parseHttpMessage} from '../sweep/httpMessage';
+import {parseHttpMessage} from '../network/httpMessage';
 import {normalizeHostname} from './destinations';
 import {INCOMPLETE, NO_HOSTNAME} from './parseResults';
 

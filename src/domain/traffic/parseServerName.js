@@ -1,6 +1,6 @@
 import {latin1toString} from '@exodus/bytes/single-byte.js';
 
-import {readUint16} from './bytes';
+import {readUint16} from '../binary/bytes';
 import {normalizeHostname} from './destinations';
 import {INCOMPLETE, NO_HOSTNAME} from './parseResults';
 

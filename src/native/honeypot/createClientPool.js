@@ -1,5 +1,6 @@
 import {toHex} from '@exodus/bytes/hex.js';
 
+import {groupBy} from '../../domain/collections/groupBy';
 import {
   CLIENT_TIMEOUT_MS,
   MAX_CLIENTS,
@@ -12,12 +13,9 @@ export const createClientPool = onPreview => {
   const clients = new Set();
 
   const findOldestClientOfBusiestSource = () => {
-    const counts = new Map();
-    for (const {remoteIp} of clients) {
-      counts.set(remoteIp, (counts.get(remoteIp) ?? 0) + 1);
-    }
-    const maxCount = Math.max(...counts.values());
-    return [...clients].find(({remoteIp}) => counts.get(remoteIp) === maxCount);
+    const groups = [...groupBy(clients, ({remoteIp}) => remoteIp).values()];
+    const maxCount = Math.max(...groups.map(group => group.length));
+    return groups.find(group => group.length === maxCount)[0];
   };
 
   const removeClient = client => {

@@ -2,17 +2,17 @@ import CodeBlock from '../../components/CodeBlock';
 import DetailRow from '../../components/DetailRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
+import {formatHexLines} from '../../domain/binary/hexFormat';
 import {
   formatCompany,
   formatUuid,
 } from '../../domain/bluetooth/bluetoothLabels';
 import {findServiceName} from '../../domain/bluetooth/serviceNames';
-import {formatPreviewHex} from '../../domain/honeypot/preview';
 
 const HexBlock = ({label, dataHex}) => (
   <CodeBlock
     label={label}
-    text={dataHex === '' ? 'No data' : formatPreviewHex(dataHex)}
+    text={dataHex === '' ? 'No data' : formatHexLines(dataHex)}
     copiedText={dataHex}
   />
 );

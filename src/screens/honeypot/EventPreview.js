@@ -1,8 +1,8 @@
 import CodeBlock from '../../components/CodeBlock';
 import SectionHeader from '../../components/SectionHeader';
+import {formatHexLines} from '../../domain/binary/hexFormat';
 import {
   describePreviewSize,
-  formatPreviewHex,
   formatPreviewText,
 } from '../../domain/honeypot/preview';
 
@@ -10,7 +10,7 @@ const EventPreview = ({hex}) => (
   <>
     <SectionHeader title={`What it sent · ${describePreviewSize(hex)}`} />
     <CodeBlock label="Text" text={formatPreviewText(hex)} />
-    <CodeBlock label="Hex" text={formatPreviewHex(hex)} copiedText={hex} />
+    <CodeBlock label="Hex" text={formatHexLines(hex)} copiedText={hex} />
   </>
 );
 

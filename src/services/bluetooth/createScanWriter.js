@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import {splitIntoBlocks} from '../../domain/collections/splitIntoBlocks';
 import {upsertBluetoothDevices} from '../../storage/bluetooth/bluetoothDeviceRepository';
 import {upsertBluetoothScan} from '../../storage/bluetooth/bluetoothScanRepository';
 
@@ -24,12 +25,8 @@ export const createScanWriter = ({database, clock}, {id, type}) => {
         updatedAt: clock.now(),
         deviceCount: devices.length,
       });
-      for (let index = 0; index < changedDevices.length; index += BATCH_SIZE) {
-        await upsertBluetoothDevices(
-          transaction,
-          id,
-          changedDevices.slice(index, index + BATCH_SIZE),
-        );
+      for (const batch of splitIntoBlocks(changedDevices, BATCH_SIZE)) {
+        await upsertBluetoothDevices(transaction, id, batch);
       }
     });
     changedDevices.forEach(device => savedDevices.add(device));

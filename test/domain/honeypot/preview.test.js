@@ -1,6 +1,6 @@
+import {formatHexLines} from '../../../src/domain/binary/hexFormat';
 import {
   describeAttempt,
-  formatPreviewHex,
   formatPreviewText,
 } from '../../../src/domain/honeypot/preview';
 
@@ -9,7 +9,7 @@ it('replaces control and non-ASCII bytes with dots', () => {
 });
 
 it('prints eight bytes on a line', () => {
-  expect(formatPreviewHex('000102030405060708')).toBe(
+  expect(formatHexLines('000102030405060708')).toBe(
     '00 01 02 03 04 05 06 07\n08',
   );
 });

@@ -1,3 +1,4 @@
+import {groupBy} from '../../collections/groupBy';
 import {describeFindingStatus} from '../../findings/findingStatus';
 import {SEVERITY_LABELS} from '../../findings/severity';
 import {splitFixSteps} from '../../library/articleText';
@@ -135,8 +136,7 @@ export const buildFindingsSection = (records, grade) => {
     ? records.findings.filter(finding => !isIncident(finding))
     : records.findings;
   const incidentCount = records.findings.length - findings.length;
-  const unfixedFindings = findings.filter(isUnfixed);
-  const kinds = [...new Set(unfixedFindings.map(({kind}) => kind))];
+  const unfixedByKind = groupBy(findings.filter(isUnfixed), ({kind}) => kind);
 
   return {
     summary: summarizeFindings(records.findings, 'finding'),
@@ -145,11 +145,8 @@ export const buildFindingsSection = (records, grade) => {
         buildParagraph(
           `The next section covers ${formatCount(incidentCount, 'possible evil twin')}.`,
         ),
-      ...kinds.flatMap(kind =>
-        buildKindBlocks(
-          unfixedFindings.filter(finding => finding.kind === kind),
-          records,
-        ),
+      ...[...unfixedByKind.values()].flatMap(kindFindings =>
+        buildKindBlocks(kindFindings, records),
       ),
       ...buildClosedBlocks(
         findings.filter(finding => !isUnfixed(finding)),

@@ -13,11 +13,11 @@ import {
 } from '@cantoo/pdf-lib';
 import {fromHex} from '@exodus/bytes/hex.js';
 
+import {memoize} from '../../../domain/collections/memoize';
 import {
   PAGE_HEIGHT,
   PAGE_WIDTH,
 } from '../../../domain/reports/layout/pageMetrics';
-import {memoize} from '../../../domain/system/memoize';
 
 // PDF numbers are text, so every further digit enlarges the file.
 const roundNumber = value => Math.round(value * 1000) / 1000;

@@ -3,7 +3,7 @@ import {PDFHexString} from '@cantoo/pdf-lib';
 import {fromBase64} from '@exodus/bytes/base64.js';
 
 import fontFiles from '../../../assets/generated/reportFonts.json';
-import {memoize} from '../../../domain/system/memoize';
+import {memoize} from '../../../domain/collections/memoize';
 
 // Hebrew and Arabic letters are ordered and joined as a run. Shaping all text is
 // too slow for long tables, so any other character is a segment of its own.

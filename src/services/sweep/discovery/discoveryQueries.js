@@ -1,3 +1,4 @@
+import {splitIntoBlocks} from '../../../domain/collections/splitIntoBlocks';
 import {buildEchoRequest} from '../../../domain/sweep/icmp';
 import {
   buildPointerQuery,
@@ -15,7 +16,6 @@ import {
   SSDP_GROUP,
   SSDP_PORT,
 } from '../../../domain/sweep/ssdp';
-import {splitIntoBlocks} from './splitIntoBlocks';
 
 // Each call opens its own socket. Datagrams that wait for ARP stay in its send
 // buffer, which a longer block would fill.

@@ -1,10 +1,10 @@
+import {splitIntoBlocks} from '../../../domain/collections/splitIntoBlocks';
 import {buildPortTarget, parseBanner} from '../../../domain/sweep/banners';
 import {
   PROBE_TIMEOUT_MS,
   PROBED_PORTS,
 } from '../../../domain/sweep/probedPorts';
 import {parseUpnpDescription} from '../../../domain/sweep/upnpDescription';
-import {splitIntoBlocks} from './splitIntoBlocks';
 
 const DESCRIPTION_ATTEMPT_COUNT = 2;
 // Firewalled Windows hosts often leave SMB open, and no portal intercepts it.
