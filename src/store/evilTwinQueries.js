@@ -1,4 +1,4 @@
-import {RECENT_SIGHTING_MS} from '../domain/evilTwin/trustCandidates';
+import {MAX_RECENT_AGE_MS} from '../domain/wifi/accessPoints';
 import {api, callService} from './api';
 
 export const {
@@ -37,7 +37,7 @@ export const {
     }),
     getAccessPointsInRange: build.query({
       queryFn: callService(({wifi}) =>
-        wifi.getRecentAccessPoints({since: Date.now() - RECENT_SIGHTING_MS}),
+        wifi.getRecentAccessPoints({since: Date.now() - MAX_RECENT_AGE_MS}),
       ),
       providesTags: ['WifiScan'],
       keepUnusedDataFor: 0,

@@ -2,7 +2,7 @@ import {isSameDay} from 'date-fns/isSameDay';
 import {subDays} from 'date-fns/subDays';
 
 import OptionSheet from '../../../src/components/OptionSheet';
-import {formatFullDate} from '../../../src/domain/reports/reportRange';
+import {formatFullDate} from '../../../src/domain/time/timeFormat';
 
 const DAY_COUNT = 45;
 

@@ -6,6 +6,7 @@ import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfDay} from 'date-fns/startOfDay';
 
+import {formatFullDate} from '../time/timeFormat';
 import {buildUnreadableResult} from './auditResults';
 
 const MAX_PATCH_AGE_MONTHS = 6;
@@ -78,7 +79,7 @@ export const evaluatePatchAge = ({securityPatch, osVersion}, now) => {
   }
 
   const evidenceRows = [
-    {label: 'Security update', value: format(patchDate, 'd MMMM yyyy')},
+    {label: 'Security update', value: formatFullDate(patchDate)},
     {label: 'Android version', value: osVersion},
   ];
   if (isAfter(startOfDay(now), addMonths(patchDate, MAX_PATCH_AGE_MONTHS))) {

@@ -3,10 +3,10 @@ import {isSameDay} from 'date-fns/isSameDay';
 import {getOui} from '../network/macAddress';
 import {formatDate, formatDuration, formatTime} from '../time/timeFormat';
 import {MINUTE_MS} from '../time/units';
+import {matchesProfile} from '../wifi/compareProfiles';
 import {getChannelInfo} from '../wifi/getChannelInfo';
 import {formatBand} from '../wifi/wifiLabels';
 import {formatProfile, formatVendor, revealSsid} from './accessPointLabels';
-import {matchesProfile} from './compareProfiles';
 import {findChangedIpSettings, IP_SETTING_LABELS} from './ipBaseline';
 import {hasApprovedBssid, hasEvidenceOfRule, isLookalike} from './suspects';
 

@@ -1,5 +1,5 @@
 import {getOui} from '../network/macAddress';
-import {isProtected} from './compareProfiles';
+import {isProtected} from '../wifi/compareProfiles';
 import {getSsidForms, splitIntoSegments} from './lookalikeSsids';
 
 // A campus has hundreds of access points but few combinations of OUI and profile.

@@ -3,7 +3,7 @@ import {
   hasOtherAuthentication,
   isWeaker,
   matchesProfile,
-} from './compareProfiles';
+} from '../wifi/compareProfiles';
 
 /** Presents the connection like a scan row. Null if the phone withholds its identity. */
 export const buildLinkSighting = (link, now) => {

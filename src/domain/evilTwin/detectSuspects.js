@@ -1,6 +1,6 @@
 import {groupBy} from '../collections/groupBy';
+import {isOpen} from '../wifi/compareProfiles';
 import {buildLinkSighting, classifySighting} from './classifySighting';
-import {isOpen} from './compareProfiles';
 import {removeExpiredHistories, trackFrequencies} from './frequencyHistory';
 import {findChangedIpSettings, readIpSettings} from './ipBaseline';
 import {createLookalikeFinder} from './lookalikeSsids';

@@ -1,5 +1,5 @@
 import {DAY_MS} from '../time/units';
-import {pickProfile} from './compareProfiles';
+import {pickProfile} from '../wifi/compareProfiles';
 import {compareEvidenceTypes, reduceEvidenceTypes} from './evidenceTypes';
 import {mergeIpSettings} from './ipBaseline';
 import {getBeaconKey, getStrongestEvidence, isLookalike} from './suspects';

@@ -1,11 +1,7 @@
 import {getOui} from '../network/macAddress';
 import {findVendor} from '../network/vendorLookup';
-import {MINUTE_MS} from '../time/units';
+import {hasOtherAuthentication, isWeakerMode} from '../wifi/compareProfiles';
 import {buildLinkSighting} from './classifySighting';
-import {hasOtherAuthentication, isWeakerMode} from './compareProfiles';
-
-/** How long a sighting counts as "in range". */
-export const RECENT_SIGHTING_MS = 2 * MINUTE_MS;
 
 const LARGE_NETWORK_BSSID_COUNT = 5;
 

@@ -1,5 +1,5 @@
+import {isProtected, isWeakerMode, pickProfile} from '../wifi/compareProfiles';
 import {getChannelInfo} from '../wifi/getChannelInfo';
-import {isProtected, isWeakerMode, pickProfile} from './compareProfiles';
 import {mergeIpSettings, readIpSettings} from './ipBaseline';
 import {hasEvidenceOfRule, isLookalike} from './suspects';
 

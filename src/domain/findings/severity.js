@@ -12,3 +12,9 @@ export const SEVERITY_LABELS = {
 
 export const sumSeverityCounts = countsBySeverity =>
   Object.values(countsBySeverity).reduce((sum, count) => sum + count, 0);
+
+/** Orders findings or warnings from the most severe to the least. */
+export const compareSeverities = (first, second) =>
+  SEVERITIES.indexOf(first.severity) - SEVERITIES.indexOf(second.severity);
+
+export const sortBySeverity = items => [...items].sort(compareSeverities);

@@ -1,6 +1,7 @@
 import {findChangedIpSettings, IP_SETTING_LABELS} from '../evilTwin/ipBaseline';
-import {describeVendor, formatPorts, getHostName} from '../hosts/hostLabels';
+import {describeVendor, getHostName} from '../hosts/hostLabels';
 import {getRiskReasons} from '../hosts/hostRisk';
+import {formatPorts} from '../network/ports';
 import {getServiceName} from '../sweep/probedPorts';
 import {formatSecurity} from '../wifi/wifiLabels';
 

@@ -1,5 +1,5 @@
 import {applyDetection} from '../findings/applyDetection';
-import {formatPorts} from '../hosts/hostLabels';
+import {formatPorts} from '../network/ports';
 import {HOUR_MS} from '../time/units';
 import {getSourceKey, getSourceName} from './honeypotSources';
 

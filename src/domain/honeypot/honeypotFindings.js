@@ -1,7 +1,7 @@
-import {formatPorts} from '../hosts/hostLabels';
-import {getNetworkName} from '../hosts/sweepLabels';
+import {getNetworkName} from '../network/networkNames';
+import {formatPorts, mergePorts} from '../network/ports';
 import {formatCount, formatNumber} from '../text/numberFormat';
-import {getSourceKey, getSourceName, mergePorts} from './honeypotSources';
+import {getSourceKey, getSourceName} from './honeypotSources';
 
 const MAX_SUMMARY_PORTS = 2;
 

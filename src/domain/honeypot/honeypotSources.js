@@ -1,4 +1,5 @@
 import {getHostName} from '../hosts/hostLabels';
+import {mergePorts} from '../network/ports';
 import {getDeviceType} from '../sweep/deviceTypes';
 
 /** A private address names a different device on each network, so both identify a source. */
@@ -10,9 +11,6 @@ export const getSourceName = ({host, remoteIp}) =>
   host ? getHostName(host) : remoteIp;
 
 export const getSourceIcon = ({host}) => getDeviceType(host?.deviceType).icon;
-
-export const mergePorts = (...portLists) =>
-  [...new Set(portLists.flat())].sort((first, second) => first - second);
 
 /** Returns one `{networkId, remoteIp, ports, connectionCount, eventId}` for each source of `events`. */
 export const groupEventsBySource = events => {

@@ -2,6 +2,7 @@ import {formatISO} from 'date-fns/formatISO';
 import Papa from 'papaparse';
 
 import {getDeviceType} from '../sweep/deviceTypes';
+import {formatBoolean} from '../text/formatBoolean';
 import {escapeUntrustedText} from '../text/untrustedText';
 import {
   describeMethods,
@@ -17,7 +18,6 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
 
-const formatBoolean = value => (value ? 'Yes' : 'No');
 const formatNetworkText = text => escapeUntrustedText(text ?? '');
 
 const COLUMNS = {

@@ -1,6 +1,6 @@
+import {getNetworkName} from '../network/networkNames';
 import {describeMethods, getHostName} from './hostLabels';
 import {getRiskReasons, hasTelnet, RISKY_SCORE} from './hostRisk';
-import {getNetworkName} from './sweepLabels';
 
 const HOST_FINDING_RULES = [
   {

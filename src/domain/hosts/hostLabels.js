@@ -1,3 +1,4 @@
+import {formatPorts} from '../network/ports';
 import {getDeviceType} from '../sweep/deviceTypes';
 import {escapeUntrustedText} from '../text/untrustedText';
 
@@ -36,10 +37,6 @@ export const describeMethods = host =>
 
 export const describeServices = host =>
   host.services.map(service => escapeUntrustedText(service)).join(', ');
-
-/** "port 23" or "ports 23, 80". */
-export const formatPorts = ports =>
-  `${ports.length === 1 ? 'port' : 'ports'} ${ports.join(', ')}`;
 
 export const describeOpenPorts = ({openPorts, isPortScanComplete}) => {
   if (openPorts.length === 0) {

@@ -1,3 +1,4 @@
+import {mergePorts} from '../network/ports';
 import {assessHostRisk} from './hostRisk';
 import {matchHosts} from './matchHosts';
 
@@ -56,7 +57,7 @@ const isProbablyAsleep = (host, {methods}) =>
   host.openPorts.length > 0 && methods.every(method => method === 'arp');
 
 // An incomplete port scan proves that ports are open, never that they closed.
-const mergePorts = (host, observedHost) => {
+const mergePortScan = (host, observedHost) => {
   const {openPorts, services} = observedHost;
   const isPortScanComplete =
     observedHost.isPortScanComplete && !isProbablyAsleep(host, observedHost);
@@ -64,9 +65,7 @@ const mergePorts = (host, observedHost) => {
   const retainedServices = isPortScanComplete ? [] : host.services;
   return {
     isPortScanComplete,
-    openPorts: getUnion(retainedPorts, openPorts).sort(
-      (first, second) => first - second,
-    ),
+    openPorts: mergePorts(retainedPorts, openPorts),
     services: getUnion(retainedServices, services),
   };
 };
@@ -94,7 +93,7 @@ export const mergeObservations = (observedHosts, storedHosts, scan) => {
     const host = {
       ...previousHost,
       ...mergeRetainedFields(previousHost, observedHost),
-      ...mergePorts(previousHost, observedHost),
+      ...mergePortScan(previousHost, observedHost),
       ip: observedHost.ip,
       methods: [...observedHost.methods],
       matchedBy: match?.matchedBy ?? null,

@@ -1,6 +1,6 @@
+import {getDistinctNetworkName} from '../network/networkNames';
+import {formatPorts} from '../network/ports';
 import {formatCount, formatNumber} from '../text/numberFormat';
-import {escapeUntrustedText} from '../text/untrustedText';
-import {formatPorts} from './hostLabels';
 import {PROBLEM_OBSTACLES} from './sweepObstacles';
 
 export const DIFFERENCE_TYPES = {
@@ -25,18 +25,12 @@ const FAILED_OBSTACLE = {
   fix: null,
 };
 
-export const getNetworkName = ssid =>
-  ssid === null ? 'Unnamed Wi-Fi' : escapeUntrustedText(ssid);
-
 /** Names the network of `sweep`, with a BSSID if another network in `sweeps` has its SSID. */
-export const getDistinctNetworkName = (sweep, sweeps) => {
-  const {ssid, networkId, networkBssid} = sweep;
-  const name = getNetworkName(ssid);
-  const isSsidShared = sweeps.some(
-    other => other.ssid === ssid && other.networkId !== networkId,
+export const getSweepNetworkName = (sweep, sweeps) =>
+  getDistinctNetworkName(
+    {ssid: sweep.ssid, bssid: sweep.networkBssid},
+    sweeps.filter(other => other.networkId !== sweep.networkId),
   );
-  return isSsidShared && networkBssid ? `${name} (${networkBssid})` : name;
-};
 
 /** Returns the obstacle that kept a stored `sweep` from checking every host, or null. */
 export const getIncompleteSweepObstacle = ({isComplete, problem, status}) => {

@@ -1,4 +1,4 @@
-import {SEVERITIES} from '../findings/severity';
+import {sortBySeverity} from '../findings/severity';
 import {escapeUntrustedText} from '../text/untrustedText';
 import {describeLink, formatHost} from './describeLink';
 
@@ -91,19 +91,12 @@ const WARNING_DESCRIBERS = {
   }),
 };
 
-/** Returns a copy of `warnings` with the most severe first. */
-export const sortWarnings = warnings =>
-  [...warnings].sort(
-    (first, second) =>
-      SEVERITIES.indexOf(first.severity) - SEVERITIES.indexOf(second.severity),
-  );
-
 /**
  * Words the warnings and advisories of a `checkLink` result.
  * @returns {Warning[]} The most severe first.
  */
 export const describeLinkWarnings = link =>
-  sortWarnings(
+  sortBySeverity(
     [...link.warnings, ...link.advisories].map(code => ({
       code,
       ...WARNING_DESCRIBERS[code](link),

@@ -1,4 +1,4 @@
-import {sortWarnings} from '../links/linkWarnings';
+import {sortBySeverity} from '../findings/severity';
 import {describePayloadWarnings} from '../payloads/payloadWarnings';
 import {parseNdefMessage} from './parseNdefMessage';
 
@@ -28,5 +28,5 @@ export const inspectTag = ({message}) => {
   const warnings = records.flatMap(record =>
     describePayloadWarnings(record.content),
   );
-  return {status: 'decoded', records, warnings: sortWarnings(warnings)};
+  return {status: 'decoded', records, warnings: sortBySeverity(warnings)};
 };

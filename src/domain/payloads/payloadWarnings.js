@@ -1,4 +1,5 @@
-import {describeLinkWarnings, sortWarnings} from '../links/linkWarnings';
+import {sortBySeverity} from '../findings/severity';
+import {describeLinkWarnings} from '../links/linkWarnings';
 
 const PAYLOAD_WARNINGS = {
   open_network: {
@@ -46,7 +47,7 @@ export const describePayloadWarnings = ({warnings, links}) => {
       .flatMap(describeLinkWarnings)
       .map(warning => [warning.message, warning]),
   );
-  return sortWarnings([
+  return sortBySeverity([
     ...warnings
       .filter(code => code in PAYLOAD_WARNINGS)
       .map(code => ({code, ...PAYLOAD_WARNINGS[code]})),

@@ -1,6 +1,6 @@
 import {formatHost} from '../links/describeLink';
 import {escapeUntrustedText} from '../text/untrustedText';
-import {formatCertificateDate} from './portalLabels';
+import {formatFullDate} from '../time/timeFormat';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -26,7 +26,7 @@ const checkName = (certificate, {problems}, host) =>
     : {status: 'pass', title: 'Made for this site', detail: formatHost(host)};
 
 const checkDates = ({notBefore, notAfter}, {problems}) => {
-  const detail = `${formatCertificateDate(notBefore)} to ${formatCertificateDate(notAfter)}`;
+  const detail = `${formatFullDate(notBefore)} to ${formatFullDate(notAfter)}`;
   if (problems.includes('expired')) {
     return {status: 'fail', title: 'Expired', detail};
   }

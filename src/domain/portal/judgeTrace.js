@@ -1,4 +1,5 @@
-import {describeLinkWarnings, sortWarnings} from '../links/linkWarnings';
+import {sortBySeverity} from '../findings/severity';
+import {describeLinkWarnings} from '../links/linkWarnings';
 import {CERTIFICATE_PROBLEMS} from './certificateProblems';
 import {ABSENCE_REASONS, ENDING_REASONS, PAGE_REASONS} from './portalReasons';
 import {
@@ -50,7 +51,7 @@ const listPageReasons = trace => {
 };
 
 const listWarnings = trace =>
-  sortWarnings([
+  sortBySeverity([
     ...listCertificateReasons(trace),
     ...listPageReasons(trace),
     ...describeLinkWarnings(getFinalLink(trace)).filter(

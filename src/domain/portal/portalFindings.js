@@ -1,8 +1,8 @@
-import {getNetworkName} from '../hosts/sweepLabels';
 import {checkLink} from '../links/checkLink';
 import {formatHost} from '../links/describeLink';
+import {getNetworkName} from '../network/networkNames';
+import {formatFullDate} from '../time/timeFormat';
 import {CERTIFICATE_PROBLEMS, describeTlsStatus} from './certificateProblems';
-import {formatCertificateDate} from './portalLabels';
 import {
   findInvalidTlsHop,
   getFinalLink,
@@ -40,7 +40,7 @@ const detectInvalidCertificate = ({ssid}, {url, tls}) => {
     .slice(0, 1)
     .flatMap(({issuer, notAfter}) => [
       {label: 'Issued by', value: issuer},
-      {label: 'Valid until', value: formatCertificateDate(notAfter)},
+      {label: 'Valid until', value: formatFullDate(notAfter)},
     ]);
   return {
     kind: 'portal_invalid_certificate',

@@ -1,13 +1,8 @@
-import {format} from 'date-fns/format';
-
 const FAILURE_LABELS = {
   dns_failed: 'Name not found',
   connect_failed: 'Couldn’t connect',
   tls_failed: 'Encryption failed',
 };
-
-/** "12 December 2026", in local time. */
-export const formatCertificateDate = time => format(time, 'd MMMM yyyy');
 
 /** Says in a few words what the request of `hop` returned. */
 export const describeHop = ({outcome, statusCode, redirectType}) => {

@@ -1,4 +1,4 @@
-import {getNetworkName} from '../hosts/sweepLabels';
+import {getDistinctNetworkName} from '../network/networkNames';
 
 /** Names the network of a record, or returns null. A shared SSID is followed by a BSSID. */
 export const findNetworkName = (networks, {networkId}) => {
@@ -6,10 +6,8 @@ export const findNetworkName = (networks, {networkId}) => {
   if (!network) {
     return null;
   }
-  const name = getNetworkName(network.ssid);
-  const [bssid] = network.bssids;
-  const isSsidShared = networks.some(
-    other => other !== network && other.ssid === network.ssid,
+  return getDistinctNetworkName(
+    {ssid: network.ssid, bssid: network.bssids[0]},
+    networks.filter(other => other !== network),
   );
-  return isSsidShared && bssid ? `${name} (${bssid})` : name;
 };

@@ -1,5 +1,5 @@
 import {FINDING_KINDS} from '../findings/findingKinds';
-import {SEVERITY_PENALTIES} from '../findings/severity';
+import {compareSeverities} from '../findings/severity';
 import {isRecentRow} from '../wifi/accessPoints';
 import {isIncidentOfNetwork, limitIncident} from './limitIncident';
 import {PERSONAL_SECTION_IDS} from './reportSections';
@@ -16,9 +16,6 @@ export const limitFindingsToSections = (findings, sections) =>
     finding =>
       !isPersonalFinding(finding) || sections.includes(getSource(finding)),
   );
-
-const compareSeverities = (first, second) =>
-  SEVERITY_PENALTIES[second.severity] - SEVERITY_PENALTIES[first.severity];
 
 const usesNetworkName = ({ssid, bssid}, network) =>
   ssid === network.ssid && (ssid !== null || network.bssids.includes(bssid));

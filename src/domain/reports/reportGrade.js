@@ -1,7 +1,8 @@
 import {calculateGrade} from '../grade/calculateGrade';
 import {describeGrade} from '../grade/describeGrade';
-import {getIncompleteSweepObstacle, getNetworkName} from '../hosts/sweepLabels';
+import {getIncompleteSweepObstacle} from '../hosts/sweepLabels';
 import {buildClippedObstacle} from '../hosts/sweepObstacles';
+import {getNetworkName} from '../network/networkNames';
 import {assessLinkSecurity} from '../wifi/assessLinkSecurity';
 import {
   ENCRYPTION_CHECK_NAME,

@@ -6,6 +6,8 @@ import {isSameYear} from 'date-fns/isSameYear';
 import {startOfDay} from 'date-fns/startOfDay';
 import {subDays} from 'date-fns/subDays';
 
+import {formatFullDate} from '../time/timeFormat';
+
 /** The inclusive range of whole local days from `firstDay` to `lastDay`. */
 export const buildRange = (firstDay, lastDay) => ({
   rangeFrom: startOfDay(firstDay).getTime(),
@@ -23,9 +25,6 @@ export const setFirstDay = ({rangeTo}, day) =>
 /** Moves the first day too if `day` is before it. */
 export const setLastDay = ({rangeFrom}, day) =>
   buildRange(Math.min(day, rangeFrom), day);
-
-/** "8 January 2027". */
-export const formatFullDate = time => format(time, 'd MMMM yyyy');
 
 /** "8 Jan 2027, 9:41". A report is read later, so it holds no relative time. */
 export const formatReportTime = time => format(time, 'd MMM yyyy, H:mm');

@@ -26,19 +26,20 @@ const getMessageKind = ({startLine, statusCode, headers}) => {
   return statusCode === 200 ? 'response' : null;
 };
 
-const normalizeIp = ip =>
-  ipaddr.isValid(ip) ? ipaddr.parse(ip).toNormalizedString() : null;
+const isSameIp = (first, second) =>
+  ipaddr.isValid(first) &&
+  ipaddr.isValid(second) &&
+  ipaddr.parse(first).toNormalizedString() ===
+    ipaddr.parse(second).toNormalizedString();
 
 const isLocationAllowed = (location, sourceIp) => {
   if (location === null || !URL.canParse(location)) {
     return false;
   }
   const {protocol, hostname} = new URL(location);
-  const locationIp = normalizeIp(hostname.replace(/^\[|\]$/g, ''));
+  const locationIp = hostname.replace(/^\[|\]$/g, '');
   return (
-    ['http:', 'https:'].includes(protocol) &&
-    locationIp !== null &&
-    locationIp === normalizeIp(sourceIp)
+    ['http:', 'https:'].includes(protocol) && isSameIp(locationIp, sourceIp)
   );
 };
 

@@ -34,6 +34,9 @@ export const formatTime = time => format(time, 'H:mm');
 /** "9:41:07", in local time. */
 export const formatTimeWithSeconds = time => format(time, 'H:mm:ss');
 
+/** "8 January 2027". */
+export const formatFullDate = time => format(time, 'd MMMM yyyy');
+
 /** "12 December", with the year unless it is the year of `now`. */
 export const formatDate = (time, now) =>
   format(time, isSameYear(time, now) ? 'd MMMM' : 'd MMMM yyyy');

@@ -3,7 +3,7 @@ import {getChannelInfo} from './getChannelInfo';
 import {parseCapabilities} from './parseCapabilities';
 
 // Android's throttling window: within it, a newer scan may be unobtainable.
-const MAX_RECENT_AGE_MS = 2 * MINUTE_MS;
+export const MAX_RECENT_AGE_MS = 2 * MINUTE_MS;
 const MAX_SCAN_DURATION_MS = 20 * SECOND_MS;
 
 /**

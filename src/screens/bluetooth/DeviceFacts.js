@@ -9,14 +9,13 @@ import {
   TYPE_LABELS,
 } from '../../domain/bluetooth/bluetoothLabels';
 import {DEVICE_KINDS} from '../../domain/bluetooth/deviceKinds';
+import {formatBoolean} from '../../domain/text/formatBoolean';
 import {formatCount} from '../../domain/text/numberFormat';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {formatRssi} from '../../domain/wifi/wifiLabels';
 import {useNow} from '../../hooks/useNow';
 import {useCountOtherBluetoothScansQuery} from '../../store/bluetoothQueries';
 import {useServices} from '../../store/RuntimeProvider';
-
-const formatBoolean = value => (value ? 'Yes' : 'No');
 
 // A row is left out when the device, the radio or the OS does not give its field.
 const OPTIONAL_ROWS = [

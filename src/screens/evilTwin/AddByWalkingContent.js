@@ -11,10 +11,10 @@ import HeaderStats from '../../components/HeaderStats';
 import ObstacleState from '../../components/ObstacleState';
 import SectionHeader from '../../components/SectionHeader';
 import {hasEvidenceOfRule, isConflict} from '../../domain/evilTwin/suspects';
-import {RECENT_SIGHTING_MS} from '../../domain/evilTwin/trustCandidates';
 import {formatCount, formatNumber} from '../../domain/text/numberFormat';
 import {formatDuration} from '../../domain/time/timeFormat';
 import {SECOND_MS} from '../../domain/time/units';
+import {MAX_RECENT_AGE_MS} from '../../domain/wifi/accessPoints';
 import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {useNow} from '../../hooks/useNow';
 import {useServices} from '../../store/RuntimeProvider';
@@ -50,7 +50,7 @@ const AddByWalkingContent = ({network}) => {
   const sightedSuspects = (alarm?.suspects ?? []).filter(
     suspect =>
       hasEvidenceOfRule(suspect, 'bssid') &&
-      suspect.lastSeenAt >= startedAt - RECENT_SIGHTING_MS,
+      suspect.lastSeenAt >= startedAt - MAX_RECENT_AGE_MS,
   );
   const candidates = sightedSuspects.filter(suspect => !needsReview(suspect));
   const isSelected = candidate =>

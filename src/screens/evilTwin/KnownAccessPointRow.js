@@ -1,9 +1,9 @@
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import Monospace from '../../components/Monospace';
-import {RECENT_SIGHTING_MS} from '../../domain/evilTwin/trustCandidates';
 import {formatAge} from '../../domain/time/timeFormat';
 import {DAY_MS} from '../../domain/time/units';
+import {isRecentRow} from '../../domain/wifi/accessPoints';
 import {formatBand, formatRssi} from '../../domain/wifi/wifiLabels';
 import {useGetRecentSignalHistoriesQuery} from '../../store/wifiQueries';
 
@@ -14,7 +14,7 @@ const KnownAccessPointRow = ({accessPoint, name, now, onPress}) => {
     durationMs: DAY_MS,
   });
   const reading = histories?.[0].at(-1);
-  const isInRange = reading && now - reading.seenAt <= RECENT_SIGHTING_MS;
+  const isInRange = reading && isRecentRow(reading, now);
 
   return (
     <ListRow

@@ -5,13 +5,13 @@ import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
 import SectionHeader from '../../components/SectionHeader';
 import {describeAttempt} from '../../domain/honeypot/preview';
-import {getNetworkName} from '../../domain/hosts/sweepLabels';
+import {getNetworkName} from '../../domain/network/networkNames';
 import {formatNumber} from '../../domain/text/numberFormat';
 import {formatDay, formatTimeWithSeconds} from '../../domain/time/timeFormat';
 import {MINUTE_MS} from '../../domain/time/units';
 import {useNow} from '../../hooks/useNow';
-import EventPreview from './EventPreview';
 import EventOrigin from './EventOrigin';
+import EventPreview from './EventPreview';
 
 const EventContent = ({event}) => {
   const now = useNow(MINUTE_MS);

@@ -4,7 +4,7 @@ import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
 import {listCertificateChecks} from '../../domain/portal/certificateChecks';
-import {formatCertificateDate} from '../../domain/portal/portalLabels';
+import {formatFullDate} from '../../domain/time/timeFormat';
 
 const STATUS_APPEARANCE = {
   pass: {icon: 'check', tone: 'pass'},
@@ -34,7 +34,7 @@ const CertificateDetails = ({tls, host}) => (
             title={subject}
             subtitle={`Issued by ${isSelfIssued ? 'itself' : issuer}`}>
             <AppText variant="secondary" color="textMuted">
-              {`Until ${formatCertificateDate(notAfter)}`}
+              {`Until ${formatFullDate(notAfter)}`}
             </AppText>
           </ListRow>
         ),

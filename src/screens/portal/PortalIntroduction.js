@@ -3,7 +3,7 @@ import Footnote from '../../components/Footnote';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
-import {getNetworkName} from '../../domain/hosts/sweepLabels';
+import {getNetworkName} from '../../domain/network/networkNames';
 
 const PortalIntroduction = ({link: {ssid, hasCaptivePortal}, notice}) => (
   <ScrollContent>

@@ -6,7 +6,7 @@ import Footnote from '../../components/Footnote';
 import HeaderExtension from '../../components/HeaderExtension';
 import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
-import {getNetworkName} from '../../domain/hosts/sweepLabels';
+import {getNetworkName} from '../../domain/network/networkNames';
 import {SPACING} from '../../theme/metrics';
 import {usePalette} from '../../theme/ThemeProvider';
 import AddressRow from './AddressRow';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import HeaderExtension from '../../components/HeaderExtension';
 import IconTile from '../../components/IconTile';
-import {getNetworkName} from '../../domain/hosts/sweepLabels';
+import {getNetworkName} from '../../domain/network/networkNames';
 import {describeAdvice, VERDICTS} from '../../domain/portal/verdicts';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useNow} from '../../hooks/useNow';

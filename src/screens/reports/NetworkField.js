@@ -2,7 +2,7 @@ import Footnote from '../../components/Footnote';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
-import {getNetworkName} from '../../domain/hosts/sweepLabels';
+import {getNetworkName} from '../../domain/network/networkNames';
 import {
   ALL_NETWORKS_LABEL,
   describeNetwork,

@@ -5,11 +5,8 @@ import FilterChips from '../../components/FilterChips';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
-import {
-  formatFullDate,
-  setFirstDay,
-  setLastDay,
-} from '../../domain/reports/reportRange';
+import {setFirstDay, setLastDay} from '../../domain/reports/reportRange';
+import {formatFullDate} from '../../domain/time/timeFormat';
 import {usePlatformViews} from '../../store/RuntimeProvider';
 
 const DAY_COUNT_OPTIONS = [

@@ -4,7 +4,8 @@ import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import DetailRow from '../../components/DetailRow';
 import SwitchRow from '../../components/SwitchRow';
-import {buildAddressRows, getNetworkName} from '../../domain/hosts/sweepLabels';
+import {buildAddressRows} from '../../domain/hosts/sweepLabels';
+import {getNetworkName} from '../../domain/network/networkNames';
 import {useCommand} from '../../store/useCommand';
 import {SPACING} from '../../theme/metrics';
 

@@ -4,10 +4,8 @@ import AppHeader from '../../components/AppHeader';
 import AppText from '../../components/AppText';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import {
-  describeHostCount,
-  getNetworkName,
-} from '../../domain/hosts/sweepLabels';
+import {describeHostCount} from '../../domain/hosts/sweepLabels';
+import {getNetworkName} from '../../domain/network/networkNames';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useDeletion} from '../../hooks/useDeletion';
 import {useNow} from '../../hooks/useNow';

@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import {
   describeHostCount,
   describeSweepResult,
-  getDistinctNetworkName,
+  getSweepNetworkName,
   getIncompleteSweepObstacle,
 } from '../../domain/hosts/sweepLabels';
 import {formatDateTime} from '../../domain/time/timeFormat';
@@ -39,7 +39,7 @@ const SweepHistoryScreen = ({navigation}) => {
     <ListRow
       icon={getIncompleteSweepObstacle(sweep)?.icon ?? 'lan'}
       tone={getIncompleteSweepObstacle(sweep) ? 'medium' : 'primary'}
-      title={getDistinctNetworkName(sweep, sweepsQuery.data)}
+      title={getSweepNetworkName(sweep, sweepsQuery.data)}
       subtitle={`${formatDateTime(sweep.startedAt, now)} · ${describeHostCount(sweep)}`}
       hasChevron
       onPress={() => navigation.navigate('PastSweep', {scanId: sweep.scanId})}>

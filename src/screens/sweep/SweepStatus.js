@@ -5,10 +5,8 @@ import Button from '../../components/Button';
 import Monospace from '../../components/Monospace';
 import ProgressBar from '../../components/ProgressBar';
 import {filterHosts} from '../../domain/hosts/hostList';
-import {
-  describeHostCount,
-  getNetworkName,
-} from '../../domain/hosts/sweepLabels';
+import {describeHostCount} from '../../domain/hosts/sweepLabels';
+import {getNetworkName} from '../../domain/network/networkNames';
 import {formatCount, formatNumber} from '../../domain/text/numberFormat';
 import {formatAge} from '../../domain/time/timeFormat';
 import {useNow} from '../../hooks/useNow';

@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import {findVendor} from '../../domain/network/vendorLookup';
 import {formatNumber} from '../../domain/text/numberFormat';
 import {formatTime} from '../../domain/time/timeFormat';
+import {isProtected} from '../../domain/wifi/compareProfiles';
 import {describeSecurity} from '../../domain/wifi/describeSecurity';
 import {
   formatBandAndChannel,
@@ -29,9 +30,7 @@ const getIcon = ({rssi, profile}, mark) => {
   if (mark === 'suspect') {
     return `${icon}-alert`;
   }
-  return ['password', 'enterprise'].includes(profile.authentication)
-    ? `${icon}-lock`
-    : icon;
+  return isProtected(profile) ? `${icon}-lock` : icon;
 };
 
 const getSecurityTone = (profile, mark) => {

@@ -15,6 +15,7 @@ import {
   countKnownDestinations,
   deleteKnownDestinations,
 } from '../../storage/traffic/knownDestinationRepository';
+import {isAnotherVpnActive} from '../core/isAnotherVpnActive';
 import {
   createCaptureController,
   TRAFFIC_RECORD_TYPES,
@@ -79,15 +80,11 @@ export const createTrafficServices = context => {
     await changeRecords(deleteKnownDestinations);
   };
 
-  const isAnotherVpnActive = async () =>
-    getRunningSessionId() === null &&
-    (await platform.localNetwork.getNetworkState()).isVpnActive;
-
   return {
     traffic: {
       ...capture,
       isSupported: platform.trafficVpn.isSupported,
-      isAnotherVpnActive,
+      isAnotherVpnActive: () => isAnotherVpnActive(platform),
       getSession,
       getSessions,
       getActivity,

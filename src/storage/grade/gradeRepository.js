@@ -2,7 +2,7 @@
 const GRADE_COLUMNS = `id, score, letter, at, checkedAt, cause, networkId, ssid,
   completedChecks, skippedChecks`;
 
-const parseGradeRow = row => ({
+export const parseGradeRow = row => ({
   ...row,
   completedChecks: JSON.parse(row.completedChecks),
   skippedChecks: JSON.parse(row.skippedChecks),

@@ -1,3 +1,5 @@
+import {parseGradeRow} from '../grade/gradeRepository';
+
 // Reads the records that belong to a network, for a report. Ranges are inclusive.
 
 /**
@@ -53,14 +55,7 @@ export const getLatestGradeBetween = async (
      ORDER BY sequence DESC LIMIT 1`,
     [rangeFrom, rangeTo, JSON.stringify(networkIds)],
   );
-  if (!row) {
-    return null;
-  }
-  return {
-    ...row,
-    completedChecks: JSON.parse(row.completedChecks),
-    skippedChecks: JSON.parse(row.skippedChecks),
-  };
+  return row ? parseGradeRow(row) : null;
 };
 
 /** Totals the honeypot's connections by source, most recent first. */

@@ -1,7 +1,4 @@
-import {MINUTE_MS} from '../../domain/time/units';
-
-// Android's scan results include cached rows, which may be from the previous site.
-const MAX_SIGHTING_AGE_MS = 2 * MINUTE_MS;
+import {MAX_RECENT_AGE_MS} from '../../domain/wifi/accessPoints';
 
 /**
  * Tells where the stored surveys saw `bssids`. A BSSID is on site if a survey saw it
@@ -23,7 +20,8 @@ export const locateSuspects = async (database, {network, bssids}) => {
      FROM sightings WHERE bssid IN (SELECT value FROM json_each(?))
      GROUP BY bssid HAVING isOnSite OR COUNT(networkId) > 0`,
     [
-      MAX_SIGHTING_AGE_MS,
+      // Android's scan results include cached rows, which may be from the previous site.
+      MAX_RECENT_AGE_MS,
       network.id,
       JSON.stringify(network.bssids),
       JSON.stringify(bssids),

@@ -1,4 +1,4 @@
-import {getNetworkName} from '../../hosts/sweepLabels';
+import {getNetworkName} from '../../network/networkNames';
 import {getReportGrade} from '../reportGrade';
 import {ALL_NETWORKS_LABEL} from '../reportLabels';
 import {formatRange} from '../reportRange';

@@ -1,4 +1,4 @@
-import {getNetworkName} from '../../hosts/sweepLabels';
+import {getNetworkName} from '../../network/networkNames';
 import {VERDICTS} from '../../portal/verdicts';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {escapeUntrustedText} from '../../text/untrustedText';

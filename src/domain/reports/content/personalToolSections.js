@@ -1,3 +1,4 @@
+import {formatTarget} from '../../exposure/exposureLabels';
 import {restoreNfcRead} from '../../nfc/nfcRead';
 import {describePayloadWarnings} from '../../payloads/payloadWarnings';
 import {parseQrPayload} from '../../qr/parseQrPayload';
@@ -64,9 +65,7 @@ export const buildExposureSection = ({exposure: results}) => {
       results,
       result => [
         formatReportTime(result.checkedAt),
-        formatStrong(
-          result.targetKind === 'email' ? result.targetLabel : 'A password',
-        ),
+        formatStrong(formatTarget(result)),
         result.breaches.map(({name}) => escapeUntrustedText(name)).join(', '),
         result.found
           ? buildBadge('Found', 'high')

@@ -1,5 +1,5 @@
 import {SEVERITY_LABELS} from '../../findings/severity';
-import {getNetworkName} from '../../hosts/sweepLabels';
+import {getNetworkName} from '../../network/networkNames';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {isUnfixed, wasClosedByLeaving} from '../reportGrade';
 import {formatRange, formatReportTime} from '../reportRange';

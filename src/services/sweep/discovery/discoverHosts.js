@@ -1,6 +1,7 @@
 import {listRangeAddresses} from '../../../domain/network/getSweepRange';
 import {diagnoseSweep} from '../../../domain/sweep/diagnoseSweep';
 import {isNetworkProblem} from '../../../domain/sweep/probeErrors';
+import {isAnotherVpnActive} from '../../core/isAnotherVpnActive';
 import {createHostTable} from './createHostTable';
 import {createProgressTracker} from './createProgressTracker';
 import {runProbeSession} from './runProbeSession';
@@ -68,19 +69,18 @@ export const discoverHosts = async ({
     if (signal?.aborted) {
       return buildResult(null);
     }
-    const {isVpnActive} = await verifyLink(platform, link);
+    await verifyLink(platform, link);
     progress.reportCompletion();
     if (addresses) {
       return buildResult(null);
     }
-    // Picket's sockets bypass its own tunnel, and Android runs one VPN at a time.
-    const ownTunnel = await platform.trafficVpn.getStatus();
     return buildResult(
       diagnoseSweep({
         hosts: hostTable.getHosts(),
         gatewayIp: link.gateway,
         addressCount: targetIps.length,
-        isVpnActive: isVpnActive && !ownTunnel.isRunning,
+        // Picket's sockets bypass its own tunnel.
+        isVpnActive: await isAnotherVpnActive(platform),
       }),
     );
   } catch (error) {

@@ -1,0 +1,1 @@
+export const formatBoolean = value => (value ? 'Yes' : 'No');
