@@ -19,19 +19,6 @@ const MAX_CHECK_INTERVAL_MS = 2 * HOUR_MS;
  * @property {boolean} isLinkOnly A check covers only the joined access point.
  */
 
-const ALERTS_SWITCHED_OFF = {
-  code: 'evil_twin_alerts_off',
-  icon: 'bell-off-outline',
-  title: 'Alerts are off in Picket’s settings',
-  message: 'Copies are recorded, but you aren’t told about them.',
-  fix: {label: 'Open Settings', route: {name: 'Settings'}},
-};
-
-const CHANNEL_BLOCKED = {
-  ...OBSTACLES.notificationsBlocked,
-  fix: {label: 'Notification settings', settingsPage: 'notifications'},
-};
-
 const BACKGROUND_SCANS_BLOCKED = {
   ...BACKGROUND_OBSTACLES.backgroundLocation,
   title: 'No Wi-Fi checks while Picket is closed',
@@ -47,20 +34,6 @@ const buildOverdueObstacle = intervalMs => ({
     route: {name: 'Tabs', params: {screen: 'Wifi', params: {tab: 'networks'}}},
   },
 });
-
-const getNotificationObstacle = ({notificationStatus, isChannelBlocked}) => {
-  if (notificationStatus !== 'granted') {
-    return OBSTACLES.notificationsBlocked;
-  }
-  return isChannelBlocked ? CHANNEL_BLOCKED : null;
-};
-
-/** Lists what keeps an evil-twin notification from reaching the user. */
-export const listAlertObstacles = facts =>
-  [
-    getNotificationObstacle(facts),
-    !facts.isAlertEnabled && ALERTS_SWITCHED_OFF,
-  ].filter(Boolean);
 
 const getForegroundOnlyObstacle = ({os, runtimeStatus, scanObstacle}) => {
   const [runtimeObstacle] = getBackgroundObstacles({

@@ -35,18 +35,6 @@ export const HONEYPOT_OBSTACLES = {
     message: 'Another app may be using its port.',
     fix: OPEN_HONEYPOT,
   },
-  alertsOff: {
-    code: 'honeypot_alerts_off',
-    icon: 'bell-off-outline',
-    title: 'Honeypot alerts are switched off',
-    message: 'Connections are logged, but you aren’t notified.',
-    fix: {label: 'Open Settings', route: {name: 'Settings'}},
-  },
-  // The permission is granted, so only the system's settings can unblock the channel.
-  channelBlocked: {
-    ...OBSTACLES.notificationsBlocked,
-    fix: {label: 'Notification settings', settingsPage: 'notifications'},
-  },
 };
 
 /** Returns what keeps every decoy closed, or null. */
@@ -70,9 +58,5 @@ export const getAlertObstacles = facts =>
       !facts.isPaused &&
       !facts.isServiceRunning &&
       BACKGROUND_OBSTACLES.serviceStopped,
-    facts.areAlertsBlocked &&
-      (facts.notificationStatus === 'granted'
-        ? HONEYPOT_OBSTACLES.channelBlocked
-        : OBSTACLES.notificationsBlocked),
-    !facts.areAlertsEnabled && HONEYPOT_OBSTACLES.alertsOff,
+    ...facts.alertObstacles,
   ].filter(Boolean);

@@ -1,4 +1,3 @@
-import {listAlertObstacles} from '../evilTwin/alarmHealth';
 import {getLocationObstacle, OBSTACLES} from '../system/obstacles';
 import {
   BACKGROUND_OBSTACLES,
@@ -8,30 +7,14 @@ import {MONITOR_OBSTACLES} from './monitorObstacles';
 import {isGuardianEnabled} from './monitorTypes';
 import {buildRuntimeConfig} from './runtimeConfig';
 
-const GUARDIAN_ALERTS_OFF = {
-  code: 'guardian_alerts_off',
-  icon: 'bell-off-outline',
-  title: 'Guardian alerts are switched off',
-  message: 'Changes appear in the timeline, but you aren’t notified.',
-  fix: {label: 'Open Settings', route: {name: 'Settings'}},
-};
-
-const getWifiObstacle = facts => {
-  if (!facts.hasWifi) {
-    return OBSTACLES.wifiMissing;
-  }
-  if (!facts.isLocationEnabled) {
-    return OBSTACLES.locationOff;
-  }
-  return getLocationObstacle(facts.locationStatus);
-};
+const getWifiObstacle = facts =>
+  facts.hasWifi ? getLocationObstacle(facts) : OBSTACLES.wifiMissing;
 
 const getGuardianObstacles = facts => [
   facts.watchers.trustedNetworkCount === 0 &&
     facts.hasWifi &&
     MONITOR_OBSTACLES.noTrustedNetwork,
-  ...listAlertObstacles({...facts, isAlertEnabled: true}),
-  !facts.areGuardianAlertsEnabled && GUARDIAN_ALERTS_OFF,
+  ...facts.alertObstacles,
 ];
 
 /** Lists what keeps the enabled watchers from running or alerting, most severe first. */

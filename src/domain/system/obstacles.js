@@ -63,12 +63,16 @@ export const OBSTACLES = {
   },
 };
 
-/** Returns the obstacle for a location permission `status`, or null if granted. */
-export const getLocationObstacle = status => {
-  if (status === 'granted') {
+/** Returns what keeps the app from using location, or null. `locationStatus` is the permission's. */
+export const getLocationObstacle = ({isLocationEnabled, locationStatus}) => {
+  // With location off, iOS also reports the permission as blocked.
+  if (!isLocationEnabled) {
+    return OBSTACLES.locationOff;
+  }
+  if (locationStatus === 'granted') {
     return null;
   }
-  return status === 'approximate'
+  return locationStatus === 'approximate'
     ? OBSTACLES.locationApproximate
     : OBSTACLES.locationPermission;
 };

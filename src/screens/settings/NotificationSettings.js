@@ -6,7 +6,7 @@ import {
   ALERT_CATEGORIES,
   isAlertCategoryEnabled,
 } from '../../domain/settings/alertCategories';
-import {getNotificationObstacle} from '../../domain/settings/notificationObstacle';
+import {getBlockedAlertsObstacle} from '../../domain/settings/getBlockedAlertsObstacle';
 import {useGetBlockedAlertCategoriesQuery} from '../../store/settingsQueries';
 import {useCheckPermissionQuery} from '../../store/systemQueries';
 import {useCommand} from '../../store/useCommand';
@@ -17,7 +17,7 @@ const NotificationSettings = ({settings}) => {
   const [updateSettings] = useCommand((services, changes) =>
     services.settings.updateSettings(changes),
   );
-  const obstacle = getNotificationObstacle({
+  const obstacle = getBlockedAlertsObstacle({
     settings,
     permissionStatus,
     blockedCategories,

@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 
 import {buildRuntimeConfig} from '../../domain/monitors/runtimeConfig';
 import {getWatchObstacles} from '../../domain/monitors/watchObstacles';
-import {isAlertCategoryEnabled} from '../../domain/settings/alertCategories';
 import {MINUTE_MS} from '../../domain/time/units';
 
 // The boot time is derived from two clocks, so it jitters between readings.
@@ -11,7 +10,7 @@ const BOOT_TIME_TOLERANCE_MS = MINUTE_MS;
 /** Matches the platform's service and scheduler to what needs them, and reports their health. */
 export const createRuntimeController = context => {
   const {platform, honeypot, monitors, settings, trustedNetworks} = context;
-  const {monitorRuntime, permissions, notifications} = platform;
+  const {monitorRuntime, permissions} = platform;
   const enqueue = pLimit(1);
 
   const getWatchers = async () => {
@@ -58,12 +57,7 @@ export const createRuntimeController = context => {
       locationStatus: await permissions.checkPermission('location'),
       backgroundLocationStatus:
         await permissions.checkPermission('backgroundLocation'),
-      notificationStatus: await permissions.checkPermission('notifications'),
-      isChannelBlocked: await notifications.isCategoryBlocked('guardian'),
-      areGuardianAlertsEnabled: isAlertCategoryEnabled(
-        await settings.getSettings(),
-        'guardian',
-      ),
+      alertObstacles: await context.alerts.getAlertObstacles('guardian'),
     });
     return {monitors: watchers.monitors, isPaused: status.isPaused, obstacles};
   };

@@ -1,4 +1,5 @@
 import {isAlertCategoryEnabled} from '../../domain/settings/alertCategories';
+import {listAlertObstacles} from '../../domain/system/alertObstacles';
 
 /** Delivers alerts as a system notification and, while the app is open, a banner. */
 export const createAlertService = ({platform, settings, onProgress}) => {
@@ -24,8 +25,22 @@ export const createAlertService = ({platform, settings, onProgress}) => {
     return true;
   };
 
+  /** Resolves with what keeps an alert of `category` from reaching the user. */
+  const getAlertObstacles = async category =>
+    listAlertObstacles(category, {
+      notificationStatus:
+        await platform.permissions.checkPermission('notifications'),
+      isChannelBlocked:
+        await platform.notifications.isCategoryBlocked(category),
+      isAlertEnabled: isAlertCategoryEnabled(
+        await settings.getSettings(),
+        category,
+      ),
+    });
+
   return {
     sendAlert,
+    getAlertObstacles,
     cancelAlert: id => platform.notifications.cancelNotification(id),
     subscribeToTaps: listener =>
       platform.notifications.subscribeToTaps(listener),

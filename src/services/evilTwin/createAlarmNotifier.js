@@ -3,17 +3,15 @@ import {
   buildTestAlert,
   getAlertId,
 } from '../../domain/evilTwin/alarmAlerts';
-import {listAlertObstacles} from '../../domain/evilTwin/alarmHealth';
 import {planNotification} from '../../domain/evilTwin/planNotification';
 import {hasEvidenceOfRule, isConflict} from '../../domain/evilTwin/suspects';
-import {isAlertCategoryEnabled} from '../../domain/settings/alertCategories';
 
 const isPostponable = suspect =>
   hasEvidenceOfRule(suspect, 'bssid') && !isConflict(suspect);
 
 /** Posts and cancels each trusted network's one notification. */
 export const createAlarmNotifier = context => {
-  const {platform, clock, alerts, settings, stateStore} = context;
+  const {platform, clock, alerts, stateStore} = context;
   const postponedNetworkIds = new Set();
 
   const isMuted = (network, {status, incident}) =>
@@ -22,17 +20,7 @@ export const createAlarmNotifier = context => {
     (postponedNetworkIds.has(network.id) &&
       isPostponable(incident.suspects[0]));
 
-  const getAlertObstacles = async () =>
-    listAlertObstacles({
-      notificationStatus:
-        await platform.permissions.checkPermission('notifications'),
-      isChannelBlocked:
-        await platform.notifications.isCategoryBlocked('evilTwin'),
-      isAlertEnabled: isAlertCategoryEnabled(
-        await settings.getSettings(),
-        'evilTwin',
-      ),
-    });
+  const getAlertObstacles = () => alerts.getAlertObstacles('evilTwin');
 
   // The system drops a blocked notification without an error. An open app shows a banner.
   const canReachUser = async () =>

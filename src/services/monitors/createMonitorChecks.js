@@ -1,7 +1,7 @@
 import {buildSkippedOutcome} from '../../domain/grade/gradeChecks';
 import {MONITOR_OBSTACLES} from '../../domain/monitors/monitorObstacles';
 import {MONITOR_TYPES} from '../../domain/monitors/monitorTypes';
-import {getLocationObstacle, OBSTACLES} from '../../domain/system/obstacles';
+import {getLocationObstacle} from '../../domain/system/obstacles';
 
 const skipCheck = (type, obstacle) =>
   buildSkippedOutcome(MONITOR_TYPES[type].name, obstacle);
@@ -34,11 +34,12 @@ export const createMonitorChecks = (context, {signal, wifiOutcome}) => {
     if (link.bssid !== null) {
       return MONITOR_OBSTACLES.untrustedNetwork;
     }
-    if (!isLocationEnabled) {
-      return OBSTACLES.locationOff;
-    }
-    const status = await platform.permissions.checkPermission('location');
-    return getLocationObstacle(status) ?? MONITOR_OBSTACLES.networkHidden;
+    const locationStatus =
+      await platform.permissions.checkPermission('location');
+    return (
+      getLocationObstacle({isLocationEnabled, locationStatus}) ??
+      MONITOR_OBSTACLES.networkHidden
+    );
   };
 
   const sweepTrustedNetwork = async type => {

@@ -2,7 +2,7 @@ import {getLocationObstacle, OBSTACLES} from '../../domain/system/obstacles';
 
 /** Resolves with what prevents reading Wi-Fi names and addresses, or null. */
 export const getScanObstacle = async platform => {
-  const [hardware, networkState, permissionStatus] = await Promise.all([
+  const [hardware, networkState, locationStatus] = await Promise.all([
     platform.system.getHardware(),
     platform.localNetwork.getNetworkState(),
     platform.permissions.checkPermission('location'),
@@ -14,8 +14,5 @@ export const getScanObstacle = async platform => {
   if (networkState.isWifiEnabled === false) {
     return OBSTACLES.wifiOff;
   }
-  // With location off, iOS also reports the permission as blocked.
-  return networkState.isLocationEnabled
-    ? getLocationObstacle(permissionStatus)
-    : OBSTACLES.locationOff;
+  return getLocationObstacle({...networkState, locationStatus});
 };

@@ -15,7 +15,7 @@ const CATEGORY_BLOCKED = {
 };
 
 /** Returns what keeps the system from showing an alert that the user switched on, or null. */
-export const getNotificationObstacle = ({
+export const getBlockedAlertsObstacle = ({
   settings,
   permissionStatus,
   blockedCategories,
