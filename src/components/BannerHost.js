@@ -2,10 +2,10 @@ import {useEffect} from 'react';
 import {View} from 'react-native';
 import {Notifier, NotifierRoot} from 'react-native-notifier';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useDispatch} from 'react-redux';
 
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {setLiveState, useLiveState} from '../store/liveSlice';
+import {useLiveState} from '../store/liveSlice';
+import {useShowBanner} from '../store/useShowBanner';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {RADIUS, SPACING} from '../theme/metrics';
 import Notice from './Notice';
@@ -42,7 +42,7 @@ const Banner = ({title, description, category, hasRoute}) => {
 
 /** Shows each value of the live topic "banner": `{category, title, body?, route?}`. */
 const BannerHost = ({onOpenRoute}) => {
-  const dispatch = useDispatch();
+  const showBanner = useShowBanner();
   const banner = useLiveState('banner');
 
   useEffect(() => {
@@ -64,14 +64,14 @@ const BannerHost = ({onOpenRoute}) => {
       onPress: route && openRoute,
       onHidden: () => {
         if (!isReplaced) {
-          dispatch(setLiveState({topic: 'banner', state: null}));
+          showBanner(null);
         }
       },
     });
     return () => {
       isReplaced = true;
     };
-  }, [banner, dispatch, onOpenRoute]);
+  }, [banner, showBanner, onOpenRoute]);
 
   // An idle NotifierRoot leaves an off-screen button that screen readers reach.
   return banner && <NotifierRoot />;

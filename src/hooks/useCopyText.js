@@ -1,16 +1,13 @@
-import {useDispatch} from 'react-redux';
-
-import {setLiveState} from '../store/liveSlice';
 import {useServices} from '../store/RuntimeProvider';
+import {useShowBanner} from '../store/useShowBanner';
 
 /** Returns a function that copies its text to the clipboard and confirms it. */
 export const useCopyText = () => {
   const {system} = useServices();
-  const dispatch = useDispatch();
+  const showBanner = useShowBanner();
 
   return text => {
     system.copyText(text);
-    const banner = {category: 'confirmation', title: 'Copied'};
-    dispatch(setLiveState({topic: 'banner', state: banner}));
+    showBanner({category: 'confirmation', title: 'Copied'});
   };
 };

@@ -1,9 +1,8 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {useDispatch} from 'react-redux';
 
 import {describeError} from '../domain/system/describeError';
-import {setLiveState} from './liveSlice';
 import {useServices} from './RuntimeProvider';
+import {useShowBanner} from './useShowBanner';
 
 /**
  * Wraps `command(services, ...args)` for use in an event handler or an effect.
@@ -18,7 +17,7 @@ import {useServices} from './RuntimeProvider';
  */
 export const useCommand = command => {
   const services = useServices();
-  const dispatch = useDispatch();
+  const showBanner = useShowBanner();
   const [isPending, setIsPending] = useState(false);
   const isPendingRef = useRef(false);
   const commandRef = useRef(command);
@@ -36,18 +35,17 @@ export const useCommand = command => {
       try {
         await commandRef.current(services, ...args);
       } catch (error) {
-        const banner = {
+        showBanner({
           category: 'error',
           title: 'That didn’t work',
           body: describeError(error),
-        };
-        dispatch(setLiveState({topic: 'banner', state: banner}));
+        });
       } finally {
         isPendingRef.current = false;
         setIsPending(false);
       }
     },
-    [services, dispatch],
+    [services, showBanner],
   );
 
   return [runCommand, isPending];

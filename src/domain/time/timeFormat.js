@@ -57,3 +57,6 @@ export const formatDay = (time, now) => {
 /** "Today, 9:32", "Tuesday, 18:04" or "12 December, 18:04". */
 export const formatDateTime = (time, now) =>
   `${formatDay(time, now)}, ${formatTime(time)}`;
+
+export const formatDateTimeWithSeconds = (time, now) =>
+  `${formatDay(time, now)}, ${formatTimeWithSeconds(time)}`;

@@ -1,8 +1,8 @@
 import AppHeader from '../../components/AppHeader';
 import CardList from '../../components/CardList';
+import DeleteButton from '../../components/DeleteButton';
 import EmptyState from '../../components/EmptyState';
 import Footnote from '../../components/Footnote';
-import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -50,8 +50,7 @@ const AuditHistoryScreen = ({navigation}) => {
         subtitle={formatPeriod(audit, now)}
         onPress={() => navigation.navigate('PastAudit', {auditId: audit.id})}
         control={
-          <IconButton
-            icon="trash-can-outline"
+          <DeleteButton
             label="Delete audit"
             onPress={() => confirmDelete(audit.id)}
           />

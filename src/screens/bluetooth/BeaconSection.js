@@ -1,10 +1,10 @@
 import DetailRow from '../../components/DetailRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
+import WarningList from '../../components/WarningList';
 import {describeBeacon} from '../../domain/bluetooth/describeBeacon';
 import {checkLink} from '../../domain/links/checkLink';
 import {describeLinkWarnings} from '../../domain/links/linkWarnings';
-import WarningList from '../links/WarningList';
 
 const BeaconSection = ({beacon}) => {
   const {title, rows} = describeBeacon(beacon);

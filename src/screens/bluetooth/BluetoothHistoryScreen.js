@@ -1,7 +1,7 @@
 import AppHeader from '../../components/AppHeader';
 import CardList from '../../components/CardList';
+import DeleteButton from '../../components/DeleteButton';
 import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -41,8 +41,7 @@ const BluetoothHistoryScreen = ({navigation}) => {
         navigation.navigate('PastBluetoothScan', {scanId: scan.id})
       }
       control={
-        <IconButton
-          icon="trash-can-outline"
+        <DeleteButton
           label="Delete scan"
           onPress={() => confirmDelete(scan.id)}
         />

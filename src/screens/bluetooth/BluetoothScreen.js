@@ -5,9 +5,10 @@ import HeaderTabs from '../../components/HeaderTabs';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {TYPE_LABELS} from '../../domain/bluetooth/bluetoothLabels';
+import {useSearch} from '../../hooks/useSearch';
+import {DEVICE_SEARCH_LABELS} from './deviceSearchLabels';
 import ScannerContent from './ScannerContent';
 import ScanStatus from './ScanStatus';
-import {useDeviceSearch} from './useDeviceSearch';
 import {useScanner} from './useScanner';
 
 const TABS = Object.entries(TYPE_LABELS).map(([value, label]) => ({
@@ -18,7 +19,7 @@ const TABS = Object.entries(TYPE_LABELS).map(([value, label]) => ({
 const BluetoothScreen = ({navigation}) => {
   const [type, setType] = useState('ble');
   const scanner = useScanner(type);
-  const search = useDeviceSearch();
+  const search = useSearch(DEVICE_SEARCH_LABELS);
 
   const changeType = newType => {
     search.closeSearch();

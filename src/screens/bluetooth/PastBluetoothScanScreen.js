@@ -12,9 +12,10 @@ import {formatDateTime, formatDuration} from '../../domain/time/timeFormat';
 import {MINUTE_MS} from '../../domain/time/units';
 import {useDeletion} from '../../hooks/useDeletion';
 import {useNow} from '../../hooks/useNow';
+import {useSearch} from '../../hooks/useSearch';
 import {useGetBluetoothScanQuery} from '../../store/bluetoothQueries';
 import DeviceList from './DeviceList';
-import {useDeviceSearch} from './useDeviceSearch';
+import {DEVICE_SEARCH_LABELS} from './deviceSearchLabels';
 
 const buildStats = ({type, deviceCount, startedAt, updatedAt}) => [
   {value: formatCount(deviceCount, 'device'), label: TYPE_LABELS[type]},
@@ -26,7 +27,7 @@ const PastBluetoothScanScreen = ({navigation, route}) => {
   const now = useNow(MINUTE_MS);
   const scanQuery = useGetBluetoothScanQuery(scanId);
   const scan = scanQuery.data;
-  const search = useDeviceSearch();
+  const search = useSearch(DEVICE_SEARCH_LABELS);
 
   const [deleteDialog, confirmDelete] = useDeletion(
     {title: 'Delete this scan?'},

@@ -1,12 +1,12 @@
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
+import WatchObstacles from '../../components/WatchObstacles';
 import {describeAlarmStatus} from '../../domain/evilTwin/describeAlarmStatus';
 import {useConfirmation} from '../../hooks/useConfirmation';
 import {useObstacleFix} from '../../hooks/useObstacleFix';
 import {useCommand} from '../../store/useCommand';
 import {useAlarmToggle} from './useAlarmToggle';
-import WatchObstacles from './WatchObstacles';
 
 /** A network's alarm switch, its test, and what stands in the alarm's way. */
 const AlarmControls = ({network, health}) => {

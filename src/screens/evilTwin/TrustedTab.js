@@ -5,6 +5,7 @@ import QueryView from '../../components/QueryView';
 import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
 import SectionHeader from '../../components/SectionHeader';
+import WatchObstacles from '../../components/WatchObstacles';
 import {formatSsid} from '../../domain/wifi/wifiLabels';
 import {useGetTrustedNetworksQuery} from '../../store/evilTwinQueries';
 import AlarmNotices from './AlarmNotices';
@@ -12,7 +13,6 @@ import NoTrustedNetworksState from './NoTrustedNetworksState';
 import TrustedNetworkRow from './TrustedNetworkRow';
 import {useAlarmHealth} from './useAlarmHealth';
 import {useTrustFlow} from './useTrustFlow';
-import WatchObstacles from './WatchObstacles';
 
 const TrustedTab = () => {
   const networksQuery = useGetTrustedNetworksQuery();

@@ -1,12 +1,10 @@
-import {useDispatch} from 'react-redux';
-
 import {describeApproval} from '../../domain/evilTwin/describeApproval';
 import {findSimilarSuspects} from '../../domain/evilTwin/suspects';
 import {formatNumber} from '../../domain/text/numberFormat';
 import {useConfirmation} from '../../hooks/useConfirmation';
 import {useOptionSheet} from '../../hooks/useOptionSheet';
-import {setLiveState} from '../../store/liveSlice';
 import {useCommand} from '../../store/useCommand';
+import {useShowBanner} from '../../store/useShowBanner';
 
 const APPROVED_BANNER = {category: 'confirmation', title: 'Trusted'};
 const OUTDATED_BANNER = {
@@ -17,7 +15,7 @@ const OUTDATED_BANNER = {
 
 /** "It's mine". Returns modals to render, and `startApproval()` for `suspect`. */
 export const useSuspectApproval = ({finding, suspect, onApproved}) => {
-  const dispatch = useDispatch();
+  const showBanner = useShowBanner();
   const [optionSheet, showOptions] = useOptionSheet();
   const [dialog, requestConfirmation] = useConfirmation();
   const {baseline, incident} = finding.evidence;
@@ -32,12 +30,7 @@ export const useSuspectApproval = ({finding, suspect, onApproved}) => {
       id: finding.subject,
       suspects,
     });
-    dispatch(
-      setLiveState({
-        topic: 'banner',
-        state: approvedCount ? APPROVED_BANNER : OUTDATED_BANNER,
-      }),
-    );
+    showBanner(approvedCount ? APPROVED_BANNER : OUTDATED_BANNER);
     onApproved?.();
   });
 

@@ -1,8 +1,8 @@
 import AppHeader from '../../components/AppHeader';
 import CardList from '../../components/CardList';
+import DeleteButton from '../../components/DeleteButton';
 import EmptyState from '../../components/EmptyState';
 import Footnote from '../../components/Footnote';
-import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -48,8 +48,7 @@ const ExposureHistoryScreen = ({navigation}) => {
           navigation.navigate('ExposureResult', {resultId: result.id})
         }
         control={
-          <IconButton
-            icon="trash-can-outline"
+          <DeleteButton
             label="Delete result"
             onPress={() => confirmDelete(result.id)}
           />

@@ -1,7 +1,7 @@
 import AppHeader from '../../components/AppHeader';
 import Badge from '../../components/Badge';
 import CardList from '../../components/CardList';
-import IconButton from '../../components/IconButton';
+import DeleteButton from '../../components/DeleteButton';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -53,8 +53,7 @@ const GradeHistoryScreen = ({navigation}) => {
       trailing={isCurrent && <Badge tone="primary" label="Current" />}
       control={
         !isCurrent && (
-          <IconButton
-            icon="trash-can-outline"
+          <DeleteButton
             label="Delete grade"
             onPress={() => confirmDelete(grade.id)}
           />

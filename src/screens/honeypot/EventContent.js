@@ -7,7 +7,7 @@ import SectionHeader from '../../components/SectionHeader';
 import {describeAttempt} from '../../domain/honeypot/preview';
 import {getNetworkName} from '../../domain/network/networkNames';
 import {formatNumber} from '../../domain/text/numberFormat';
-import {formatDay, formatTimeWithSeconds} from '../../domain/time/timeFormat';
+import {formatDateTimeWithSeconds} from '../../domain/time/timeFormat';
 import {MINUTE_MS} from '../../domain/time/units';
 import {useNow} from '../../hooks/useNow';
 import EventOrigin from './EventOrigin';
@@ -30,7 +30,7 @@ const EventContent = ({event}) => {
       <RowGroup>
         <DetailRow
           label="Time"
-          value={`${formatDay(event.at, now)}, ${formatTimeWithSeconds(event.at)}`}
+          value={formatDateTimeWithSeconds(event.at, now)}
         />
         <DetailRow
           label="From"

@@ -3,10 +3,10 @@ import {useNavigation} from '@react-navigation/native';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
+import WatchObstacles from '../../components/WatchObstacles';
 import {useGetTrustedNetworksQuery} from '../../store/evilTwinQueries';
 import TrustedNetworkRow from '../evilTwin/TrustedNetworkRow';
 import {useAlarmHealth} from '../evilTwin/useAlarmHealth';
-import WatchObstacles from '../evilTwin/WatchObstacles';
 
 /** The alarm switches, and the alarm's obstacles that are not among `listedObstacles`. */
 const AlarmSection = ({listedObstacles}) => {

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
+import DeleteButton from '../../components/DeleteButton';
 import ListRow from '../../components/ListRow';
 import {
   getEventRoute,
@@ -33,8 +33,7 @@ const GuardianEventRow = ({event, onDelete}) => {
         title={event.title}
         subtitle={event.detail}
         control={
-          <IconButton
-            icon="trash-can-outline"
+          <DeleteButton
             size={20}
             label={`Delete entry: ${event.title}`}
             onPress={onDelete}

@@ -3,9 +3,9 @@ import {useNavigation} from '@react-navigation/native';
 import AppHeader from '../../components/AppHeader';
 import Badge from '../../components/Badge';
 import CardList from '../../components/CardList';
+import DeleteButton from '../../components/DeleteButton';
 import EmptyState from '../../components/EmptyState';
 import Footnote from '../../components/Footnote';
-import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import {formatCount} from '../../domain/text/numberFormat';
@@ -59,8 +59,7 @@ const ReadHistory = ({
         subtitle={`${label} · ${formatDateTime(read.readAt, now)}`}
         onPress={() => onOpenRead(read)}
         control={
-          <IconButton
-            icon="trash-can-outline"
+          <DeleteButton
             label={`Delete ${noun}`}
             onPress={() => confirmDelete(read.id)}
           />

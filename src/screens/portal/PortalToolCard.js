@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import ToolCard from '../../components/ToolCard';
 import {VERDICTS} from '../../domain/portal/verdicts';
+import {OBSTACLES} from '../../domain/system/obstacles';
 import {useGetPortalStatusQuery} from '../../store/portalQueries';
 import {useGetHardwareQuery} from '../../store/systemQueries';
 
@@ -27,7 +28,7 @@ const PortalToolCard = () => {
       title="Captive Portal"
       status={label}
       unavailableReason={
-        hardware?.hasWifi === false ? 'This device has no Wi-Fi' : null
+        hardware?.hasWifi === false ? OBSTACLES.wifiMissing.title : null
       }
       onPress={() => navigation.navigate('CaptivePortal')}
     />

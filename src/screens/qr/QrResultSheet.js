@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import CodeBlock from '../../components/CodeBlock';
 import Notice from '../../components/Notice';
+import WarningList from '../../components/WarningList';
 import {
   describePayload,
   formatRawText,
@@ -12,7 +13,6 @@ import {
 import {describePayloadWarnings} from '../../domain/payloads/payloadWarnings';
 import {parseQrPayload} from '../../domain/qr/parseQrPayload';
 import {useOpenLink} from '../links/useOpenLink';
-import WarningList from '../links/WarningList';
 import PayloadFields from '../payloads/PayloadFields';
 import PayloadHeading from '../payloads/PayloadHeading';
 import StorageNotes from '../payloads/StorageNotes';

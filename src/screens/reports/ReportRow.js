@@ -1,7 +1,7 @@
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
+import DeleteButton from '../../components/DeleteButton';
 import Icon from '../../components/Icon';
-import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import {ALL_NETWORKS_LABEL} from '../../domain/reports/reportLabels';
 import {formatRange} from '../../domain/reports/reportRange';
@@ -23,13 +23,7 @@ const ReportRow = ({report, now, onShare, onDelete}) => {
       }
       accessibilityHint="Shares the report"
       onPress={onShare}
-      control={
-        <IconButton
-          icon="trash-can-outline"
-          label="Delete report"
-          onPress={onDelete}
-        />
-      }>
+      control={<DeleteButton label="Delete report" onPress={onDelete} />}>
       <AppText variant="secondary" color="textMuted">
         {`${formatCount(pageCount, 'page')} · ${formatDateTime(createdAt, now)}`}
       </AppText>

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import AppHeader from '../../components/AppHeader';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import SearchField from '../../components/SearchField';
+import {useSearch} from '../../hooks/useSearch';
 import HostList from './HostList';
 import SweepStatus from './SweepStatus';
 import {useInventory} from './useInventory';
@@ -13,8 +13,10 @@ import {useStartSweep} from './useStartSweep';
 /** The Network tab while the phone is on a network that can be swept. */
 const NetworkInventory = ({target, historyAction}) => {
   const [sortOrder, setSortOrder] = useState('attention');
-  const [searchText, setSearchText] = useState(null);
-  const isSearching = searchText !== null;
+  const search = useSearch({
+    actionLabel: 'Search devices',
+    fieldLabel: 'Name, address, maker or port',
+  });
   const inventory = useInventory(target.networkId, sortOrder);
   const [menuSheets, showMenu] = useInventoryMenu({
     target,
@@ -25,15 +27,8 @@ const NetworkInventory = ({target, historyAction}) => {
 
   const [consentDialog, startSweep] = useStartSweep();
 
-  const searchAction = isSearching
-    ? {icon: 'close', label: 'Close search', onPress: () => setSearchText(null)}
-    : {
-        icon: 'magnify',
-        label: 'Search devices',
-        onPress: () => setSearchText(''),
-      };
   const actions = [
-    ...(isSearching || inventory.hosts.length > 0 ? [searchAction] : []),
+    ...(search.isOpen || inventory.hosts.length > 0 ? [search.action] : []),
     historyAction,
     {icon: 'dots-vertical', label: 'More options', onPress: showMenu},
   ];
@@ -41,14 +36,7 @@ const NetworkInventory = ({target, historyAction}) => {
   return (
     <Screen>
       <AppHeader title="Network Sweep" actions={actions}>
-        {isSearching ? (
-          <SearchField
-            autoFocus
-            label="Name, address, maker or port"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        ) : (
+        {search.field ?? (
           <SweepStatus
             target={target}
             inventory={inventory}
@@ -61,7 +49,7 @@ const NetworkInventory = ({target, historyAction}) => {
           <HostList
             target={target}
             inventory={inventory}
-            searchText={searchText ?? ''}
+            searchText={search.query}
             onStart={startSweep}
           />
         )}

@@ -1,8 +1,6 @@
-import {useDispatch} from 'react-redux';
-
 import {SWEEP_OBSTACLES} from '../../domain/hosts/sweepObstacles';
-import {setLiveState} from '../../store/liveSlice';
 import {useCommand} from '../../store/useCommand';
+import {useShowBanner} from '../../store/useShowBanner';
 import {useSweepConsent} from './useSweepConsent';
 
 const RESULT_BANNERS = {
@@ -27,7 +25,7 @@ const getResultBanner = ({status, obstacle}) =>
 
 /** Rescans `host` and shows the result as a banner. */
 export const useHostRescan = host => {
-  const dispatch = useDispatch();
+  const showBanner = useShowBanner();
   const [consentDialog, ensureSweepConsent] = useSweepConsent();
 
   const [rescanHost, isRescanning] = useCommand(async ({sweep}) => {
@@ -38,7 +36,7 @@ export const useHostRescan = host => {
       }
       result = await sweep.rescanHost(host);
     }
-    dispatch(setLiveState({topic: 'banner', state: getResultBanner(result)}));
+    showBanner(getResultBanner(result));
   });
 
   return {consentDialog, rescanHost, isRescanning};

@@ -1,13 +1,11 @@
-import {useDispatch} from 'react-redux';
-
 import {PROBLEM_OBSTACLES} from '../../domain/hosts/sweepObstacles';
-import {setLiveState} from '../../store/liveSlice';
 import {useCommand} from '../../store/useCommand';
+import {useShowBanner} from '../../store/useShowBanner';
 import {useSweepConsent} from './useSweepConsent';
 
 /** Returns a dialog element to render, and a handler that asks for consent and sweeps. */
 export const useStartSweep = () => {
-  const dispatch = useDispatch();
+  const showBanner = useShowBanner();
   const [consentDialog, ensureSweepConsent] = useSweepConsent();
 
   const [startSweep] = useCommand(async ({sweep}) => {
@@ -18,12 +16,11 @@ export const useStartSweep = () => {
     const obstacle = skippedChecks[0]?.obstacle;
     // The list shows every other obstacle, but by now it shows another network.
     if (obstacle === PROBLEM_OBSTACLES.network_changed) {
-      const banner = {
+      showBanner({
         category: 'error',
         title: obstacle.title,
         body: obstacle.message,
-      };
-      dispatch(setLiveState({topic: 'banner', state: banner}));
+      });
     }
   });
 

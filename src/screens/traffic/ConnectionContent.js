@@ -8,7 +8,7 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
-import {formatDay, formatTimeWithSeconds} from '../../domain/time/timeFormat';
+import {formatDateTimeWithSeconds} from '../../domain/time/timeFormat';
 import {
   FLAGS,
   formatAppLabel,
@@ -37,7 +37,7 @@ const ConnectionContent = ({connection}) => {
           </AppText>
           <AppText color="onHeaderMuted">{formatAppLabel(appLabel)}</AppText>
           <AppText variant="secondary" color="onHeaderMuted">
-            {formatDay(at, now)}, {formatTimeWithSeconds(at)}
+            {formatDateTimeWithSeconds(at, now)}
           </AppText>
         </View>
       </HeaderExtension>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
-import IconButton from '../../components/IconButton';
+import DeleteButton from '../../components/DeleteButton';
 import ListRow from '../../components/ListRow';
 import {formatDateTime, formatDuration} from '../../domain/time/timeFormat';
 import {STOP_NOTICES} from '../../domain/traffic/sessionNotices';
@@ -39,11 +39,7 @@ const SessionRow = ({session, now, onDelete}) => {
       subtitle={`${formatDuration(stoppedAt - startedAt)} · ${describeCounts(session)}`}
       onPress={() => navigation.navigate('TrafficSession', {sessionId: id})}
       control={
-        <IconButton
-          icon="trash-can-outline"
-          label="Delete session"
-          onPress={() => onDelete(id)}
-        />
+        <DeleteButton label="Delete session" onPress={() => onDelete(id)} />
       }>
       {stopNotice && (
         <AppText variant="secondary" color="severityMedium">

@@ -3,9 +3,9 @@ import {useDeferredValue, useState} from 'react';
 import AppHeader from '../../components/AppHeader';
 import FilterChips from '../../components/FilterChips';
 import Notice from '../../components/Notice';
-import SearchField from '../../components/SearchField';
 import {formatNumber} from '../../domain/text/numberFormat';
 import {getSessionNotices} from '../../domain/traffic/sessionNotices';
+import {useSearch} from '../../hooks/useSearch';
 import AppList from './AppList';
 import ConnectionList from './ConnectionList';
 import NoConnectionsState from './NoConnectionsState';
@@ -20,17 +20,11 @@ const buildViewOptions = ({flaggedCount}) => [
 /** The header and lists of one running or finished session. `action` follows Search in the header. */
 const SessionView = ({title, session, action}) => {
   const [view, setView] = useState('all');
-  const [searchText, setSearchText] = useState(null);
-  const isSearching = searchText !== null;
-  const query = useDeferredValue(searchText?.trim() ?? '');
-
-  const searchAction = isSearching
-    ? {icon: 'close', label: 'Close search', onPress: () => setSearchText(null)}
-    : {
-        icon: 'magnify',
-        label: 'Search connections',
-        onPress: () => setSearchText(''),
-      };
+  const search = useSearch({
+    actionLabel: 'Search connections',
+    fieldLabel: 'Site, app, address or port',
+  });
+  const query = useDeferredValue(search.query.trim());
 
   // Warnings qualify every view. Explanations are shown once, above All.
   const notices = getSessionNotices(session).filter(
@@ -38,14 +32,14 @@ const SessionView = ({title, session, action}) => {
   );
   const header = (
     <>
-      {!isSearching && <SessionSummary session={session} />}
+      {!search.isOpen && <SessionSummary session={session} />}
       <FilterChips
         label="Show"
         options={buildViewOptions(session)}
         value={view}
         onChange={setView}
       />
-      {!isSearching &&
+      {!search.isOpen &&
         notices.map(notice => <Notice key={notice.icon} {...notice} />)}
     </>
   );
@@ -53,15 +47,8 @@ const SessionView = ({title, session, action}) => {
 
   return (
     <>
-      <AppHeader title={title} actions={[searchAction, action]}>
-        {isSearching && (
-          <SearchField
-            autoFocus
-            label="Site, app, address or port"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        )}
+      <AppHeader title={title} actions={[search.action, action]}>
+        {search.field}
       </AppHeader>
       <List
         session={session}

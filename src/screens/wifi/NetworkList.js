@@ -4,7 +4,6 @@ import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import FilterChips from '../../components/FilterChips';
 import Footnote from '../../components/Footnote';
-import SearchField from '../../components/SearchField';
 import {formatNumber} from '../../domain/text/numberFormat';
 import {getAccessPointKey} from '../../domain/wifi/accessPoints';
 import {selectAccessPoints} from '../../domain/wifi/selectAccessPoints';
@@ -15,7 +14,8 @@ import {buildBandOptions} from './buildBandOptions';
  * The search field replaces `header` while it is open.
  */
 const NetworkList = ({accessPoints, listOptions, header, ...listProps}) => {
-  const {sortKey, isSearching, query, setQuery, setBand} = listOptions;
+  const {sortKey, search, setBand} = listOptions;
+  const {isOpen: isSearching, query} = search;
   const matches = useMemo(
     () => selectAccessPoints(accessPoints, {query, sortKey}),
     [accessPoints, query, sortKey],
@@ -36,16 +36,7 @@ const NetworkList = ({accessPoints, listOptions, header, ...listProps}) => {
       getKey={getAccessPointKey}
       header={
         <>
-          {isSearching ? (
-            <SearchField
-              label="Name, address or maker"
-              autoFocus
-              value={query}
-              onChangeText={setQuery}
-            />
-          ) : (
-            header
-          )}
+          {search.field ?? header}
           {matches.length > 0 && (
             <FilterChips
               label="Band"

@@ -22,7 +22,7 @@ const NetworksTab = ({survey, link, scan, listOptions}) => {
 
   return (
     <NetworkList
-      accessPoints={listOptions.isSearching ? accessPoints : nearbyRows}
+      accessPoints={listOptions.search.isOpen ? accessPoints : nearbyRows}
       listOptions={listOptions}
       renderRow={renderRow}
       isRefreshing={scan.isRefreshing}

@@ -2,8 +2,8 @@ import {useState} from 'react';
 
 import AppHeader from '../../components/AppHeader';
 import CardList from '../../components/CardList';
+import DeleteButton from '../../components/DeleteButton';
 import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import LoadingState from '../../components/LoadingState';
 import QueryView from '../../components/QueryView';
@@ -50,8 +50,7 @@ const PastSurveysScreen = ({navigation}) => {
       subtitle={describeSurvey(survey)}
       onPress={() => navigation.navigate('PastSurvey', {surveyId: survey.id})}
       control={
-        <IconButton
-          icon="trash-can-outline"
+        <DeleteButton
           label="Delete survey"
           onPress={() => confirmDelete(survey.id)}
         />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
 import {useOptionSheet} from '../../hooks/useOptionSheet';
+import {useSearch} from '../../hooks/useSearch';
 
 const SORT_OPTIONS = [
   {
@@ -36,14 +37,11 @@ const SORT_OPTIONS = [
 export const useListOptions = () => {
   const [sortKey, setSortKey] = useState('signal');
   const [band, setBand] = useState(null);
-  const [isSearching, setIsSearching] = useState(false);
-  const [query, setQuery] = useState('');
+  const search = useSearch({
+    actionLabel: 'Search networks',
+    fieldLabel: 'Name, address or maker',
+  });
   const [sortSheet, showOptions] = useOptionSheet();
-
-  const toggleSearch = () => {
-    setQuery('');
-    setIsSearching(!isSearching);
-  };
 
   const chooseSortKey = () =>
     showOptions({
@@ -56,9 +54,7 @@ export const useListOptions = () => {
     });
 
   const headerActions = [
-    isSearching
-      ? {icon: 'close', label: 'Close search', onPress: toggleSearch}
-      : {icon: 'magnify', label: 'Search networks', onPress: toggleSearch},
+    search.action,
     {icon: 'sort-variant', label: 'Sort networks', onPress: chooseSortKey},
   ];
 
@@ -66,9 +62,7 @@ export const useListOptions = () => {
     sortKey,
     band,
     setBand,
-    isSearching,
-    query,
-    setQuery,
+    search,
     headerActions,
     sortSheet,
   };

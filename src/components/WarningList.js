@@ -1,4 +1,4 @@
-import Notice from '../../components/Notice';
+import Notice from './Notice';
 
 /** One notice per `Warning` (see domain/links/linkWarnings.js). The parent spaces them. */
 const WarningList = ({warnings}) =>

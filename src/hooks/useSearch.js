@@ -1,9 +1,9 @@
 import {useState} from 'react';
 
-import SearchField from '../../components/SearchField';
+import SearchField from '../components/SearchField';
 
-/** Returns the header's search `action`, its `field` (null while closed) and the `query`. */
-export const useDeviceSearch = () => {
+/** Returns a header `action` that opens and closes the search, its `field` (null while closed) and the `query`. */
+export const useSearch = ({actionLabel, fieldLabel}) => {
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
 
@@ -13,18 +13,15 @@ export const useDeviceSearch = () => {
   };
 
   return {
+    isOpen,
     query,
     closeSearch,
     action: isOpen
       ? {icon: 'close', label: 'Close search', onPress: closeSearch}
-      : {
-          icon: 'magnify',
-          label: 'Search devices',
-          onPress: () => setIsOpen(true),
-        },
+      : {icon: 'magnify', label: actionLabel, onPress: () => setIsOpen(true)},
     field: isOpen ? (
       <SearchField
-        label="Name, address or maker"
+        label={fieldLabel}
         autoFocus
         value={query}
         onChangeText={setQuery}

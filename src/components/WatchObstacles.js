@@ -1,7 +1,7 @@
-import Notice from '../../components/Notice';
-import ObstacleNotice from '../../components/ObstacleNotice';
-import {BACKGROUND_OBSTACLES} from '../../domain/monitors/backgroundObstacles';
-import {useCommand} from '../../store/useCommand';
+import {BACKGROUND_OBSTACLES} from '../domain/monitors/backgroundObstacles';
+import {useCommand} from '../store/useCommand';
+import Notice from './Notice';
+import ObstacleNotice from './ObstacleNotice';
 
 const RESUMABLE_CODES = [
   BACKGROUND_OBSTACLES.paused.code,
