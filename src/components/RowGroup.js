@@ -2,7 +2,7 @@ import {Children} from 'react';
 import {View} from 'react-native';
 
 import {createThemedStyles} from '../theme/createThemedStyles';
-import {buildCardStyle} from './Card';
+import {buildCardStyle} from '../theme/sharedStyles';
 
 /** A card of a few rows with dividers. For an unbounded list, use `CardList`. */
 const RowGroup = ({children}) => {

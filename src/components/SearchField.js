@@ -3,10 +3,10 @@ import {TextInput, View} from 'react-native';
 import {MAX_QUERY_LENGTH} from '../domain/text/search';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {RADIUS, SPACING} from '../theme/metrics';
+import {buildInputStyle} from '../theme/sharedStyles';
 import {usePalette} from '../theme/ThemeProvider';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import {buildInputStyle} from './TextField';
 
 const SearchField = ({label, value, autoFocus, onChangeText}) => {
   const styles = useStyles();

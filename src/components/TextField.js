@@ -3,9 +3,9 @@ import {TextInput, View} from 'react-native';
 
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {createThemedStyles} from '../theme/createThemedStyles';
-import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../theme/metrics';
+import {RADIUS, SPACING} from '../theme/metrics';
+import {buildInputStyle} from '../theme/sharedStyles';
 import {usePalette} from '../theme/ThemeProvider';
-import {TEXT_VARIANTS} from '../theme/typography';
 import AppText from './AppText';
 
 /** A labelled input with its `error`, or else its `hint`, below it. */
@@ -53,18 +53,6 @@ const TextField = ({label, hint, error, control, ...inputProps}) => {
     </View>
   );
 };
-
-/** The frame around an input shows focus, so the input draws no outline. */
-export const buildInputStyle = palette => ({
-  flex: 1,
-  minWidth: 0,
-  minHeight: MIN_TOUCH_SIZE,
-  paddingHorizontal: SPACING.md,
-  fontSize: TEXT_VARIANTS.body.fontSize,
-  color: palette.text,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
-});
 
 const useStyles = createThemedStyles(palette => ({
   field: {gap: 6},

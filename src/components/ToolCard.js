@@ -2,8 +2,8 @@ import {View} from 'react-native';
 
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {RADIUS, SPACING} from '../theme/metrics';
+import {buildCardStyle} from '../theme/sharedStyles';
 import AppText from './AppText';
-import {buildCardStyle} from './Card';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 

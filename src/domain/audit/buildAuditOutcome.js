@@ -9,7 +9,7 @@ const UNREADABLE_OBSTACLE = {
   fix: {label: 'Open Device Audit', route: {name: 'DeviceAudit'}},
 };
 
-/** @returns {import('../grade/gradeChecks').CheckOutcome} */
+/** @returns {import('../system/checkOutcome').CheckOutcome} */
 export const buildAuditOutcome = results => ({
   status: 'done',
   summary: summarizeResults(results),

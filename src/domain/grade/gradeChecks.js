@@ -1,10 +1,4 @@
-/**
- * @typedef {object} CheckOutcome What the audit, Wi-Fi check and sweep resolve with.
- * @property {'done' | 'skipped' | 'cancelled'} status
- * @property {?string} summary What was checked, in the user's words. Null unless done.
- * @property {{name: string, obstacle: import('../system/obstacles').Obstacle}[]} skippedChecks
- *   Every part that did not run. A check that is done may still have some.
- */
+import {buildSkippedOutcome} from '../system/checkOutcome';
 
 export const GRADE_CHECKS = {
   audit: {
@@ -31,19 +25,6 @@ const CHECK_FAILED_OBSTACLE = {
   message: 'Something went wrong along the way. Run the grade again.',
   fix: null,
 };
-
-export const CANCELLED_OUTCOME = {
-  status: 'cancelled',
-  summary: null,
-  skippedChecks: [],
-};
-
-/** The outcome of a check called `name` that `obstacle` prevented. */
-export const buildSkippedOutcome = (name, obstacle) => ({
-  status: 'skipped',
-  summary: null,
-  skippedChecks: [{name, obstacle}],
-});
 
 /** The outcome of the check `checkId` after it rejected. */
 export const buildFailedOutcome = checkId =>

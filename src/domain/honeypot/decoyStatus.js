@@ -1,4 +1,4 @@
-import {buildSkippedOutcome} from '../grade/gradeChecks';
+import {buildSkippedOutcome} from '../system/checkOutcome';
 import {formatCount} from '../text/numberFormat';
 import {HONEYPOT_OBSTACLES} from './honeypotObstacles';
 

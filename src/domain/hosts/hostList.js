@@ -1,4 +1,4 @@
-import {parseAddress} from '../network/getSweepRange';
+import {parseAddress} from '../network/ipv4Address';
 import {getDeviceType} from '../sweep/deviceTypes';
 import {createSearchMatcher} from '../text/search';
 import {describeOpenPorts, describeVendor, getHostName} from './hostLabels';

@@ -1,15 +1,12 @@
-import {
-  buildSkippedOutcome,
-  CANCELLED_OUTCOME,
-  GRADE_CHECKS,
-} from '../grade/gradeChecks';
+import {GRADE_CHECKS} from '../grade/gradeChecks';
+import {buildSkippedOutcome, CANCELLED_OUTCOME} from '../system/checkOutcome';
 import {formatCount} from '../text/numberFormat';
 import {buildClippedObstacle, PROBLEM_OBSTACLES} from './sweepObstacles';
 
 export const buildSkippedSweepOutcome = obstacle =>
   buildSkippedOutcome(GRADE_CHECKS.sweep.name, obstacle);
 
-/** @returns {import('../grade/gradeChecks').CheckOutcome} */
+/** @returns {import('../system/checkOutcome').CheckOutcome} */
 export const buildSweepOutcome = ({range, hostCount, problem, isCancelled}) => {
   if (isCancelled) {
     return CANCELLED_OUTCOME;

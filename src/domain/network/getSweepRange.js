@@ -1,23 +1,16 @@
 import ipaddr from 'ipaddr.js';
 
+import {
+  formatAddress,
+  isDottedQuad,
+  parseAddress,
+  parseNetmask,
+} from './ipv4Address';
+
 const ADDRESS_BIT_COUNT = 32;
 const MIN_SWEEP_PREFIX_LENGTH = 22;
 // RFC 3021: a /31 has no network or broadcast address.
 const POINT_TO_POINT_PREFIX_LENGTH = 31;
-
-const isDottedQuad = text =>
-  typeof text === 'string' && ipaddr.IPv4.isValidFourPartDecimal(text);
-
-export const parseAddress = ip =>
-  ipaddr.IPv4.parse(ip).octets.reduce((value, octet) => value * 256 + octet);
-
-const formatAddress = value =>
-  [24, 16, 8, 0].map(shift => (value >>> shift) & 0xff).join('.');
-
-const parseNetmask = netmask =>
-  isDottedQuad(netmask)
-    ? ipaddr.IPv4.parse(netmask).prefixLengthFromSubnetMask()
-    : null;
 
 const getBlock = (address, prefixLength) => {
   const size = 2 ** (ADDRESS_BIT_COUNT - prefixLength);

@@ -1,6 +1,9 @@
 import {format} from 'date-fns/format';
+import {isSameDay} from 'date-fns/isSameDay';
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {isSameYear} from 'date-fns/isSameYear';
 
-import {formatDateTime} from '../time/timeFormat';
+import {formatDateTime, formatFullDate} from '../time/timeFormat';
 
 const FILE_ID_LENGTH = 8;
 
@@ -17,3 +20,23 @@ export const describeNetwork = (network, {now, isConnected}) => {
 /** The recipient sees this name. It holds no SSID, which is untrusted text. */
 export const buildFileName = ({id, createdAt}) =>
   `Picket-report-${format(createdAt, 'yyyy-MM-dd')}-${id.slice(0, FILE_ID_LENGTH)}.pdf`;
+
+/** "8 Jan 2027, 9:41". A report is read later, so it holds no relative time. */
+export const formatReportTime = time => format(time, 'd MMM yyyy, H:mm');
+
+/** "UTC+01:00". */
+export const formatUtcOffset = time => format(time, "'UTC'xxx");
+
+/** "2–8 January 2027" or "28 January – 3 February 2027". */
+export const formatRange = ({rangeFrom, rangeTo}) => {
+  const lastDay = formatFullDate(rangeTo);
+  if (isSameDay(rangeFrom, rangeTo)) {
+    return lastDay;
+  }
+  if (isSameMonth(rangeFrom, rangeTo)) {
+    return `${format(rangeFrom, 'd')}–${lastDay}`;
+  }
+  return isSameYear(rangeFrom, rangeTo)
+    ? `${format(rangeFrom, 'd MMMM')} – ${lastDay}`
+    : `${formatFullDate(rangeFrom)} – ${lastDay}`;
+};

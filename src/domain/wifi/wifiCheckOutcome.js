@@ -1,4 +1,5 @@
-import {buildSkippedOutcome, GRADE_CHECKS} from '../grade/gradeChecks';
+import {GRADE_CHECKS} from '../grade/gradeChecks';
+import {buildSkippedOutcome} from '../system/checkOutcome';
 import {formatCount} from '../text/numberFormat';
 import {formatAge} from '../time/timeFormat';
 import {getLatestSeenAt} from './accessPoints';

@@ -7,12 +7,12 @@ import ScrollContent from '../../components/ScrollContent';
 import {needsAddress} from '../../domain/portal/portalTrace';
 import {useGetPortalStatusQuery} from '../../store/portalQueries';
 import AddressForm from './AddressForm';
+import {getHeaderColor} from './getHeaderColor';
 import PortalActions from './PortalActions';
 import PortalIntroduction from './PortalIntroduction';
 import PortalProgress from './PortalProgress';
 import PortalResult from './PortalResult';
 import {usePortalCheck} from './usePortalCheck';
-import {getHeaderColor} from './VerdictHeader';
 
 const CaptivePortalScreen = ({navigation}) => {
   const statusQuery = useGetPortalStatusQuery();

@@ -3,8 +3,8 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useDeletion} from '../../hooks/useDeletion';
 import {useGetPortalCheckQuery} from '../../store/portalQueries';
+import {getHeaderColor} from './getHeaderColor';
 import PortalResult from './PortalResult';
-import {getHeaderColor} from './VerdictHeader';
 
 const PastPortalCheckScreen = ({navigation, route}) => {
   const {checkId} = route.params;

@@ -8,9 +8,7 @@ import {describeAdvice, VERDICTS} from '../../domain/portal/verdicts';
 import {formatDateTime} from '../../domain/time/timeFormat';
 import {useNow} from '../../hooks/useNow';
 import {SPACING} from '../../theme/metrics';
-
-export const getHeaderColor = check =>
-  check?.verdict === 'unsafe' ? 'alarmHeader' : 'header';
+import {getHeaderColor} from './getHeaderColor';
 
 const VerdictHeader = ({check}) => {
   const now = useNow();

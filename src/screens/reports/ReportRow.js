@@ -3,8 +3,10 @@ import Badge from '../../components/Badge';
 import DeleteButton from '../../components/DeleteButton';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
-import {ALL_NETWORKS_LABEL} from '../../domain/reports/reportLabels';
-import {formatRange} from '../../domain/reports/reportRange';
+import {
+  ALL_NETWORKS_LABEL,
+  formatRange,
+} from '../../domain/reports/reportLabels';
 import {formatCount} from '../../domain/text/numberFormat';
 import {formatDateTime} from '../../domain/time/timeFormat';
 

@@ -6,7 +6,7 @@ import {
 } from '../../domain/audit/auditFindings';
 import {buildAuditOutcome} from '../../domain/audit/buildAuditOutcome';
 import {evaluateAudit} from '../../domain/audit/evaluateAudit';
-import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
+import {CANCELLED_OUTCOME} from '../../domain/system/checkOutcome';
 import * as auditRepository from '../../storage/audit/auditRepository';
 import {waitForAbort} from '../concurrency/waitForAbort';
 import {readAuditFacts} from './readAuditFacts';
@@ -44,7 +44,7 @@ export const createAuditServices = ({
     return buildAuditOutcome(results);
   };
 
-  /** @returns {Promise<import('../../domain/grade/gradeChecks').CheckOutcome>} */
+  /** @returns {Promise<import('../../domain/system/checkOutcome').CheckOutcome>} */
   const runAudit = ({signal} = {}) =>
     scans.runScan({kind: 'audit', signal}, auditDevice);
 

@@ -1,6 +1,7 @@
 import {createAlertService} from './createAlertService';
 import {createFindingService} from './createFindingService';
 import {createLibraryService} from './createLibraryService';
+import {createLinkService} from './createLinkService';
 import {createScanService} from './createScanService';
 import {createSettingsService} from './createSettingsService';
 import {createSystemService} from './createSystemService';
@@ -13,6 +14,7 @@ export const createCoreServices = context => {
     alerts: createAlertService({...context, settings}),
     findings: createFindingService(context),
     library: createLibraryService({...context, settings}),
+    links: createLinkService(context),
     scans: createScanService(context),
     system: createSystemService(context),
   };

@@ -1,7 +1,5 @@
-import {
-  buildFailedOutcome,
-  CANCELLED_OUTCOME,
-} from '../../domain/grade/gradeChecks';
+import {buildFailedOutcome} from '../../domain/grade/gradeChecks';
+import {CANCELLED_OUTCOME} from '../../domain/system/checkOutcome';
 
 /**
  * Runs the grade's three checks and resolves with their outcomes. The live topic

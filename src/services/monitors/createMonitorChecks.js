@@ -1,6 +1,6 @@
-import {buildSkippedOutcome} from '../../domain/grade/gradeChecks';
 import {MONITOR_OBSTACLES} from '../../domain/monitors/monitorObstacles';
 import {MONITOR_TYPES} from '../../domain/monitors/monitorTypes';
+import {buildSkippedOutcome} from '../../domain/system/checkOutcome';
 import {getLocationObstacle} from '../../domain/system/obstacles';
 
 const skipCheck = (type, obstacle) =>

@@ -6,7 +6,6 @@ import {
   getRecentQrReads,
   insertQrRead,
 } from '../../storage/qr/qrReadRepository';
-import {createLinkService} from '../links/createLinkService';
 
 /** The QR history. A read has the id of its Scan, and retention purges both together. */
 export const createQrServices = ({
@@ -46,7 +45,6 @@ export const createQrServices = ({
   };
 
   return {
-    links: createLinkService({platform}),
     qr: {
       getObstacle,
       saveRead,

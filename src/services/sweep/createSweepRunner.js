@@ -1,4 +1,4 @@
-import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
+import {CANCELLED_OUTCOME} from '../../domain/system/checkOutcome';
 import {executeSweep} from './executeSweep';
 
 /** Calls `onAbort` if the optional `signal` aborts before `completion` settles. */

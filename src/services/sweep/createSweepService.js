@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 
-import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
 import {
   getSweepObstacle,
   SWEEP_OBSTACLES,
 } from '../../domain/hosts/sweepObstacles';
 import {buildSkippedSweepOutcome} from '../../domain/hosts/sweepOutcome';
+import {CANCELLED_OUTCOME} from '../../domain/system/checkOutcome';
 import {
   deleteSweepConsent,
   insertSweepConsent,
@@ -42,7 +42,7 @@ export const createSweepService = context => {
    *   A call that joined one only stops waiting for it.
    * @param {boolean} [options.trustedOnly] Skips an untrusted network even if
    *   the user allowed sweeps of it. Background callers must set it.
-   * @returns {Promise<import('../../domain/grade/gradeChecks').CheckOutcome>}
+   * @returns {Promise<import('../../domain/system/checkOutcome').CheckOutcome>}
    *   With `scanId`, `networkId` and `hostCount` if a sweep ran.
    */
   const runSweep = async ({signal, trustedOnly} = {}) => {

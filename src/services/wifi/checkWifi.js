@@ -1,4 +1,4 @@
-import {CANCELLED_OUTCOME} from '../../domain/grade/gradeChecks';
+import {CANCELLED_OUTCOME} from '../../domain/system/checkOutcome';
 import {isRecentRow} from '../../domain/wifi/accessPoints';
 import {
   assessLinkSecurity,

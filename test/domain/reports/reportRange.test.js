@@ -1,7 +1,7 @@
+import {formatRange} from '../../../src/domain/reports/reportLabels';
 import {
   buildRange,
   buildRecentRange,
-  formatRange,
   setFirstDay,
   setLastDay,
 } from '../../../src/domain/reports/reportRange';

@@ -7,7 +7,7 @@ import {
 } from '../../audit/auditResults';
 import {STATUS_APPEARANCE} from '../../audit/statusAppearance';
 import {buildSkippedCheck} from '../reportGrade';
-import {formatReportTime} from '../reportRange';
+import {formatReportTime} from '../reportLabels';
 import {
   buildBadge,
   buildParagraph,

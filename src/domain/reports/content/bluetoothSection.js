@@ -4,7 +4,7 @@ import {
 } from '../../bluetooth/bluetoothLabels';
 import {formatCount} from '../../text/numberFormat';
 import {formatRssi} from '../../wifi/wifiLabels';
-import {formatReportTime} from '../reportRange';
+import {formatReportTime} from '../reportLabels';
 import {
   buildLogBlocks,
   buildParagraph,

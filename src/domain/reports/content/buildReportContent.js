@@ -1,7 +1,6 @@
 import {getNetworkName} from '../../network/networkNames';
 import {getReportGrade} from '../reportGrade';
-import {ALL_NETWORKS_LABEL} from '../reportLabels';
-import {formatRange} from '../reportRange';
+import {ALL_NETWORKS_LABEL, formatRange} from '../reportLabels';
 import {REPORT_SECTIONS, SECTION_IDS} from '../reportSections';
 import {buildAuditSection} from './auditSection';
 import {buildHeading} from './blocks';

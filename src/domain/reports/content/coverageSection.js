@@ -1,7 +1,7 @@
 import {SEVERITY_PENALTIES} from '../../findings/severity';
 import {MAX_SCORE} from '../../grade/calculateGrade';
 import {formatCount} from '../../text/numberFormat';
-import {formatUtcOffset} from '../reportRange';
+import {formatUtcOffset} from '../reportLabels';
 import {
   NETWORK_SECTION_IDS,
   REPORT_SECTIONS,

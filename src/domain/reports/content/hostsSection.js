@@ -13,7 +13,7 @@ import {PROBED_PORTS} from '../../sweep/probedPorts';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {findNetworkName} from '../findNetworkName';
 import {listSkippedSweepChecks, MISSING_SWEEP_CHECK} from '../reportGrade';
-import {formatReportTime} from '../reportRange';
+import {formatReportTime} from '../reportLabels';
 import {
   buildBadge,
   buildLazyTable,

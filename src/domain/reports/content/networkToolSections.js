@@ -3,7 +3,7 @@ import {VERDICTS} from '../../portal/verdicts';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {escapeUntrustedText} from '../../text/untrustedText';
 import {findNetworkName} from '../findNetworkName';
-import {formatReportTime} from '../reportRange';
+import {formatReportTime} from '../reportLabels';
 import {
   buildBadge,
   buildLogBlocks,

@@ -4,7 +4,7 @@ import {describePayloadWarnings} from '../../payloads/payloadWarnings';
 import {parseQrPayload} from '../../qr/parseQrPayload';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {escapeUntrustedText} from '../../text/untrustedText';
-import {formatReportTime} from '../reportRange';
+import {formatReportTime} from '../reportLabels';
 import {
   buildBadge,
   buildLogBlocks,

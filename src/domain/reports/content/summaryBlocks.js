@@ -2,8 +2,9 @@ import {SEVERITY_LABELS} from '../../findings/severity';
 import {getNetworkName} from '../../network/networkNames';
 import {formatCount, formatNumber} from '../../text/numberFormat';
 import {isUnfixed, wasClosedByLeaving} from '../reportGrade';
-import {formatRange, formatReportTime} from '../reportRange';
-import {buildBadge, buildSubheading, buildTable, formatStrong} from './blocks';
+import {formatRange, formatReportTime} from '../reportLabels';
+import {buildSubheading, buildTable, formatStrong} from './blocks';
+import {buildSeverityBadge} from './findingBlocks';
 
 const GRADED_SEVERITIES = ['high', 'medium', 'low'];
 const TOP_FINDING_COUNT = 3;
@@ -47,7 +48,7 @@ const buildTopFindingBlocks = findings => [
     findings
       .slice(0, TOP_FINDING_COUNT)
       .map(({severity, title, lastSeenAt}) => [
-        buildBadge(SEVERITY_LABELS[severity], severity),
+        buildSeverityBadge({severity}),
         formatStrong(title),
         formatReportTime(lastSeenAt),
       ]),

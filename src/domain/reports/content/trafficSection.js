@@ -7,7 +7,7 @@ import {
   formatAppLabel,
   getConnectionTitle,
 } from '../../traffic/trafficLabels';
-import {formatReportTime} from '../reportRange';
+import {formatReportTime} from '../reportLabels';
 import {
   buildLogBlocks,
   buildParagraph,

@@ -12,7 +12,7 @@ import {
   formatSsid,
 } from '../../wifi/wifiLabels';
 import {findNetworkName} from '../findNetworkName';
-import {formatReportTime} from '../reportRange';
+import {formatReportTime} from '../reportLabels';
 import {
   buildParagraph,
   buildSubheading,

@@ -1,0 +1,2 @@
+export const getHeaderColor = check =>
+  check?.verdict === 'unsafe' ? 'alarmHeader' : 'header';
