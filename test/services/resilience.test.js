@@ -80,12 +80,10 @@ const interceptWrites = ({database, keyValueStore, files}, beforeWrite) => {
 };
 
 /** Rolls back an open transaction, as both SQLITE_FULL and process death do. */
-const takeSnapshot = async ({database, simulator, clock}) => {
-  if (database.simulator.isInTransaction()) {
-    await database.execute('ROLLBACK', []);
-  }
-  return {disk: simulator.exportDisk(), time: clock.now()};
-};
+const takeSnapshot = ({simulator, clock}) => ({
+  disk: simulator.exportDisk(),
+  time: clock.now(),
+});
 
 const startFromSnapshot = async ({disk, time}) => {
   const app = await startServices(
@@ -112,7 +110,7 @@ const runWithFailedWrite = async (workflow, writeIndex) => {
   let atWrite = null;
   interceptWrites(app.platform, async () => {
     if (writeCount++ === writeIndex) {
-      atWrite = await takeSnapshot(app.platform);
+      atWrite = takeSnapshot(app.platform);
       throw WRITE_ERROR;
     }
   });
@@ -121,7 +119,7 @@ const runWithFailedWrite = async (workflow, writeIndex) => {
   await yieldToEventLoop();
   const snapshots = atWrite && {
     atWrite,
-    afterWorkflow: await takeSnapshot(app.platform),
+    afterWorkflow: takeSnapshot(app.platform),
   };
   await app.services.lifecycle.stopApp();
   return snapshots;
@@ -146,7 +144,7 @@ beforeAll(async () => {
   );
   initialRecords = await listRecords(app);
   await app.services.lifecycle.stopApp();
-  initialSnapshot = await takeSnapshot(app.platform);
+  initialSnapshot = takeSnapshot(app.platform);
 });
 
 describe.each(Object.entries(WORKFLOWS))('%s', (_, workflow) => {

@@ -33,6 +33,19 @@ describe('transactions', () => {
     expect(await getNotes(database)).toEqual([{text: 'stored'}]);
   });
 
+  it('leaves an open transaction out of the exported file', async () => {
+    const sqlJs = await initSqlJs();
+    const driver = createFakeDatabase(sqlJs);
+    await driver.execute(VERSION_1[0], []);
+    await driver.execute('BEGIN IMMEDIATE', []);
+    await driver.execute(`INSERT INTO notes VALUES ('uncommitted')`, []);
+
+    const fileBytes = driver.simulator.exportFile();
+
+    const database = createDatabase(createFakeDatabase(sqlJs, fileBytes));
+    expect(await getNotes(database)).toEqual([]);
+  });
+
   it('keeps a concurrent write out of a transaction that rolls back', async () => {
     const database = await createVersion1Database();
 

@@ -36,11 +36,14 @@ export const createFakeDatabase = (sqlJs, fileBytes = null) => {
     return {rows, rowsAffected: isWrite ? connection.getRowsModified() : 0};
   };
 
-  // Exporting reopens the connection, which rolls back an open transaction as
-  // process death would, and resets the connection's pragmas.
+  // An open transaction is rolled back, as process death would do.
   const exportFile = () => {
+    if (isInTransaction) {
+      connection.run('ROLLBACK');
+      isInTransaction = false;
+    }
     const bytes = connection.export();
-    isInTransaction = false;
+    // Exporting reopens the connection, which resets its pragmas.
     connection.run('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     return bytes;
   };
