@@ -20,10 +20,15 @@ export const useObstacleFix = onGranted => {
     } else if (fix.settingsPage) {
       await system.openSettingsPage(fix.settingsPage);
     } else {
+      const previousStatus = await system.checkPermission(fix.permission);
       const status = await ensurePermission(fix.permission);
       if (status === 'granted') {
         onGranted?.();
-      } else if (SETTINGS_ONLY_STATUSES.includes(status)) {
+      } else if (
+        status === previousStatus &&
+        SETTINGS_ONLY_STATUSES.includes(status)
+      ) {
+        // A changed status is the answer that the user has just given.
         await system.openSettingsPage('app');
       }
     }

@@ -164,7 +164,27 @@ describe('obstacles', () => {
     expect(screen.getByText('Garden Studio')).toBeOnTheScreen();
   });
 
-  it('opens the app’s settings after a denial', async () => {
+  it.each([
+    ['requestable', 'blocked', []],
+    ['requestable', 'approximate', []],
+    ['approximate', 'approximate', ['app']],
+  ])(
+    'after a prompt turns %s into %s, opens the settings pages %j',
+    async (permissionStatus, permissionAnswer, expectedPages) => {
+      const {platform} = await openSurvey({
+        scenarioOverrides: {permissionStatus, permissionAnswer},
+      });
+
+      await pressButton(/^Allow (precise )?location$/);
+      await pressButton('Continue');
+
+      expect(
+        platform.system.simulator.getRequestValues('openSettingsPage'),
+      ).toEqual(expectedPages);
+    },
+  );
+
+  it('opens the app’s settings for a permission that is already blocked', async () => {
     const {platform} = await openSurvey({scenarioId: 'denied'});
 
     await pressButton('Open settings');
