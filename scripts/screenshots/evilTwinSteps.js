@@ -1,35 +1,20 @@
-export const CAFE = {scenario: 'cafe'};
-export const OFFICE = {scenario: 'office'};
-export const IPHONE = {scenario: 'iphone'};
-
-/** Builds a `prepare` function that runs `steps` in order. */
-export const chainSteps =
-  (...steps) =>
-  async phone => {
-    for (const step of steps) {
-      await step(phone);
-    }
-  };
-
-export const triggerEvent = label => phone => phone.triggerEvent(label);
-export const pressButton = name => phone => phone.pressButton(name);
-export const scrollToText = text => phone => phone.scrollToText(text);
-export const simulate = operation => phone => phone.simulate(operation);
+import {
+  chainSteps,
+  pressButton,
+  setAppActive,
+  simulate,
+  triggerEvent,
+  trustNetwork,
+} from './commonSteps';
 
 export const openTrustedTab = async phone => {
   await phone.openTab('Wi-Fi');
   await phone.openTab('Trusted');
 };
 
-export const trustNetwork = triggerEvent('Trust the connected network');
-
 // An event in the background raises no banner, which would cover the header.
 const runInBackground = (...steps) =>
-  chainSteps(
-    simulate(({platform}) => platform.appState.simulator.setActive(false)),
-    ...steps,
-    simulate(({platform}) => platform.appState.simulator.setActive(true)),
-  );
+  chainSteps(setAppActive(false), ...steps, setAppActive(true));
 
 export const raiseAlarm = (...labels) =>
   chainSteps(trustNetwork, runInBackground(...labels.map(triggerEvent)));
@@ -111,13 +96,6 @@ export const joinSite = site => phone =>
     ({platform}, name) => platform.localNetwork.simulator.joinSite(name),
     site,
   );
-
-export const defineState = (name, query, expectedText, ...steps) => ({
-  name,
-  query,
-  expectedText,
-  prepare: chainSteps(...steps),
-});
 
 export const OPEN_TWIN = 'Open twin appears';
 export const MESH_NODE = 'Harmless new mesh node';

@@ -1,9 +1,10 @@
-export const LONG_HOST_NAME =
-  'conference-room-ceiling-projector-third-floor-east-wing-0042';
-
-export const pressButton = name => phone => phone.pressButton(name);
-export const triggerEvent = label => phone => phone.triggerEvent(label);
-export const openTools = phone => phone.openTab('Tools');
+import {
+  LONG_HOST_NAME,
+  openTools,
+  pressButton,
+  setAppActive,
+  triggerEvent,
+} from './commonSteps';
 
 export const addDecoys = ports => phone =>
   phone.simulate(
@@ -29,12 +30,6 @@ export const renameSource = phone =>
     const {host} = (await honeypot.getSources(3)).find(source => source.host);
     await hosts.renameHost({id: host.id, label});
   }, LONG_HOST_NAME);
-
-const setAppActive = isActive => phone =>
-  phone.simulate(
-    ({platform}, value) => platform.appState.simulator.setActive(value),
-    isActive,
-  );
 
 export const refusePort2323 = phone =>
   phone.simulate(({platform}) =>

@@ -1,9 +1,7 @@
-import {openTab, pressButton, renderApp, typeText} from './renderApp';
+import {openTool, pressButton, typeText} from './renderApp';
 
 export const openHoneypot = async options => {
-  const app = await renderApp(options);
-  await openTab('Tools');
-  await pressButton(/^Honeypot/);
+  const app = await openTool(/^Honeypot/, options);
   return app;
 };
 

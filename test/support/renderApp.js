@@ -68,3 +68,11 @@ export const typeText = (label, text) => {
     fireEvent.changeText(input, text);
   });
 };
+
+/** Renders the app and opens the tool whose card matches `name`. */
+export const openTool = async (name, options) => {
+  const app = await renderApp(options);
+  await openTab('Tools');
+  await pressButton(name);
+  return app;
+};

@@ -1,9 +1,7 @@
-import {openTab, pressButton, renderApp, runInApp} from './renderApp';
+import {openTool, runInApp} from './renderApp';
 
-const openTool = async (toolName, options) => {
-  const app = await renderApp(options);
-  await openTab('Tools');
-  await pressButton(toolName);
+const openScannerTool = async (toolName, options) => {
+  const app = await openTool(toolName, options);
   return {
     ...app,
     getRequestValues: app.platform.system.simulator.getRequestValues,
@@ -11,7 +9,7 @@ const openTool = async (toolName, options) => {
 };
 
 export const openQrScanner = async options => {
-  const app = await openTool(/^QR Scanner/, options);
+  const app = await openScannerTool(/^QR Scanner/, options);
   const camera = app.platform.camera.simulator;
   return {
     ...app,
@@ -21,7 +19,7 @@ export const openQrScanner = async options => {
 };
 
 export const openNfcReader = async options => {
-  const app = await openTool(/^NFC Reader/, options);
+  const app = await openScannerTool(/^NFC Reader/, options);
   const reader = app.platform.nfc.simulator;
   return {
     ...app,

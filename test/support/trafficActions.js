@@ -1,9 +1,7 @@
-import {openTab, pressButton, renderApp, runInApp} from './renderApp';
+import {openTool, pressButton, runInApp} from './renderApp';
 
 export const openTrafficMonitor = async options => {
-  const app = await renderApp(options);
-  await openTab('Tools');
-  await pressButton(/Traffic Monitor/);
+  const app = await openTool(/Traffic Monitor/, options);
   const tunnel = app.platform.trafficVpn.simulator;
   const sendRequests = requests =>
     runInApp(() => tunnel.sendRequests(requests));

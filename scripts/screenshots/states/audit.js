@@ -1,5 +1,4 @@
-const OFFICE = {scenario: 'office'};
-const IPHONE = {scenario: 'iphone'};
+import {IPHONE, OFFICE} from '../commonSteps';
 
 const openAudit = async phone => {
   await phone.openTab('Tools');

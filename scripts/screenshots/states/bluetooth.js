@@ -1,11 +1,14 @@
-const CAFE = {scenario: 'cafe'};
-const IPHONE = {scenario: 'iphone'};
+import {
+  CAFE,
+  IPHONE,
+  pressButton,
+  scrollToText,
+  triggerEvent,
+} from '../commonSteps';
+
 const UNANSWERED = {permissions: 'unanswered'};
 
-const pressButton = name => phone => phone.pressButton(name);
-const triggerEvent = label => phone => phone.triggerEvent(label);
 const waitForText = text => phone => phone.waitForText(text);
-const scrollToText = text => phone => phone.scrollToText(text);
 const openClassic = phone => phone.openTab('Classic');
 const startScan = pressButton(/^Scan( for devices| again)?$/);
 const stopScan = pressButton(/^Stop$/);

@@ -1,6 +1,5 @@
+import {CAFE} from '../commonSteps';
 import {runGradeAndReturn} from './home';
-
-const CAFE = {scenario: 'cafe'};
 
 const openFindings = async phone => {
   await runGradeAndReturn(phone);

@@ -1,4 +1,4 @@
-const CAFE = {scenario: 'cafe'};
+import {CAFE} from '../commonSteps';
 
 export const runGrade = async phone => {
   await phone.pressButton('Run grade');

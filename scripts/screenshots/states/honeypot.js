@@ -1,4 +1,11 @@
 import {
+  chainSteps,
+  LONG_HOST_NAME,
+  openTools,
+  pressButton,
+  triggerEvent,
+} from '../commonSteps';
+import {
   ADD_DECOYS,
   addDecoys,
   clearLog,
@@ -6,17 +13,13 @@ import {
   disableAlerts,
   disableFirstDecoy,
   LISTEN,
-  LONG_HOST_NAME,
   OPEN,
   OPEN_EVENT,
   OPEN_LOG,
-  openTools,
-  pressButton,
   refusePort2323,
   renameSource,
   requestPage,
   submitPort,
-  triggerEvent,
   typePort,
 } from '../honeypotSteps';
 
@@ -24,11 +27,7 @@ const buildState = (name, steps, expectedText, query) => ({
   name,
   query,
   expectedText,
-  prepare: async phone => {
-    for (const step of steps) {
-      await step(phone);
-    }
-  },
+  prepare: chainSteps(...steps),
 });
 
 export default [

@@ -1,23 +1,15 @@
 import {DAY_MS} from '../../../src/domain/time/units';
+import {
+  chainSteps,
+  LONG_HOST_NAME,
+  openTools,
+  pressButton,
+  triggerEvent,
+  trustNetwork,
+} from '../commonSteps';
 
-const LONG_HOST_NAME =
-  'conference-room-ceiling-projector-third-floor-east-wing-0042';
-
-const chainSteps =
-  (...steps) =>
-  async phone => {
-    for (const step of steps) {
-      await step(phone);
-    }
-  };
-
-const pressButton = name => phone => phone.pressButton(name);
-const triggerEvent = label => phone => phone.triggerEvent(label);
-const openTools = phone => phone.openTab('Tools');
 const openMonitors = chainSteps(openTools, pressButton(/^Monitors/));
 const openTimeline = chainSteps(openMonitors, pressButton(/^Timeline/));
-
-const trustNetwork = triggerEvent('Trust the connected network');
 
 const withdrawBackgroundLocation = phone =>
   phone.simulate(({platform}) =>

@@ -1,6 +1,5 @@
+import {IPHONE} from '../commonSteps';
 import {createScannerSteps} from '../createScannerSteps';
-
-const IPHONE = {scenario: 'iphone'};
 
 const {buildState, buildEventState, triggerRead, fillHistory} =
   createScannerSteps(/^NFC Reader/, 'Hold tag near phone');

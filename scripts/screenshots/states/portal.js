@@ -1,4 +1,5 @@
-const CAFE = {scenario: 'cafe'};
+import {CAFE} from '../commonSteps';
+
 const SILENT_PORTAL = 'Portal only at wifi.cafenet.example';
 
 const openPortal = async phone => {

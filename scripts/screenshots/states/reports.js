@@ -1,9 +1,12 @@
-const LONG_SSID = 'Example-Corp-Conference-Floor-12';
+import {
+  chainSteps,
+  openTools,
+  pressButton,
+  pressRadio,
+  scrollToText,
+} from '../commonSteps';
 
-const pressButton = name => phone => phone.pressButton(name);
-const pressRadio = name => phone => phone.pressByRole('radio', name);
-const scrollToText = text => phone => phone.scrollToText(text);
-const openTools = phone => phone.openTab('Tools');
+const LONG_SSID = 'Example-Corp-Conference-Floor-12';
 
 // Ends on a second network that is also called CafeNet.
 const visitSites = phone =>
@@ -55,11 +58,7 @@ const CHOOSE_OFFICE = pressRadio(LONG_SSID);
 const buildState = (name, steps, expectedText) => ({
   name,
   expectedText,
-  prepare: async phone => {
-    for (const runStep of steps) {
-      await runStep(phone);
-    }
-  },
+  prepare: chainSteps(...steps),
 });
 
 export default [

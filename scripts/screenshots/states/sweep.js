@@ -1,5 +1,11 @@
-const CAFE = {scenario: 'cafe'};
-const OFFICE = {scenario: 'office'};
+import {
+  CAFE,
+  chainSteps,
+  OFFICE,
+  pressButton,
+  scrollToText,
+  triggerEvent,
+} from '../commonSteps';
 
 const openNetworkTab = phone => phone.openTab('Network');
 
@@ -66,9 +72,6 @@ const joinSecondCafe = phone =>
     await localNetwork.simulator.connectTo(bssid);
   });
 
-const pressButton = name => phone => phone.pressButton(name);
-const triggerEvent = label => phone => phone.triggerEvent(label);
-const scrollToText = text => phone => phone.scrollToText(text);
 const searchHosts = text => async phone => {
   await phone.pressButton('Search devices');
   await phone.typeText('Name, address, maker or port', text);
@@ -78,11 +81,7 @@ const buildState = (name, expectedText, steps, query = CAFE) => ({
   name,
   query,
   expectedText,
-  prepare: async phone => {
-    for (const runStep of steps) {
-      await runStep(phone);
-    }
-  },
+  prepare: chainSteps(...steps),
 });
 
 const RUNNING_STEPS = [

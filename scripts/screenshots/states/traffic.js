@@ -3,6 +3,12 @@ import {
   TRACKER_REQUEST,
   UNUSUAL_PORT_REQUEST,
 } from '../../../dev/fakes/traffic/sampleTraffic';
+import {
+  chainSteps,
+  pressButton,
+  pressRadio,
+  triggerEvent,
+} from '../commonSteps';
 
 const SESSION_DURATION_MS = 252000;
 const REQUEST_COUNT = 170;
@@ -61,25 +67,15 @@ const recordSession = async phone => {
   );
 };
 
-const runSteps =
-  (...steps) =>
-  async phone => {
-    for (const step of steps) {
-      await step(phone);
-    }
-  };
-const pressButton = name => phone => phone.pressButton(name);
-const selectView = name => phone => phone.pressByRole('radio', name);
-const triggerEvent = label => phone => phone.triggerEvent(label);
 const searchConnections = text =>
-  runSteps(pressButton('Search connections'), phone =>
+  chainSteps(pressButton('Search connections'), phone =>
     phone.typeText('Site, app, address or port', text),
   );
 
 const buildState = (name, expectedText, ...steps) => ({
   name,
   expectedText,
-  prepare: runSteps(...steps),
+  prepare: chainSteps(...steps),
 });
 
 export default [
@@ -121,7 +117,7 @@ export default [
     'nothing-flagged',
     'Nothing flagged',
     recordBaseline,
-    selectView('Flagged'),
+    pressRadio('Flagged'),
   ),
   buildState('live', 'Unusual port', recordSession),
   buildState(
@@ -137,7 +133,7 @@ export default [
     'Sudden burst',
     recordSession,
     triggerEvent('Contact 120 ad networks'),
-    selectView('Flagged'),
+    pressRadio('Flagged'),
   ),
   buildState(
     'search',
@@ -156,13 +152,13 @@ export default [
     /\d\sdestinations/,
     recordSession,
     triggerEvent('Contact a long host name'),
-    selectView('By app'),
+    pressRadio('By app'),
   ),
   buildState(
     'app',
     /^Destinations$/,
     recordSession,
-    selectView('By app'),
+    pressRadio('By app'),
     pressButton(/^Weather/),
   ),
   buildState(

@@ -1,15 +1,18 @@
-const CAFE = {scenario: 'cafe'};
-const OFFICE = {scenario: 'office'};
-const IPHONE = {scenario: 'iphone'};
+import {
+  CAFE,
+  chainSteps,
+  IPHONE,
+  OFFICE,
+  pressButton,
+  pressRadio,
+  scrollToText,
+  triggerEvent,
+} from '../commonSteps';
 
 const openWifi = phone => phone.openTab('Wi-Fi');
 const openChannels = phone => phone.openTab('Channels');
 const openFindings = phone => phone.openTab('Findings');
 const waitForSurvey = phone => phone.waitForText(/nearby · updated/);
-const pressButton = name => phone => phone.pressButton(name);
-const chooseBand = name => phone => phone.pressByRole('radio', name);
-const triggerEvent = label => phone => phone.triggerEvent(label);
-const scrollToText = text => phone => phone.scrollToText(text);
 const searchFor = text => async phone => {
   await phone.pressButton('Search networks');
   await phone.typeText('Name, address or maker', text);
@@ -52,11 +55,7 @@ const TWIN_STEPS = [
 
 const buildState = ({steps, ...state}) => ({
   ...state,
-  prepare: async phone => {
-    for (const runStep of steps) {
-      await runStep(phone);
-    }
-  },
+  prepare: chainSteps(...steps),
 });
 
 export default [
@@ -123,18 +122,18 @@ export default [
   {
     name: 'channels-crowded',
     query: OFFICE,
-    steps: [openWifi, openChannels, chooseBand(/^2.4 GHz/)],
+    steps: [openWifi, openChannels, pressRadio(/^2.4 GHz/)],
     expectedText: /band is crowded/,
   },
   {
     name: 'channels-6ghz',
     query: CAFE,
-    steps: [openWifi, openChannels, chooseBand(/^6 GHz/)],
+    steps: [openWifi, openChannels, pressRadio(/^6 GHz/)],
     expectedText: 'Channel 37',
   },
   {
     name: 'channels-empty',
-    steps: [openWifi, openChannels, chooseBand(/^6 GHz/)],
+    steps: [openWifi, openChannels, pressRadio(/^6 GHz/)],
     expectedText: 'Nothing on 6 GHz',
   },
   {

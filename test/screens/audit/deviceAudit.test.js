@@ -2,17 +2,15 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
 import {
-  openTab,
+  openTool,
   pressButton,
-  renderApp,
   runInApp,
   typeText,
 } from '../../support/renderApp';
+import {getHeading} from '../../support/screenQueries';
 
 const openDeviceAudit = async options => {
-  const app = await renderApp(options);
-  await openTab('Tools');
-  await pressButton(/^Device Audit/);
+  const app = await openTool(/^Device Audit/, options);
   return app;
 };
 
@@ -28,8 +26,6 @@ const openCameraApps = async options => {
   await pressButton(/^Camera/);
   return app;
 };
-
-const getHeading = name => screen.getByRole('heading', {name});
 
 describe('the checklist', () => {
   it('waits for the user before the first audit', async () => {

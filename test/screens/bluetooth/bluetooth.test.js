@@ -3,20 +3,19 @@ import {screen} from '@testing-library/react-native';
 import {
   advanceTime,
   openTab,
+  openTool,
   pressButton,
   pressByRole,
-  renderApp,
   runInApp,
   typeText,
 } from '../../support/renderApp';
+import {getListedMacAddresses} from '../../support/screenQueries';
 import {triggerPreviewEvent} from '../../support/triggerPreviewEvent';
 
 const NEAR_ADVERTISER = {address: 'c0:00:00:00:00:01', rssi: -20};
 
 const openScanner = async options => {
-  const app = await renderApp(options);
-  await openTab('Tools');
-  await pressButton(/Bluetooth/);
+  const app = await openTool(/Bluetooth/, options);
   return {...app, radio: app.platform.bluetooth.simulator};
 };
 
@@ -26,11 +25,6 @@ const startScan = async options => {
   await advanceTime(2000);
   return app;
 };
-
-const getListedAddresses = () =>
-  screen
-    .getAllByText(/^([0-9a-f]{2}:){5}[0-9a-f]{2}$/)
-    .map(element => element.props.children);
 
 describe('the list', () => {
   it('fills after the permission is explained and granted', async () => {
@@ -52,12 +46,12 @@ describe('the list', () => {
 
   it('keeps its order as signals change and devices arrive', async () => {
     const {radio} = await startScan({scenarioId: 'cafe'});
-    const addresses = getListedAddresses();
+    const addresses = getListedMacAddresses();
 
     radio.addAdvertisers([NEAR_ADVERTISER]);
     await advanceTime(10000);
 
-    expect(getListedAddresses()).toEqual([
+    expect(getListedMacAddresses()).toEqual([
       ...addresses,
       NEAR_ADVERTISER.address,
     ]);
@@ -70,7 +64,7 @@ describe('the list', () => {
 
     await pressButton('Sort by signal');
 
-    expect(getListedAddresses()[0]).toBe(NEAR_ADVERTISER.address);
+    expect(getListedMacAddresses()[0]).toBe(NEAR_ADVERTISER.address);
   });
 
   it('finds one of 300 advertisers by name', async () => {
@@ -79,7 +73,7 @@ describe('the list', () => {
 
     await typeText('Name, address or maker', 'watch 296');
 
-    expect(getListedAddresses()).toEqual(['d4:1f:62:b8:01:27']);
+    expect(getListedMacAddresses()).toEqual(['d4:1f:62:b8:01:27']);
   });
 
   it('filters to trackers', async () => {
@@ -87,7 +81,7 @@ describe('the list', () => {
 
     await pressByRole('radio', 'Trackers · 1');
 
-    expect(getListedAddresses()).toEqual(['fa:93:2c:71:e6:05']);
+    expect(getListedMacAddresses()).toEqual(['fa:93:2c:71:e6:05']);
   });
 
   it('shows only Classic devices after switching during a BLE scan', async () => {
@@ -96,7 +90,7 @@ describe('the list', () => {
 
     await pressButton('Scan for devices');
 
-    expect(getListedAddresses()).toHaveLength(4);
+    expect(getListedMacAddresses()).toHaveLength(4);
   });
 });
 

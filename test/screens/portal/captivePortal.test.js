@@ -7,6 +7,7 @@ import {
   runInApp,
   typeText,
 } from '../../support/renderApp';
+import {getHeading} from '../../support/screenQueries';
 import {triggerPreviewEvent} from '../../support/triggerPreviewEvent';
 
 const SILENT_PORTAL = 'Portal only at wifi.cafenet.example';
@@ -31,8 +32,6 @@ const checkAddress = async address => {
   await typeText(ADDRESS_LABEL, address);
   await pressButton('Check this address');
 };
-
-const getHeading = name => screen.getByRole('heading', {name});
 
 describe('a check', () => {
   it.each([

@@ -11,6 +11,7 @@ import {
   runInApp,
   typeText,
 } from '../../support/renderApp';
+import {getListedMacAddresses} from '../../support/screenQueries';
 import {triggerPreviewEvent} from '../../support/triggerPreviewEvent';
 
 const openSurvey = async (options = {scenarioId: 'cafe'}) => {
@@ -18,11 +19,6 @@ const openSurvey = async (options = {scenarioId: 'cafe'}) => {
   await openTab('Wi-Fi');
   return app;
 };
-
-const getListedBssids = () =>
-  screen
-    .getAllByText(/^([0-9a-f]{2}:){5}[0-9a-f]{2}$/)
-    .map(element => element.props.children);
 
 describe('the Networks tab', () => {
   it('shows every field of a network', async () => {
@@ -38,7 +34,7 @@ describe('the Networks tab', () => {
 
     await pressByRole('radio', '6 GHz · 1');
 
-    expect(getListedBssids()).toEqual([
+    expect(getListedMacAddresses()).toEqual([
       '3c:84:6a:1f:20:b4',
       '74:83:c2:0a:91:5f',
     ]);
@@ -61,13 +57,13 @@ describe('the Networks tab', () => {
     await pressButton('Search networks');
     await typeText('Name, address or maker', 'netgear');
 
-    expect(getListedBssids()).toEqual(['a0:63:91:77:03:c8']);
+    expect(getListedMacAddresses()).toEqual(['a0:63:91:77:03:c8']);
   });
 
   it('renders only a window of 300 rows', async () => {
     await openSurvey({scenarioId: 'office'});
 
-    expect(getListedBssids().length).toBeLessThan(30);
+    expect(getListedMacAddresses().length).toBeLessThan(30);
   });
 
   it('explains an access point’s security', async () => {
