@@ -12,7 +12,7 @@ const JVM_OPTIONS = [
 ];
 
 /** Returns the command line of `mainClass` in network-core's "lan" source set, compiled if needed. */
-export const buildJvmCommand = ({packageName, mainClass, args = []}) => [
+const buildJvmCommand = ({packageName, mainClass, args = []}) => [
   'java',
   ...JVM_OPTIONS,
   `--class-path=${compilePackage('lan', packageName)}`,

@@ -5,12 +5,11 @@ import ToggleTrack from './ToggleTrack';
 import Touchable from './Touchable';
 
 /** A switch for the `control` of a row that opens something else. */
-const Toggle = ({label, value, disabled, onChange}) => (
+const Toggle = ({label, value, onChange}) => (
   <Touchable
     role="switch"
     aria-label={label}
     aria-checked={value}
-    disabled={disabled}
     onPress={() => onChange(!value)}
     style={styles.toggle}>
     <ToggleTrack isOn={value} />

@@ -1,6 +1,6 @@
 import {CAFE} from '../commonSteps';
 
-export const runGrade = async phone => {
+const runGrade = async phone => {
   await phone.pressButton('Run grade');
   await phone.pressButton('Yes, sweep');
 };

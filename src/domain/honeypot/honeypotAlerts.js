@@ -6,7 +6,7 @@ import {getSourceKey, getSourceName} from './honeypotSources';
 export const ALERT_WINDOW_MS = HOUR_MS;
 
 // Android limits an app's active notifications, and an evil-twin alarm must still fit.
-export const MAX_ALERTS_PER_WINDOW = 10;
+const MAX_ALERTS_PER_WINDOW = 10;
 
 const COMMON_FIELDS = {category: 'honeypot', isAudible: true};
 

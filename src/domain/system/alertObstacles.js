@@ -26,6 +26,7 @@ const SWITCHED_OFF_OBSTACLES = {
 
 const CHANNEL_BLOCKED = {
   ...OBSTACLES.notificationsBlocked,
+  // The permission is granted, so only the system's settings can unblock the channel.
   fix: {label: 'Notification settings', settingsPage: 'notifications'},
 };
 

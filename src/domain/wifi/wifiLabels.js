@@ -10,7 +10,7 @@ const SECURITY_LABELS = {
   unknown: 'Unknown',
 };
 
-export const AUTHENTICATION_LABELS = {
+const AUTHENTICATION_LABELS = {
   none: 'No password',
   password: 'Password',
   enterprise: 'Enterprise',

@@ -74,7 +74,6 @@ export const createAlarmNotifier = context => {
   return {
     notifyIfDue,
     postponeNotifications,
-    getAlertObstacles,
     sendTestAlarm,
     cancelNotification: networkId => alerts.cancelAlert(getAlertId(networkId)),
   };

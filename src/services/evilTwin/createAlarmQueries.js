@@ -8,7 +8,7 @@ import {getScanObstacle} from '../wifi/getScanObstacle';
 
 /** Read-only questions about the alarm. They do not wait for a running evaluation. */
 export const createAlarmQueries = context => {
-  const {platform, clock, notifier} = context;
+  const {platform, clock, alerts} = context;
   const {networkStore, alarmStore, stateStore} = context;
 
   /** A link is trusted only through an approved BSSID that has no security conflict. */
@@ -54,7 +54,7 @@ export const createAlarmQueries = context => {
       scanObstacle: await getScanObstacle(platform),
       backgroundLocationStatus:
         await platform.permissions.checkPermission('backgroundLocation'),
-      alertObstacles: await notifier.getAlertObstacles(),
+      alertObstacles: await alerts.getAlertObstacles('evilTwin'),
       runtimeStatus: await platform.monitorRuntime.getStatus(),
       lastCheckAt: (await stateStore.getState()).lastCheckAt,
       firstTrustedAt: (await networkStore.getNetworks())[0]?.createdAt,

@@ -1,10 +1,7 @@
 import pLimit from 'p-limit';
 
 import {parseLink} from '../../domain/wifi/parseLink';
-import {
-  getJoinedNetwork,
-  getJoinedNetworks,
-} from '../../storage/wifi/joinedNetworkRepository';
+import {getJoinedNetwork} from '../../storage/wifi/joinedNetworkRepository';
 import {createListenerSet} from '../concurrency/createListenerSet';
 import {createNetworkIdentifier} from './createNetworkIdentifier';
 
@@ -106,7 +103,6 @@ export const createConnectionService = context => {
     refreshConnection,
     /** Calls `listener(connection, previousConnection)` after each change, the first read included. */
     subscribeToConnection: listeners.addListener,
-    getJoinedNetworks: () => getJoinedNetworks(database),
     getJoinedNetwork: id => getJoinedNetwork(database, id),
     start,
     stop,

@@ -19,11 +19,6 @@ export const failInterruptedScans = (database, activeIds) =>
     [JSON.stringify(activeIds)],
   );
 
-export const getScan = async (database, id) => {
-  const [scan] = await database.query('SELECT * FROM scans WHERE id = ?', [id]);
-  return scan ?? null;
-};
-
 export const deleteScan = (database, id) =>
   database.execute('DELETE FROM scans WHERE id = ?', [id]);
 

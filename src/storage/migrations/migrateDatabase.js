@@ -4,7 +4,7 @@ import {VERSION_1_STATEMENTS} from './version1/index';
  * Element N holds the SQL statements that upgrade version N to N + 1.
  * A released migration never changes: append a new one.
  */
-export const MIGRATIONS = [VERSION_1_STATEMENTS];
+const MIGRATIONS = [VERSION_1_STATEMENTS];
 
 /** Applies all pending `migrations` in one transaction. */
 export const migrateDatabase = (database, migrations = MIGRATIONS) =>

@@ -1,15 +1,6 @@
-const NETWORK_COLUMNS = 'id, ssid, firstSeenAt, lastSeenAt';
-
-/** Most recently joined first. */
-export const getJoinedNetworks = database =>
-  database.query(
-    `SELECT ${NETWORK_COLUMNS} FROM joinedNetworks
-     WHERE mergedIntoId IS NULL ORDER BY lastSeenAt DESC`,
-  );
-
 export const getJoinedNetwork = async (database, id) => {
   const [network] = await database.query(
-    `SELECT ${NETWORK_COLUMNS} FROM joinedNetworks WHERE id = ?`,
+    'SELECT id, ssid, firstSeenAt, lastSeenAt FROM joinedNetworks WHERE id = ?',
     [id],
   );
   return network ?? null;

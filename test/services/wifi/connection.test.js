@@ -67,7 +67,7 @@ describe('network identity', () => {
 
     await app.platform.localNetwork.simulator.connectTo(DOWNSTAIRS_BSSID);
 
-    expect(await app.services.connection.getJoinedNetworks()).toHaveLength(1);
+    expect(await app.services.reports.getNetworks()).toHaveLength(1);
   });
 
   it('is that of the swept network after a merge', async () => {
@@ -170,7 +170,7 @@ describe('network identity', () => {
 
     await services.connection.getConnection();
 
-    expect(await services.connection.getJoinedNetworks()).toEqual([]);
+    expect(await services.reports.getNetworks()).toEqual([]);
   });
 });
 
