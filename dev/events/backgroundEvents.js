@@ -15,13 +15,13 @@ const rewriteMonitors = async ({keyValueStore, monitorRuntime}, transform) => {
   await monitorRuntime.simulator.deliverEvent('status_changed');
 };
 
-const moveIntoPast = monitor => ({
+const backdateMonitor = monitor => ({
   ...monitor,
   lastRunAt: monitor.lastRunAt && monitor.lastRunAt - SLEEP_DURATION_MS,
   nextRunAt: monitor.nextRunAt && monitor.nextRunAt - SLEEP_DURATION_MS,
 });
 
-const leaveLastRunning = monitors =>
+const markLastAsRunning = monitors =>
   monitors.map(monitor =>
     monitor === monitors.at(-1) ? {...monitor, status: 'running'} : monitor,
   );
@@ -53,10 +53,10 @@ export const BACKGROUND_EVENTS = [
   {
     label: 'Monitors miss 3 hours',
     trigger: ({platform}) =>
-      rewriteMonitors(platform, monitors => monitors.map(moveIntoPast)),
+      rewriteMonitors(platform, monitors => monitors.map(backdateMonitor)),
   },
   {
     label: 'A monitor is cut off mid-run',
-    trigger: ({platform}) => rewriteMonitors(platform, leaveLastRunning),
+    trigger: ({platform}) => rewriteMonitors(platform, markLastAsRunning),
   },
 ];

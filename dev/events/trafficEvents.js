@@ -1,6 +1,6 @@
 import {
   BURST_REQUESTS,
-  EVERYDAY_REQUESTS,
+  TYPICAL_REQUESTS,
   LONG_NAME_REQUEST,
   TRACKER_REQUEST,
   UNUSUAL_PORT_REQUEST,
@@ -15,7 +15,7 @@ const buildRequestEvent = (label, requests) =>
   buildTunnelEvent(label, tunnel => tunnel.sendRequests(requests));
 
 export const TRAFFIC_EVENTS = [
-  buildRequestEvent('Use everyday apps', EVERYDAY_REQUESTS),
+  buildRequestEvent('Use everyday apps', TYPICAL_REQUESTS),
   buildRequestEvent('Connect to an unusual port', [UNUSUAL_PORT_REQUEST]),
   buildRequestEvent('Contact a tracker over QUIC', [TRACKER_REQUEST]),
   buildRequestEvent('Contact a long host name', [LONG_NAME_REQUEST]),

@@ -2,7 +2,7 @@ import {useEffect, useState, useSyncExternalStore} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 
 import Icon from '../../src/components/Icon';
-import {EVERYDAY_REQUESTS} from '../fakes/traffic/sampleTraffic';
+import {TYPICAL_REQUESTS} from '../fakes/traffic/sampleTraffic';
 
 const TICK_MS = 250;
 const ACTIVITY_PROBABILITY = 0.15;
@@ -12,9 +12,9 @@ const ANSWER_LABELS = {declined: 'Cancel', granted: 'OK'};
 
 // Neighbouring samples belong to one app, so a slice looks like one page load.
 const pickRequests = () => {
-  const startIndex = Math.floor(Math.random() * EVERYDAY_REQUESTS.length);
+  const startIndex = Math.floor(Math.random() * TYPICAL_REQUESTS.length);
   const requestCount = Math.ceil(Math.random() ** 3 * MAX_REQUESTS_PER_TICK);
-  return EVERYDAY_REQUESTS.slice(startIndex, startIndex + requestCount);
+  return TYPICAL_REQUESTS.slice(startIndex, startIndex + requestCount);
 };
 
 const ConsentDialog = ({onAnswer}) => (

@@ -22,7 +22,7 @@ const buildJvmCommand = ({packageName, mainClass, args = []}) => [
 
 /**
  * Starts a JVM in `host`, and resolves once it has entered `serveCalls` (JsonLines.kt).
- * `options` are those of `buildJvmCommand`. `call(method, ...arguments)` settles like a
+ * `options` are those of `buildJvmCommand`. `callMethod(method, ...arguments)` settles like a
  * native module's method; `subscribe(eventName, listener)` receives `emitEvent`.
  */
 export const startJvmChild = async (host, options) => {
@@ -53,7 +53,7 @@ export const startJvmChild = async (host, options) => {
     );
   });
 
-  const call = (method, ...callArguments) => {
+  const callMethod = (method, ...callArguments) => {
     lastCallId += 1;
     const message = {id: lastCallId, method, arguments: callArguments};
     const response = new Promise((resolve, reject) =>
@@ -66,7 +66,7 @@ export const startJvmChild = async (host, options) => {
   await Promise.race([once(events, 'ready'), failure]);
   return {
     process: child,
-    call,
+    callMethod,
     subscribe: (eventName, listener) => {
       events.on(eventName, listener);
       return () => events.off(eventName, listener);
@@ -74,7 +74,10 @@ export const startJvmChild = async (host, options) => {
     /** Returns an object with `methodNames`, to pass in place of a native module. */
     createModule: methodNames =>
       Object.fromEntries(
-        methodNames.map(name => [name, (...values) => call(name, ...values)]),
+        methodNames.map(name => [
+          name,
+          (...values) => callMethod(name, ...values),
+        ]),
       ),
   };
 };

@@ -85,7 +85,7 @@ export const turnWifiOff = simulate(({platform}) =>
   platform.localNetwork.simulator.setWifiEnabled(false),
 );
 
-export const breakAlarm = simulate(async ({platform}) => {
+export const blockAlarmDelivery = simulate(async ({platform}) => {
   platform.permissions.simulator.setStatus('notifications', 'blocked');
   await platform.monitorRuntime.simulator.setBatteryRestricted(true);
   await platform.monitorRuntime.simulator.pressPause();

@@ -62,7 +62,7 @@ it('alerts exactly once on a port that opens after the baseline', async () => {
   ]);
 });
 
-it('stays silent when a sleeping host returns', async () => {
+it('sends no alert when a sleeping host returns', async () => {
   const server = lan.getHost('server');
   await server.runIpCommands(['link set eth0 down']);
   await runGuardianCheck();

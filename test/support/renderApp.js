@@ -15,7 +15,7 @@ const SETTLE_STEP_COUNT = 5;
 export const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-const settleApp = async () => {
+const waitForRenders = async () => {
   for (let step = 0; step < SETTLE_STEP_COUNT; step++) {
     await advanceTime(SETTLE_STEP_MS);
   }
@@ -27,7 +27,7 @@ export const runInApp = async operation => {
   await act(async () => {
     completion = operation();
   });
-  await settleApp();
+  await waitForRenders();
   return completion;
 };
 
@@ -42,7 +42,7 @@ export const renderAppOnPlatform = async platform => {
       <App runtime={runtime} />
     </SimulatedScreen>,
   );
-  await settleApp();
+  await waitForRenders();
   return {platform, ...runtime};
 };
 

@@ -7,10 +7,13 @@ const MAX_RECORD_LENGTH = 16384;
 // An X25519MLKEM768 key share, which makes a browser's ClientHello span two segments.
 const KEY_SHARE_LENGTH = 1216;
 
-const prefixLength = bytes => [...encodeUint16(bytes.length), ...bytes];
+const prefixWithUint16Length = bytes => [
+  ...encodeUint16(bytes.length),
+  ...bytes,
+];
 const buildExtension = (type, data) => [
   ...encodeUint16(type),
-  ...prefixLength(data),
+  ...prefixWithUint16Length(data),
 ];
 const buildFiller = length => new Array(length).fill(0x5a);
 
@@ -21,19 +24,26 @@ export const splitBytes = (bytes, chunkLength) =>
 
 // RFC 8446, section 4.2: supported_groups, signature_algorithms, supported_versions, key_share.
 const LEADING_EXTENSIONS = [
-  ...buildExtension(10, prefixLength([0x11, 0xec, 0x00, 0x1d])),
-  ...buildExtension(13, prefixLength([0x04, 0x03, 0x08, 0x04])),
+  ...buildExtension(10, prefixWithUint16Length([0x11, 0xec, 0x00, 0x1d])),
+  ...buildExtension(13, prefixWithUint16Length([0x04, 0x03, 0x08, 0x04])),
   ...buildExtension(43, [2, 0x03, 0x04]),
   ...buildExtension(
     51,
-    prefixLength([0x11, 0xec, ...prefixLength(buildFiller(KEY_SHARE_LENGTH))]),
+    prefixWithUint16Length([
+      0x11,
+      0xec,
+      ...prefixWithUint16Length(buildFiller(KEY_SHARE_LENGTH)),
+    ]),
   ),
 ];
 
 const buildServerNameExtension = hostname =>
   buildExtension(
     0,
-    prefixLength([0, ...prefixLength(utf8fromString(hostname))]),
+    prefixWithUint16Length([
+      0,
+      ...prefixWithUint16Length(utf8fromString(hostname)),
+    ]),
   );
 
 /** A TLS 1.3 ClientHello in records of `recordLength`. A null `hostname` omits the SNI. */
@@ -44,9 +54,11 @@ export const buildClientHello = (
   const version = [0x03, 0x03];
   const random = buildFiller(32);
   const sessionId = [32, ...buildFiller(32)];
-  const cipherSuites = prefixLength([0x13, 0x01, 0x13, 0x02, 0x13, 0x03]);
+  const cipherSuites = prefixWithUint16Length([
+    0x13, 0x01, 0x13, 0x02, 0x13, 0x03,
+  ]);
   const compressionMethods = [1, 0];
-  const extensions = prefixLength(
+  const extensions = prefixWithUint16Length(
     LEADING_EXTENSIONS.concat(
       hostname === null ? [] : buildServerNameExtension(hostname),
     ),
@@ -58,12 +70,12 @@ export const buildClientHello = (
     compressionMethods,
     extensions,
   );
-  const handshake = [1, 0, ...prefixLength(body)];
+  const handshake = [1, 0, ...prefixWithUint16Length(body)];
   const records = splitBytes(handshake, recordLength).map(fragment => [
     22,
     0x03,
     0x01,
-    ...prefixLength(fragment),
+    ...prefixWithUint16Length(fragment),
   ]);
   return new Uint8Array([].concat(...records));
 };
@@ -99,4 +111,4 @@ export const buildDnsReply = ({hostname, aliases = [], addresses}) => {
 };
 
 export const buildDnsStream = messages =>
-  new Uint8Array(messages.flatMap(prefixLength));
+  new Uint8Array(messages.flatMap(prefixWithUint16Length));

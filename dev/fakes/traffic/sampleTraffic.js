@@ -31,7 +31,7 @@ const buildRequest = (app, kind, hostname, destIp, destPort) => ({
 });
 
 /** What a phone in ordinary use connects to. See `createRecordBuilder` for the fields. */
-export const EVERYDAY_REQUESTS = [
+export const TYPICAL_REQUESTS = [
   buildRequest('browser', 'tls', 'news.example.com', '203.0.113.24', 443),
   buildRequest('browser', 'tls', 'images.example.com', '2001:db8:24::7', 443),
   buildRequest('browser', 'http', 'cdn.example.com', '203.0.113.80', 80),

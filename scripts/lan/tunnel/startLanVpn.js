@@ -14,7 +14,8 @@ export const startLanVpn = async ({phone, apps}) => {
   });
 
   const startTunnel = async () => {
-    const {name, mtu, addresses, routes} = await child.call('startTunnel');
+    const {name, mtu, addresses, routes} =
+      await child.callMethod('startTunnel');
     await phone.runIpCommands([`link set ${name} netns ${apps.namespaceName}`]);
     await apps.runIpCommands([
       `link set ${name} mtu ${mtu} up`,

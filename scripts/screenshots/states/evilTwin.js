@@ -10,7 +10,7 @@ import {
   trustNetwork,
 } from '../commonSteps';
 import {
-  breakAlarm,
+  blockAlarmDelivery,
   joinSite,
   MESH_NODE,
   OPEN_TWIN,
@@ -26,7 +26,13 @@ import {
 
 export default [
   defineState('home-on', CAFE, 'Evil-twin alarm is on', trustNetwork),
-  defineState('home-broken', CAFE, 'can’t warn you', trustNetwork, breakAlarm),
+  defineState(
+    'home-broken',
+    CAFE,
+    'can’t warn you',
+    trustNetwork,
+    blockAlarmDelivery,
+  ),
   defineState(
     'survey',
     CAFE,
@@ -75,7 +81,7 @@ export default [
     CAFE,
     'Watching is paused',
     trustNetwork,
-    breakAlarm,
+    blockAlarmDelivery,
     openTrustedTab,
   ),
 
@@ -127,7 +133,7 @@ export default [
     {},
     'can’t reach you',
     trustNetwork,
-    breakAlarm,
+    blockAlarmDelivery,
     openNetwork,
     pressButton(/^Send a test alarm/),
   ),

@@ -31,18 +31,18 @@ const checkPassword = async (phone, password) => {
   await phone.pressButton('Check password');
 };
 
-const leaveResult = async phone => {
+const closeResult = async phone => {
   await phone.waitForText(/^Result$/);
   await phone.pressButton(/^Back$/);
 };
 
 const openHistory = async phone => {
   await checkEmail(phone);
-  await leaveResult(phone);
+  await closeResult(phone);
   await checkEmail(phone, LONG_EMAIL);
-  await leaveResult(phone);
+  await closeResult(phone);
   await checkPassword(phone, BREACHED_PASSWORD);
-  await leaveResult(phone);
+  await closeResult(phone);
   await phone.pressButton('Past checks');
 };
 

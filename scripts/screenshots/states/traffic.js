@@ -1,5 +1,5 @@
 import {
-  EVERYDAY_REQUESTS,
+  TYPICAL_REQUESTS,
   TRACKER_REQUEST,
   UNUSUAL_PORT_REQUEST,
 } from '../../../dev/fakes/traffic/sampleTraffic';
@@ -16,7 +16,7 @@ const REQUEST_COUNT = 170;
 // Two sine terms bunch the requests unevenly, as real use does.
 const SESSION_REQUESTS = [
   ...Array.from({length: REQUEST_COUNT}, (_, index) => ({
-    ...EVERYDAY_REQUESTS[(index * 4) % EVERYDAY_REQUESTS.length],
+    ...TYPICAL_REQUESTS[(index * 4) % TYPICAL_REQUESTS.length],
     ageMs: Math.round(
       index * 1450 + 2300 * Math.sin(index / 2) + 3000 * Math.sin(index / 7),
     ),

@@ -11,16 +11,16 @@ const HISTORY_LIFETIME_MS = 2 * HOUR_MS;
 /**
  * @typedef {object} FrequencyHistory What earlier scans showed of one approved BSSID.
  * @property {{frequencyMhz: number, seenAt: number}[]} sequence The latest frequencies
- *   of each scan's freshest row, without consecutive repeats.
+ *   of each scan's newest row, without consecutive repeats.
  * @property {?{rows: {frequencyMhz: number, timestampMs: number}[], seenAt: number}} overlap
  *   The latest timestamp per frequency, once one scan has listed several frequencies.
  * @property {number} mismatchCount Consecutive scans that disagreed with the connection.
  */
 const EMPTY_HISTORY = {sequence: [], overlap: null, mismatchCount: 0};
 
-const findFreshestRow = rows =>
-  rows.reduce((freshest, row) =>
-    row.timestampMs > freshest.timestampMs ? row : freshest,
+const findNewestRow = rows =>
+  rows.reduce((newest, row) =>
+    row.timestampMs > newest.timestampMs ? row : newest,
   );
 
 const appendToSequence = (sequence, {frequencyMhz, seenAt}) => {
@@ -63,8 +63,8 @@ const pickTimestamp = ({frequencyMhz, timestampMs}) => ({
   timestampMs,
 });
 
-const updateOverlap = (overlap, rows, freshestRow) => {
-  const {frequencyMhz, seenAt} = freshestRow;
+const updateOverlap = (overlap, rows, newestRow) => {
+  const {frequencyMhz, seenAt} = newestRow;
   if (rows.some(row => row.frequencyMhz !== frequencyMhz)) {
     return {rows: rows.map(pickTimestamp), seenAt};
   }
@@ -76,7 +76,7 @@ const updateOverlap = (overlap, rows, freshestRow) => {
   return {
     ...overlap,
     rows: overlap.rows.map(row =>
-      row.frequencyMhz === frequencyMhz ? pickTimestamp(freshestRow) : row,
+      row.frequencyMhz === frequencyMhz ? pickTimestamp(newestRow) : row,
     ),
   };
 };
@@ -95,15 +95,15 @@ const buildEvidence = (evidenceType, frequenciesMhz) => ({
  */
 export const trackFrequencies = (previousHistory, rows, linkFrequencyMhz) => {
   const previous = previousHistory ?? EMPTY_HISTORY;
-  const freshestRow = findFreshestRow(rows);
+  const newestRow = findNewestRow(rows);
   const disagreesWithLink =
     linkFrequencyMhz !== null &&
     rows.every(row => row.frequencyMhz !== linkFrequencyMhz);
   const hasSwitched =
-    previous.sequence.at(-1)?.frequencyMhz !== freshestRow.frequencyMhz;
+    previous.sequence.at(-1)?.frequencyMhz !== newestRow.frequencyMhz;
   const history = {
-    sequence: appendToSequence(previous.sequence, freshestRow),
-    overlap: updateOverlap(previous.overlap, rows, freshestRow),
+    sequence: appendToSequence(previous.sequence, newestRow),
+    overlap: updateOverlap(previous.overlap, rows, newestRow),
     mismatchCount: disagreesWithLink ? previous.mismatchCount + 1 : 0,
   };
   const clonedFrequenciesMhz =
@@ -117,7 +117,7 @@ export const trackFrequencies = (previousHistory, rows, linkFrequencyMhz) => {
     };
   }
   if (history.mismatchCount >= MISMATCH_SCAN_COUNT) {
-    const frequenciesMhz = [freshestRow.frequencyMhz, linkFrequencyMhz];
+    const frequenciesMhz = [newestRow.frequencyMhz, linkFrequencyMhz];
     return {
       history,
       evidence: buildEvidence('frequency_mismatch', frequenciesMhz),

@@ -124,13 +124,13 @@ export const findQuietestChannel = (
   band,
   ownAccessPoint = null,
 ) => {
-  const neighbours = accessPoints.filter(
+  const otherRows = accessPoints.filter(
     row => row.band === band && row.bssid !== ownAccessPoint?.bssid,
   );
   const [quietest] = BAND_PLANS.get(band)
     .recommendedChannels.map((channel, index) => ({
       index,
-      ...rateChannel(neighbours, {band, channel}),
+      ...rateChannel(otherRows, {band, channel}),
     }))
     .sort(
       (first, second) =>
@@ -140,7 +140,7 @@ export const findQuietestChannel = (
     );
   const isOwnChannelAsQuiet =
     ownAccessPoint?.band === band &&
-    rateChannel(neighbours, ownAccessPoint).networkCount <=
+    rateChannel(otherRows, ownAccessPoint).networkCount <=
       quietest.networkCount;
   return isOwnChannelAsQuiet ? ownAccessPoint.channel : quietest.channel;
 };

@@ -29,13 +29,14 @@ const SCAN_HINT =
   'Pause for half a minute in each room. Android allows about two scans a minute.';
 const ROAMING_HINT =
   'Stay in each room until your iPhone switches to the nearest access point. It shows Picket only the one it has joined.';
-const UNFAMILIAR_BADGE = {tone: 'medium', label: 'Unlike yours'};
+const MISMATCH_BADGE = {tone: 'medium', label: 'Unlike yours'};
 
 // A security conflict or a changed gateway needs the alarm screen's own confirmation.
 const needsReview = suspect =>
   isConflict(suspect) || Boolean(suspect.ipSettings);
 
-const isFamiliar = suspect => suspect.evidenceTypes[0] === 'unknown_match';
+const matchesApprovedEquipment = suspect =>
+  suspect.evidenceTypes[0] === 'unknown_match';
 
 const AddByWalkingContent = ({network}) => {
   const navigation = useNavigation();
@@ -54,7 +55,7 @@ const AddByWalkingContent = ({network}) => {
   );
   const candidates = sightedSuspects.filter(suspect => !needsReview(suspect));
   const isSelected = candidate =>
-    choicesByBssid[candidate.bssid] ?? isFamiliar(candidate);
+    choicesByBssid[candidate.bssid] ?? matchesApprovedEquipment(candidate);
   const suspects = candidates.filter(isSelected);
 
   const [addAccessPoints, isSaving] = useCommand(async ({trustedNetworks}) => {
@@ -99,7 +100,7 @@ const AddByWalkingContent = ({network}) => {
         renderRow={candidate => (
           <AccessPointChoice
             accessPoint={candidate}
-            badge={isFamiliar(candidate) ? null : UNFAMILIAR_BADGE}
+            badge={matchesApprovedEquipment(candidate) ? null : MISMATCH_BADGE}
             value={isSelected(candidate)}
             onChange={value =>
               setChoicesByBssid({...choicesByBssid, [candidate.bssid]: value})

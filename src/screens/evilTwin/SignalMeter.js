@@ -28,8 +28,10 @@ const SEGMENTS = Array.from({length: SEGMENT_COUNT}, (_, index) => {
 const SignalMeter = ({signal}) => {
   const palette = usePalette();
   const isLive = signal !== null && signal.trend !== 'stale';
-  const litCount = Math.round((signal?.fraction ?? 0) * SEGMENT_COUNT);
-  const litColor = isLive ? palette.severityHigh : palette.outline;
+  const activeSegmentCount = Math.round(
+    (signal?.fraction ?? 0) * SEGMENT_COUNT,
+  );
+  const activeColor = isLive ? palette.severityHigh : palette.outline;
 
   return (
     <View
@@ -42,7 +44,7 @@ const SignalMeter = ({signal}) => {
           <Line
             key={index}
             {...segment}
-            stroke={index < litCount ? litColor : palette.border}
+            stroke={index < activeSegmentCount ? activeColor : palette.border}
             strokeWidth={7}
             strokeLinecap="round"
           />

@@ -3,7 +3,7 @@ import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
 import SectionHeader from '../../components/SectionHeader';
 import WarningList from '../../components/WarningList';
-import {judgeTrace} from '../../domain/portal/judgeTrace';
+import {assessTrace} from '../../domain/portal/assessTrace';
 import {buildPortalFindings} from '../../domain/portal/portalFindings';
 import HopRow from './HopRow';
 import PageSection from './PageSection';
@@ -18,7 +18,7 @@ const PortalResult = ({check, notice, children}) => {
     <ScrollContent>
       <VerdictHeader check={check} />
       {notice}
-      <WarningList warnings={judgeTrace(trace).reasons} />
+      <WarningList warnings={assessTrace(trace).reasons} />
       {children}
       {hasPortal && <PageSection check={check} />}
       <SectionHeader

@@ -26,7 +26,7 @@ const BandChannels = ({
   const navigation = useNavigation();
   const getMark = useAccessPointMarks();
 
-  const getRogueNames = ({directAccessPoints}) => {
+  const getSuspectNames = ({directAccessPoints}) => {
     const suspects = directAccessPoints.filter(
       row => getMark(row) === 'suspect',
     );
@@ -35,14 +35,14 @@ const BandChannels = ({
   const loads = calculateBandLoads(accessPoints, band).map(load => ({
     ...load,
     isOwn: load.directAccessPoints.includes(ownAccessPoint),
-    rogueNames: getRogueNames(load),
+    suspectNames: getSuspectNames(load),
   }));
   const ownLoad = loads.find(load => load.isOwn);
   const otherUsedLoads = loads
     .filter(load => !load.isOwn && load.directCount > 0)
     .sort(
       (first, second) =>
-        second.rogueNames.length - first.rogueNames.length ||
+        second.suspectNames.length - first.suspectNames.length ||
         first.channel - second.channel,
     );
   const quietestChannel = findQuietestChannel(

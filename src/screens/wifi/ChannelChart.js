@@ -27,9 +27,9 @@ const ChartText = props => (
 );
 
 const countMarkers = load =>
-  Number(load.isOwn) + Number(load.rogueNames.length > 0);
+  Number(load.isOwn) + Number(load.suspectNames.length > 0);
 
-/** `loads` is a list of `ChannelLoad` with `isOwn` and `rogueNames`. */
+/** `loads` is a list of `ChannelLoad` with `isOwn` and `suspectNames`. */
 const ChannelChart = ({loads}) => {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
@@ -82,7 +82,7 @@ const ChannelChart = ({loads}) => {
 
   const renderMarkers = (load, x, y) => (
     <G transform={`translate(${x} ${y}) scale(${textScale})`}>
-      {load.rogueNames.length > 0 && (
+      {load.suspectNames.length > 0 && (
         <G>
           <Circle cy={-10} r={7} fill={palette.severityHigh} />
           <ChartText y={-6} fontWeight="700" fill={palette.surface}>

@@ -7,9 +7,9 @@ import {
   describeChannelLoad,
 } from '../../domain/wifi/congestionLabels';
 
-/** `load` is a `ChannelLoad` with `isOwn` and `rogueNames`. */
+/** `load` is a `ChannelLoad` with `isOwn` and `suspectNames`. */
 const ChannelRow = ({load, onPress}) => {
-  const {channel, congestion, isOwn, rogueNames} = load;
+  const {channel, congestion, isOwn, suspectNames} = load;
 
   return (
     <ListRow
@@ -18,10 +18,10 @@ const ChannelRow = ({load, onPress}) => {
       trailing={<Badge {...CONGESTION_LEVELS[congestion]} />}
       hasChevron
       onPress={onPress}>
-      {rogueNames.length > 0 && (
+      {suspectNames.length > 0 && (
         <AppText variant="secondaryStrong" color="severityHigh">
-          {formatCount(rogueNames.length, 'rogue name')}:{' '}
-          {rogueNames.join(', ')}
+          {formatCount(suspectNames.length, 'rogue name')}:{' '}
+          {suspectNames.join(', ')}
         </AppText>
       )}
     </ListRow>

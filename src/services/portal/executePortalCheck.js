@@ -1,5 +1,5 @@
+import {assessTrace} from '../../domain/portal/assessTrace';
 import {buildPreviewHtml} from '../../domain/portal/buildPreviewHtml';
-import {judgeTrace} from '../../domain/portal/judgeTrace';
 import {
   buildPortalFindings,
   canResolveFinding,
@@ -62,7 +62,7 @@ export const executePortalCheck = async (
     networkId,
     ssid: link.ssid,
     checkedAt: clock.now(),
-    verdict: judgeTrace(trace).verdict,
+    verdict: assessTrace(trace).verdict,
     host: trace.source === null ? null : getFinalLink(trace).host,
     trace,
   };

@@ -66,7 +66,7 @@ it('gives a record to the host that moved, not to the one at its old address', (
   expect([...matches.keys()]).toEqual([OTHER_IP]);
 });
 
-it('tells apart hosts that share a MAC and swapped addresses', () => {
+it('distinguishes hosts that share a MAC and swapped addresses', () => {
   const matches = matchHosts(
     [
       buildObservedHost({ip: IP, mac: MAC, mdnsName: 'tv'}),

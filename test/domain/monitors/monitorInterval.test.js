@@ -81,7 +81,7 @@ describe('formatFrequency', () => {
     [90, 'Every 1 hour 30 min'],
     [1440, 'Every day'],
     [2880, 'Every 2 days'],
-  ])('words %d minutes as "%s"', (intervalMin, expectedText) => {
+  ])('formats %d minutes as "%s"', (intervalMin, expectedText) => {
     expect(formatFrequency(intervalMin)).toBe(expectedText);
   });
 });

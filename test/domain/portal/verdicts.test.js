@@ -1,4 +1,4 @@
-import {judgeTrace} from '../../../src/domain/portal/judgeTrace';
+import {assessTrace} from '../../../src/domain/portal/assessTrace';
 import {needsAddress} from '../../../src/domain/portal/portalTrace';
 import {getSystemState} from '../../../src/domain/portal/probeTargets';
 import {describeAdvice} from '../../../src/domain/portal/verdicts';
@@ -24,7 +24,7 @@ it('explains that no answer is normal on an iPhone', () => {
     isValidated: null,
   });
 
-  const {reasons} = judgeTrace({
+  const {reasons} = assessTrace({
     source: null,
     ending: 'no_answer',
     systemState,

@@ -41,7 +41,7 @@ const payloadTexts = fc
   .tuple(prefixes, fc.array(tokens))
   .map(([prefix, parts]) => prefix + parts.join(''));
 
-it('parses, words and redacts any text without throwing', () => {
+it('parses, describes and redacts any text without throwing', () => {
   fc.assert(
     fc.property(payloadTexts, text => {
       expect(() => {

@@ -108,7 +108,7 @@ it('ignores data for a flow that it never saw', () => {
   ).toBeUndefined();
 });
 
-it('holds an unnamed flow back during the naming delay', () => {
+it('withholds an unnamed flow during the naming delay', () => {
   expect(
     trackRecords([buildFlow()]).takeChanges(NAMING_DELAY_MS - 1),
   ).toMatchObject({added: [], hasDelayedFlows: true});
@@ -132,7 +132,7 @@ it('stops waiting for a name at the byte limit', () => {
   );
 });
 
-it('forgets a flow after the naming timeout', () => {
+it('evicts a flow after the naming timeout', () => {
   const tracker = trackRecords([buildFlow()]);
   tracker.takeChanges(NAMING_TIMEOUT_MS);
 

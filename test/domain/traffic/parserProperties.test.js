@@ -66,7 +66,7 @@ it.each([
   },
 );
 
-it('survives arbitrary data in a DNS record of any type', () => {
+it('does not throw on arbitrary data in a DNS record of any type', () => {
   const header = [0, 1, 0x80, 0, 0, 0, 0, 1, 0, 0, 0, 0];
   const property = fc.property(
     fc.nat(66),

@@ -67,7 +67,7 @@ describe('the quietest channel', () => {
     );
   });
 
-  it('has the faintest networks among equally busy channels', () => {
+  it('has the weakest signals among equally busy channels', () => {
     const rows = [
       ...buildRows('2.4', [1, 11]),
       {bssid: 'faint', band: '2.4', channel: 6, rssi: -90},

@@ -1,4 +1,7 @@
-import {INITIAL_SCAN_CURSOR, parseScan} from '../../../src/domain/wifi/parseScan';
+import {
+  INITIAL_SCAN_CURSOR,
+  parseScan,
+} from '../../../src/domain/wifi/parseScan';
 
 const BOOT_TIME = Date.UTC(2027, 0, 8);
 
@@ -74,13 +77,13 @@ it.each([
   );
 });
 
-it('remembers a row that one scan omits', () => {
+it('retains a row that one scan omits', () => {
   const {cursor} = parseRows([], {cursor: parseRows([buildRow()]).cursor});
 
   expect(parseRows([buildRow()], {cursor}).accessPoints[0].isNew).toBe(false);
 });
 
-it('forgets a row that has been absent for an hour', () => {
+it('evicts a row that has been absent for an hour', () => {
   const {cursor} = parseRows([buildRow()]);
 
   expect(

@@ -119,7 +119,7 @@ describe('a trusted network’s screen', () => {
 });
 
 describe('Add by walking', () => {
-  const walkPast = async rows => {
+  const detectByWalking = async rows => {
     const app = await openNetwork();
     await pressButton('Add by walking');
     await addAccessPoints(app, rows);
@@ -127,7 +127,7 @@ describe('Add by walking', () => {
   };
 
   it('preselects only access points like the approved ones', async () => {
-    const app = await walkPast([
+    const app = await detectByWalking([
       buildMeshRow(1),
       OTHER_VENDOR_ROW,
       OPEN_TWIN_ROW,
@@ -142,7 +142,7 @@ describe('Add by walking', () => {
   });
 
   it('approves nothing without confirmation', async () => {
-    const app = await walkPast([buildMeshRow(1)]);
+    const app = await detectByWalking([buildMeshRow(1)]);
 
     await pressButton('Back');
 
@@ -150,7 +150,7 @@ describe('Add by walking', () => {
   });
 
   it('does not notify for the access points that it finds', async () => {
-    const {platform} = await walkPast([buildMeshRow(1)]);
+    const {platform} = await detectByWalking([buildMeshRow(1)]);
 
     expect(platform.notifications.simulator.getHistory()).toEqual([]);
   });

@@ -45,7 +45,7 @@ const submitNewAuditMonitor = async intervalText => {
   await pressButton('Add');
 };
 
-const skipTime = async durationMs => {
+const advanceSystemTime = async durationMs => {
   jest.setSystemTime(Date.now() + durationMs);
   await advanceTime(MINUTE_MS / 2);
 };
@@ -109,14 +109,14 @@ describe('a monitor', () => {
     const {services} = await renderWithMonitor('audit');
     const runAudit = jest.spyOn(services.audit, 'runAudit');
 
-    await skipTime(24 * HOUR_MS);
+    await advanceSystemTime(24 * HOUR_MS);
 
     expect(runAudit).toHaveBeenCalledTimes(1);
   });
 
   it('offers the battery settings after a late run', async () => {
     const {platform} = await renderWithMonitor('audit');
-    await skipTime(27 * HOUR_MS);
+    await advanceSystemTime(27 * HOUR_MS);
     await openMonitors();
 
     await pressButton(/^Device audit ran 3 h late/);

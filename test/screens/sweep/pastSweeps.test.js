@@ -26,7 +26,7 @@ it('opens the sweep of another network', async () => {
   expect(screen.getByText('Lobby camera')).toBeOnTheScreen();
 });
 
-it('tells apart two sites with the same SSID and subnet', async () => {
+it('distinguishes two sites with the same SSID and subnet', async () => {
   const bssid = '02:11:22:33:44:55';
   const {platform} = await renderSweptCafe();
   const accessPoint = platform.wifi.simulator

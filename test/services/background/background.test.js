@@ -156,7 +156,7 @@ describe('a pause', () => {
     return phone;
   };
 
-  it('holds back alarms and monitors', async () => {
+  it('suspends alarms and monitors', async () => {
     const phone = await createPausedPhone();
     const requestScan = jest.spyOn(phone.platform.wifi, 'requestScan');
 
@@ -165,7 +165,7 @@ describe('a pause', () => {
     expect(requestScan).not.toHaveBeenCalled();
   });
 
-  it('outlasts a reboot', async () => {
+  it('persists across a reboot', async () => {
     const phone = await (await createPausedPhone()).restartProcess();
 
     await phone.runtime.completeBoot();

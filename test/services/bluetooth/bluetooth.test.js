@@ -210,7 +210,7 @@ describe('history', () => {
     expect(await bluetooth.getScanSummaries(10)).toMatchObject([{id: scanId}]);
   });
 
-  it('forgets a live scan that is past the retention cutoff', async () => {
+  it('clears a live scan that is past the retention cutoff', async () => {
     await storeScan();
 
     await bluetooth.purgeRecordsBefore(Date.now());

@@ -8,7 +8,7 @@ import {trustCurrentNetwork} from '../../support/createWatchingPhone';
 import {countRows, readDiskText} from '../../support/readDisk';
 
 /** A phone with a trusted network, a grade, a monitor, a decoy, a capture and files. */
-const createUsedPhone = async options => {
+const createPopulatedPhone = async options => {
   const phone = await createExposureHarness(options);
   const {services, platform} = phone;
   const {files} = platform;
@@ -37,7 +37,7 @@ it('leaves no erased text on the disk', async () => {
     'stored report',
     'shared copy',
   ];
-  const {platform, services} = await createUsedPhone();
+  const {platform, services} = await createPopulatedPhone();
   const findStoredTexts = () =>
     texts.filter(text => readDiskText(platform).includes(text));
   // The restarted app would record the network that it is on.
@@ -69,7 +69,7 @@ it.each([
     ({notifications}) => notifications.simulator.getDisplayed().length > 0,
   ],
 ])('removes %s', async (_, isPresent) => {
-  const {platform, services} = await createUsedPhone();
+  const {platform, services} = await createPopulatedPhone();
   expect(await isPresent(platform)).toBe(true);
 
   await services.erasure.eraseAllData();
@@ -84,7 +84,7 @@ it.each([
   ],
   ['monitors', ({monitors}) => monitors.getMonitors()],
 ])('keeps no %s in memory', async (_, getRecords) => {
-  const {services} = await createUsedPhone();
+  const {services} = await createPopulatedPhone();
 
   await services.erasure.eraseAllData();
 
@@ -103,7 +103,7 @@ it.each([
   ],
 ])('lets a running %s write nothing afterwards', async (_, startWork) => {
   const simulateLatency = jest.fn(async () => {});
-  const {platform, services} = await createUsedPhone({simulateLatency});
+  const {platform, services} = await createPopulatedPhone({simulateLatency});
   platform.clock.advanceBy(HOUR_MS);
   let erasure = null;
   // The hardware answers only once the erasure has got as far as it can.
@@ -124,7 +124,7 @@ it.each([
 });
 
 it('delays a background event until the data is gone', async () => {
-  const {platform, services} = await createUsedPhone();
+  const {platform, services} = await createPopulatedPhone();
   platform.clock.advanceBy(HOUR_MS);
 
   await Promise.all([
@@ -136,7 +136,7 @@ it('delays a background event until the data is gone', async () => {
 });
 
 it('can grade again afterwards', async () => {
-  const {platform, services} = await createUsedPhone();
+  const {platform, services} = await createPopulatedPhone();
   await services.erasure.eraseAllData();
 
   await services.grades.runGrade();
@@ -145,7 +145,7 @@ it('can grade again afterwards', async () => {
 });
 
 it('erases although a service fails to stop', async () => {
-  const {platform, services} = await createUsedPhone();
+  const {platform, services} = await createPopulatedPhone();
   jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(services.grades, 'stop').mockRejectedValueOnce(new Error('EIO'));
 
@@ -155,7 +155,7 @@ it('erases although a service fails to stop', async () => {
 });
 
 it('deletes the rest and rejects when one deletion fails', async () => {
-  const {platform, services} = await createUsedPhone();
+  const {platform, services} = await createPopulatedPhone();
   jest
     .spyOn(platform.files, 'deletePath')
     .mockRejectedValueOnce(new Error('EIO'));
@@ -166,7 +166,7 @@ it('deletes the rest and rejects when one deletion fails', async () => {
 });
 
 it('erases although the disk is full', async () => {
-  const {platform, services} = await createUsedPhone();
+  const {platform, services} = await createPopulatedPhone();
   platform.keyValueStore.simulator.setWriteError(new Error('ENOSPC'));
   jest.spyOn(console, 'error').mockImplementation(() => {});
 
@@ -189,7 +189,7 @@ it.each([
 ])(
   'finishes at the next start if the process dies while %s',
   async (_, getMethod) => {
-    const phone = await createUsedPhone();
+    const phone = await createPopulatedPhone();
     await phone.platform.localNetwork.simulator.disconnect();
     await new Promise(resolve => {
       jest.spyOn(...getMethod(phone)).mockImplementation(() => {
@@ -208,7 +208,7 @@ it.each([
 );
 
 it('keeps the records made after a finished erasure at the next start', async () => {
-  const phone = await createUsedPhone();
+  const phone = await createPopulatedPhone();
   await phone.services.erasure.eraseAllData();
   await phone.services.audit.runAudit();
 

@@ -18,7 +18,7 @@ describe('approveSuspects', () => {
     ['two channels', [CAFE_ROW, {...CAFE_ROW, frequencyMhz: 2462}]],
     ['two bands', [CAFE_ROW, {...CAFE_ROW, frequencyMhz: 5180}]],
     ['a look-alike name', [buildMeshRow(1, {ssid: 'Cafe-Net'})]],
-  ])('resolves the finding for good after approving %s', async (_, rows) => {
+  ])('resolves the finding permanently after approving %s', async (_, rows) => {
     const harness = await trustCafeNet();
     await harness.processScan(rows);
     await harness.processScan(rows);

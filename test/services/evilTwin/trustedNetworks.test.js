@@ -65,7 +65,7 @@ describe('stopTrusting', () => {
     return harness;
   };
 
-  it('resolves the finding for good', async () => {
+  it('resolves the finding permanently', async () => {
     const {processScan, getFinding} = await stopDuringAlarm();
 
     await processScan([OPEN_TWIN_ROW]);

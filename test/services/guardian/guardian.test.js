@@ -220,7 +220,7 @@ describe('open networks', () => {
     ]);
   });
 
-  it('stays silent on joining a protected network', async () => {
+  it('sends no alert on joining a protected network', async () => {
     const phone = await createGuardedPhone();
 
     await phone.link.joinSite('cafe');
@@ -262,7 +262,7 @@ describe('open networks', () => {
   });
 
   it.each([
-    ['stays silent on rejoining after 1 hour', 1, 1],
+    ['sends no alert on rejoining after 1 hour', 1, 1],
     ['alerts again on rejoining the next day', 24, 2],
   ])('%s', async (name, hours, expectedCount) => {
     const phone = await createGuardedPhone();

@@ -31,7 +31,7 @@ describe('preconditions', () => {
     expect(getObstacleCode(await runSweep())).toBe('no_address');
   });
 
-  it('remembers consent after a restart', async () => {
+  it('persists consent across a restart', async () => {
     const {platform} = await createSweepHarness();
     const {services} = await startServices(await restartPlatform(platform));
 

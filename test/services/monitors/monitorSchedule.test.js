@@ -32,7 +32,7 @@ const startPendingRun = phone =>
   });
 
 describe('the schedule', () => {
-  it('runs a new monitor at once and books its next slot', async () => {
+  it('runs a new monitor at once and schedules its next run', async () => {
     const phone = await createPhoneWithAuditMonitor();
 
     await phone.wakeAfterMinutes(0);

@@ -67,7 +67,7 @@ describe('never seen', () => {
 });
 
 describe('the baseline', () => {
-  it('is not used up by an empty session', async () => {
+  it('is not completed by an empty session', async () => {
     const {restartCapture, getSession} = await startTestCapture();
 
     await restartCapture();

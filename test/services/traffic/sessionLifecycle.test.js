@@ -224,7 +224,7 @@ describe('erasing all data during a capture', () => {
     expect(tunnel.isTunnelUp()).toBe(false);
   });
 
-  it('forgets the baseline', async () => {
+  it('deletes the baseline', async () => {
     const {traffic} = await eraseDuringCapture();
 
     expect(await traffic.countKnownDestinations()).toBe(0);

@@ -249,7 +249,7 @@ describe('findings', () => {
     ]);
   });
 
-  it('believes an open link over a protected scan row', async () => {
+  it('prefers an open link to a protected scan row', async () => {
     const {platform, services} = await startAtCafe();
     await platform.localNetwork.simulator.updateLink({securityType: 'open'});
 

@@ -19,7 +19,7 @@ const OMITTED_LINK_WARNINGS = [
 const selectReasons = (reasonsByCode, codes) =>
   codes.filter(Boolean).map(code => ({code, ...reasonsByCode[code]}));
 
-const judgeAbsence = ({systemState, ending}) => {
+const assessAbsence = ({systemState, ending}) => {
   const isUnexpected = ending !== 'no_answer' && systemState !== 'portal';
   const code = isUnexpected ? 'unexpected_answer' : systemState;
   return {
@@ -64,9 +64,9 @@ const listWarnings = trace =>
  * @param {import('./portalTrace').Trace} trace
  * @returns {{verdict: string, reasons: object[]}} A key of `VERDICTS`, and the notices that explain it.
  */
-export const judgeTrace = trace => {
+export const assessTrace = trace => {
   if (trace.source === null) {
-    return judgeAbsence(trace);
+    return assessAbsence(trace);
   }
   const reasons = listWarnings(trace);
   const highestSeverity = reasons[0]?.severity;
