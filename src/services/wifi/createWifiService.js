@@ -75,8 +75,6 @@ export const createWifiService = context => {
       surveyRepository.getLatestSurveyWithBssid(database, bssid),
     getRecentAccessPoints: filter =>
       sightingRepository.getRecentAccessPoints(database, filter),
-    getSignalHistory: filter =>
-      sightingRepository.getSignalHistory(database, filter),
     getRecentSignalHistories,
     deleteSurvey,
     deleteAllSurveys,

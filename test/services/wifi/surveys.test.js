@@ -1,5 +1,5 @@
 import {CAPABILITIES} from '../../../dev/fakes/wifi/capabilities';
-import {MINUTE_MS} from '../../../src/domain/time/units';
+import {HOUR_MS, MINUTE_MS} from '../../../src/domain/time/units';
 import {createDatabase} from '../../../src/storage/createDatabase';
 import {getLatestSurveyInRange} from '../../../src/storage/wifi/wifiSurveyRepository';
 import {createManualClock} from '../../support/createManualClock';
@@ -130,10 +130,15 @@ describe('stored surveys', () => {
     await processScan({rssi: -70});
 
     expect(
-      await services.wifi.getSignalHistory({bssid: BSSID, since: 0}),
+      await services.wifi.getRecentSignalHistories({
+        bssids: [BSSID],
+        durationMs: HOUR_MS,
+      }),
     ).toEqual([
-      {seenAt: startTime + 1, rssi: -50},
-      {seenAt: startTime + 3 * MINUTE_MS, rssi: -70},
+      [
+        {seenAt: startTime + 1, rssi: -50},
+        {seenAt: startTime + 3 * MINUTE_MS, rssi: -70},
+      ],
     ]);
   });
 
