@@ -45,7 +45,7 @@ const detectTwinAfterReboot = async () => {
 };
 
 describe('an open access point named like the trusted CafeNet', () => {
-  it('check 2: raises a high finding and a notification through the screens', async () => {
+  it('check 2: raises a high finding through the screens', async () => {
     const app = await trustThroughScreens();
 
     await addAccessPoints(app, [OPEN_TWIN_ROW]);
@@ -55,12 +55,20 @@ describe('an open access point named like the trusted CafeNet', () => {
     expect(
       screen.getByText('High · open copy, very close by'),
     ).toBeOnTheScreen();
+  });
+
+  it('check 2: raises a notification through the screens', async () => {
+    const app = await trustThroughScreens();
+
+    await addAccessPoints(app, [OPEN_TWIN_ROW]);
+    await openTab('Findings');
+
     expect(app.platform.notifications.simulator.getHistory()).toMatchObject([
       EXPECTED_NOTIFICATION,
     ]);
   });
 
-  it('check 2: raises them through the headless task after a reboot', async () => {
+  it('check 2: raises the alarm through the headless task after a reboot', async () => {
     const {platform, services} = await detectTwinAfterReboot();
 
     expect(

@@ -25,13 +25,20 @@ it('check 3: a sweep of a /24 lists hosts with their IP and methods', async () =
   );
 });
 
-it('check 3: stopping mid-way keeps partial results with the status cancelled', async () => {
-  const {services} = await renderRunningSweep();
+it('check 3: stopping mid-way keeps partial results', async () => {
+  await renderRunningSweep();
 
   await pressButton('Stop');
 
   expect(screen.getByText('Sweep cancelled')).toBeOnTheScreen();
   expect(screen.getByText('Lobby camera')).toBeOnTheScreen();
+});
+
+it('check 3: stopping mid-way stores the status cancelled', async () => {
+  const {services} = await renderRunningSweep();
+
+  await pressButton('Stop');
+
   expect(
     await runInApp(() => services.sweepHistory.getRecentSweeps(1)),
   ).toMatchObject([{status: 'cancelled'}]);

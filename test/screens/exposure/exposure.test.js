@@ -83,13 +83,21 @@ it('retries a refused check with the same input', async () => {
   expect(screen.getByText('Found in 3 breaches')).toBeOnTheScreen();
 });
 
-it('warns about a common password with no source and no record', async () => {
-  const {platform} = await renderApp();
+it('warns about a common password without a source', async () => {
+  await renderApp();
   await openExposure();
 
   await typePassword('sunshine');
 
   expect(screen.getByText('This is a common password')).toBeOnTheScreen();
+});
+
+it('records no finding for a common password that was only typed', async () => {
+  const {platform} = await renderApp();
+  await openExposure();
+
+  await typePassword('sunshine');
+
   expect(await countRows(platform, 'findings')).toBe(0);
 });
 

@@ -58,15 +58,26 @@ it('returns to the system theme at once', async () => {
   });
 });
 
-it('admits a failed deletion and completes on a retry', async () => {
-  const {platform} = await openConfirmation();
-  jest
-    .spyOn(platform.files, 'deletePath')
-    .mockRejectedValueOnce(new Error('EIO'));
-  await pressButton('Erase');
-  expect(screen.getByText('Couldn’t erase everything')).toBeOnTheScreen();
+describe('a failed deletion', () => {
+  const eraseWithFailure = async () => {
+    const {platform} = await openConfirmation();
+    jest
+      .spyOn(platform.files, 'deletePath')
+      .mockRejectedValueOnce(new Error('EIO'));
+    await pressButton('Erase');
+  };
 
-  await pressButton('Try again');
+  it('is reported', async () => {
+    await eraseWithFailure();
 
-  expect(screen.getByText('All data erased')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t erase everything')).toBeOnTheScreen();
+  });
+
+  it('completes on a retry', async () => {
+    await eraseWithFailure();
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('All data erased')).toBeOnTheScreen();
+  });
 });

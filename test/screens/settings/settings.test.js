@@ -94,8 +94,8 @@ describe('the retention period', () => {
   );
 });
 
-it('refuses an http source and says why', async () => {
-  const {getSettings} = await openSettings();
+it('says why an http source is refused', async () => {
+  await openSettings();
   await pressButton(/^Data sources/);
   await pressButton(/^Leaked passwords/);
 
@@ -103,6 +103,16 @@ it('refuses an http source and says why', async () => {
   await pressButton('Save');
 
   expect(screen.getByText(/starts with http:/)).toBeOnTheScreen();
+});
+
+it('does not store an http source', async () => {
+  const {getSettings} = await openSettings();
+  await pressButton(/^Data sources/);
+  await pressButton(/^Leaked passwords/);
+
+  await typeText('Source address', 'http://breaches.example/range');
+  await pressButton('Save');
+
   expect(await getSettings()).toMatchObject({passwordSourceUrl: ''});
 });
 
