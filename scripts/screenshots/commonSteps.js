@@ -19,7 +19,7 @@ export const pressButton = name => phone => phone.pressButton(name);
 
 export const scrollToText = text => phone => phone.scrollToText(text);
 
-export const simulate = operation => phone => phone.simulate(operation);
+export const runOnPhone = operation => phone => phone.runOnPhone(operation);
 
 export const trustNetwork = triggerEvent('Trust the connected network');
 
@@ -33,7 +33,7 @@ export const defineState = (name, query, expectedText, ...steps) => ({
 export const openTools = phone => phone.openTab('Tools');
 
 export const setAppActive = isActive => phone =>
-  phone.simulate(
+  phone.runOnPhone(
     ({platform}, value) => platform.appState.simulator.setActive(value),
     isActive,
   );

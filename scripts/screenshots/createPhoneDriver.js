@@ -5,7 +5,7 @@ export const createPhoneDriver = page => {
     page.getByRole(role, {name}).last().click();
 
   /** Runs `operation({platform, services, latency}, argument)` in the page. */
-  const simulate = async (operation, argument) =>
+  const runOnPhone = async (operation, argument) =>
     (await page.evaluateHandle(() => window.simulation)).evaluate(
       operation,
       argument,
@@ -16,7 +16,7 @@ export const createPhoneDriver = page => {
   return {
     page,
     pressByRole,
-    simulate,
+    runOnPhone,
     pressButton: name => pressByRole('button', name),
     openTab: name => pressByRole('tab', new RegExp(`^${name}\\b`)),
     typeText: (label, text) =>
@@ -32,7 +32,7 @@ export const createPhoneDriver = page => {
       ),
     /** Triggers the preview panel's event with `label`. */
     triggerEvent: label =>
-      simulate(async (simulation, eventLabel) => {
+      runOnPhone(async (simulation, eventLabel) => {
         await Object.values(simulation.eventGroups)
           .flat()
           .find(event => event.label === eventLabel)

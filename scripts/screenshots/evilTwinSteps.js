@@ -2,7 +2,7 @@ import {
   chainSteps,
   pressButton,
   setAppActive,
-  simulate,
+  runOnPhone,
   triggerEvent,
   trustNetwork,
 } from './commonSteps';
@@ -37,7 +37,7 @@ export const openNetwork = chainSteps(
 export const startWalk = chainSteps(openNetwork, pressButton('Add by walking'));
 
 // Records 12 minutes of scans, in the last four of which an open twin gets closer.
-const recordApproachingTwin = simulate(async ({platform}) => {
+const recordApproachingTwin = runOnPhone(async ({platform}) => {
   const {simulator} = platform.wifi;
   const twin = {
     ssid: 'CafeNet',
@@ -58,7 +58,7 @@ const recordApproachingTwin = simulate(async ({platform}) => {
 });
 
 export const openApproachingTwin = chainSteps(
-  simulate(({platform}) => {
+  runOnPhone(({platform}) => {
     platform.clock.now = () => Date.now() - 4 * 3600000;
   }),
   trustNetwork,
@@ -68,7 +68,7 @@ export const openApproachingTwin = chainSteps(
 
 // Approves one of the 100 access points that share the office's 32-byte name.
 export const trustOneOfMany = runInBackground(
-  simulate(async ({platform, services}) => {
+  runOnPhone(async ({platform, services}) => {
     await platform.wifi.simulator.emitSystemScan();
     const {accessPoints} = await services.wifi.getLatestSurvey();
     const row = accessPoints.find(({ssid}) => ssid?.length === 32);
@@ -81,18 +81,18 @@ export const trustOneOfMany = runInBackground(
   }),
 );
 
-export const turnWifiOff = simulate(({platform}) =>
+export const turnWifiOff = runOnPhone(({platform}) =>
   platform.localNetwork.simulator.setWifiEnabled(false),
 );
 
-export const blockAlarmDelivery = simulate(async ({platform}) => {
+export const blockAlarmDelivery = runOnPhone(async ({platform}) => {
   platform.permissions.simulator.setStatus('notifications', 'blocked');
   await platform.monitorRuntime.simulator.setBatteryRestricted(true);
   await platform.monitorRuntime.simulator.pressPause();
 });
 
 export const joinSite = site => phone =>
-  phone.simulate(
+  phone.runOnPhone(
     ({platform}, name) => platform.localNetwork.simulator.joinSite(name),
     site,
   );

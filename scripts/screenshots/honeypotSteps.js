@@ -7,42 +7,42 @@ import {
 } from './commonSteps';
 
 export const addDecoys = ports => phone =>
-  phone.simulate(
+  phone.runOnPhone(
     ({services}, portTexts) =>
       Promise.all(portTexts.map(services.honeypot.addDecoy)),
     ports,
   );
 
 export const disableFirstDecoy = phone =>
-  phone.simulate(async ({services: {honeypot}}) => {
+  phone.runOnPhone(async ({services: {honeypot}}) => {
     const [{id}] = (await honeypot.getStatus()).decoys;
     await honeypot.setDecoyEnabled({id, isEnabled: false});
   });
 
 const runSweep = phone =>
-  phone.simulate(async ({services: {connection, sweep}}) => {
+  phone.runOnPhone(async ({services: {connection, sweep}}) => {
     await sweep.grantConsent((await connection.getConnection()).networkId);
     await sweep.runSweep();
   });
 
 export const renameSource = phone =>
-  phone.simulate(async ({services: {honeypot, hosts}}, label) => {
+  phone.runOnPhone(async ({services: {honeypot, hosts}}, label) => {
     const {host} = (await honeypot.getSources(3)).find(source => source.host);
     await hosts.renameHost({id: host.id, label});
   }, LONG_HOST_NAME);
 
 export const refusePort2323 = phone =>
-  phone.simulate(({platform}) =>
+  phone.runOnPhone(({platform}) =>
     platform.honeypot.simulator.setBindFailure(2323, 'failed'),
   );
 
 export const disableAlerts = phone =>
-  phone.simulate(({services}) =>
+  phone.runOnPhone(({services}) =>
     services.settings.updateSettings({notifyHoneypot: false}),
   );
 
 export const clearLog = phone =>
-  phone.simulate(({services}) => services.honeypot.deleteAllEvents());
+  phone.runOnPhone(({services}) => services.honeypot.deleteAllEvents());
 
 export const requestPage = triggerEvent(
   'A device requests a page from a decoy',

@@ -1,7 +1,7 @@
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 
 export const createFakeAppState = () => {
-  const listeners = createListenerSet();
+  const listeners = createFakeEmitter();
   let isActive = true;
 
   return {

@@ -1,7 +1,7 @@
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 
 export const createFakeNotifications = permissions => {
-  const tapListeners = createListenerSet();
+  const tapListeners = createFakeEmitter();
   const displayedById = new Map();
   const history = [];
   let launchRoute = null;

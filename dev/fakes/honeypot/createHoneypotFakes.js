@@ -4,7 +4,7 @@ import {v4 as createUuid} from 'uuid';
 
 import {createConnectionQueue} from '../../../src/domain/honeypot/createConnectionQueue';
 import {MAX_PREVIEW_BYTES} from '../../../src/domain/honeypot/honeypotLimits';
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 
 const FIRST_EPHEMERAL_PORT = 49152;
 const EPHEMERAL_PORT_COUNT = 16384;
@@ -12,7 +12,7 @@ const EPHEMERAL_PORT_COUNT = 16384;
 /** Decoy sockets that only the simulator connects to. A `payload` is a string with one character per byte. */
 export const createHoneypotFakes = ({os, clock, monitorRuntime}) => {
   const queue = createConnectionQueue();
-  const batchListeners = createListenerSet();
+  const batchListeners = createFakeEmitter();
   const bindFailures = new Map();
   let boundAddresses = [];
   let acceptedCount = 0;

@@ -1,9 +1,9 @@
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 
 const READ_DURATION_MS = 120;
 
 export const createNfcFakes = ({scenario, simulateLatency}) => {
-  const stateListeners = createListenerSet();
+  const stateListeners = createFakeEmitter();
   let isEnabled = true;
   let readListener = null;
   let startError = null;

@@ -1,11 +1,11 @@
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 
 const IDLE_STATE = {isActive: false, isTorchOn: false};
 
 /** The scene in front of the fake `CameraView`. The app never reads `camera`. */
 export const createQrFakes = () => {
-  const codeListeners = createListenerSet();
-  const errorListeners = createListenerSet();
+  const codeListeners = createFakeEmitter();
+  const errorListeners = createFakeEmitter();
   let state = IDLE_STATE;
 
   /** Called by the view while it is active. Returns a function that stops the camera. */

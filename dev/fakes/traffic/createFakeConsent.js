@@ -1,8 +1,8 @@
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 
 /** Android's VPN consent. `storedState.hasConsent` survives a restart. */
 export const createFakeConsent = ({permissionAnswer}, storedState) => {
-  const dialogListeners = createListenerSet();
+  const dialogListeners = createFakeEmitter();
   let automaticAnswer = permissionAnswer === 'granted' ? 'granted' : 'declined';
   let resolveDialog = null;
 

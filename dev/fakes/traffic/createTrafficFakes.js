@@ -1,4 +1,4 @@
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 import {createFakeConsent} from './createFakeConsent';
 import {createRecordBuilder} from './createRecordBuilder';
 import {APP_LABELS} from './sampleTraffic';
@@ -18,8 +18,8 @@ export const createTrafficFakes = ({
 }) => {
   disk.trafficVpn ??= {hasConsent: false};
   const consent = createFakeConsent(scenario, disk.trafficVpn);
-  const recordListeners = createListenerSet();
-  const closeListeners = createListenerSet();
+  const recordListeners = createFakeEmitter();
+  const closeListeners = createFakeEmitter();
   const {buildRequestRecords} = createRecordBuilder({
     clock,
     getResolverIp: () =>

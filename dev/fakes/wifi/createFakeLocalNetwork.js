@@ -1,4 +1,4 @@
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 import {getSecurityType} from './capabilities';
 import {SITES} from './sites';
 
@@ -26,7 +26,7 @@ export const createFakeLocalNetwork = ({
   scanListeners,
   hasLocationAccess,
 }) => {
-  const linkListeners = createListenerSet();
+  const linkListeners = createFakeEmitter();
   const isIos = scenario.os === 'ios';
 
   const buildRadioFields = ({

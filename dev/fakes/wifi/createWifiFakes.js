@@ -1,4 +1,4 @@
-import {createListenerSet} from '../createListenerSet';
+import {createFakeEmitter} from '../createFakeEmitter';
 import {createFakeLocalNetwork} from './createFakeLocalNetwork';
 import {createFakeWifi} from './createFakeWifi';
 import {SITES} from './sites';
@@ -20,7 +20,7 @@ export const createWifiFakes = context => {
   const radioContext = {
     ...context,
     environment,
-    scanListeners: createListenerSet(),
+    scanListeners: createFakeEmitter(),
     hasLocationAccess: () =>
       environment.isLocationEnabled &&
       permissions.simulator.getStatus('location') === 'granted',

@@ -38,7 +38,7 @@ export default [
     name: 'running',
     prepare: async phone => {
       await openAudit(phone);
-      await phone.simulate(({latency}) => latency.pauseAfter(0));
+      await phone.runOnPhone(({latency}) => latency.pauseAfter(0));
       await phone.pressButton('Run audit');
     },
     expectedText: 'Checking this phone…',

@@ -18,7 +18,7 @@ const searchFor = text => async phone => {
 };
 
 const addSignalHistory = phone =>
-  phone.simulate(({platform: {clock, bluetooth}}) => {
+  phone.runOnPhone(({platform: {clock, bluetooth}}) => {
     const {now} = clock;
     for (let offsetMs = 0; offsetMs < 90000; offsetMs += 2000) {
       clock.now = () => now() + offsetMs;
@@ -26,21 +26,21 @@ const addSignalHistory = phone =>
     }
   });
 const skipOneMinute = phone =>
-  phone.simulate(({platform: {clock}}) => {
+  phone.runOnPhone(({platform: {clock}}) => {
     const {now} = clock;
     clock.now = () => now() + 60000;
   });
 const pauseRadioAfter = durationMs => phone =>
-  phone.simulate(
+  phone.runOnPhone(
     ({latency}, delayMs) => latency.pauseAfter(delayMs),
     durationMs,
   );
 const disableLocation = phone =>
-  phone.simulate(({platform}) =>
+  phone.runOnPhone(({platform}) =>
     platform.localNetwork.simulator.setLocationEnabled(false),
   );
 const grantApproximateLocation = phone =>
-  phone.simulate(({platform}) => {
+  phone.runOnPhone(({platform}) => {
     platform.permissions.simulator.setStatus('bluetooth', 'approximate');
   });
 const exhaustQuota = async phone => {

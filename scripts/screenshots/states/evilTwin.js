@@ -5,7 +5,7 @@ import {
   OFFICE,
   pressButton,
   scrollToText,
-  simulate,
+  runOnPhone,
   triggerEvent,
   trustNetwork,
 } from '../commonSteps';
@@ -173,7 +173,7 @@ export default [
     'sheet-scanning',
     {},
     'Scanning',
-    simulate(({latency}) => latency.pauseAfter(0)),
+    runOnPhone(({latency}) => latency.pauseAfter(0)),
     openTrustSheet,
   ),
   defineState(

@@ -6,7 +6,7 @@ import {
   OFFICE,
   pressButton,
   scrollToText,
-  simulate,
+  runOnPhone,
   triggerEvent,
   trustNetwork,
 } from '../commonSteps';
@@ -37,7 +37,7 @@ const VERDICT_STATES = [
 );
 
 // The detector rejects after it has notified, and the scan event would log that.
-const detectTwinOnFullDisk = simulate(async ({platform, services}) => {
+const detectTwinOnFullDisk = runOnPhone(async ({platform, services}) => {
   const {elapsedRealtimeMs, rows} = await platform.wifi.getScanResults();
   const twin = {...rows[0], bssid: '02:1a:7e:9c:44:01', capabilities: '[ESS]'};
   platform.database.simulator.limitWrites(0);
@@ -46,13 +46,13 @@ const detectTwinOnFullDisk = simulate(async ({platform, services}) => {
   ]);
 });
 
-const throttleScans = simulate(({platform}) =>
+const throttleScans = runOnPhone(({platform}) =>
   platform.wifi.simulator.setThrottled(true),
 );
 
 const removeTwinAndReadings = chainSteps(
   triggerEvent('Remove all twins'),
-  simulate(({services}) => services.wifi.deleteAllSurveys()),
+  runOnPhone(({services}) => services.wifi.deleteAllSurveys()),
 );
 
 export default [

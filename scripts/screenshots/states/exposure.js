@@ -82,7 +82,7 @@ export default [
     checkEmail(phone, 'name.example.com'),
   ),
   buildState('checking', 'Checking…', async phone => {
-    await phone.simulate(({latency}) => latency.pauseAfter(0));
+    await phone.runOnPhone(({latency}) => latency.pauseAfter(0));
     await checkEmail(phone);
   }),
   buildState('common-password', 'This is a common password', phone =>
@@ -93,7 +93,7 @@ export default [
   buildFaultState('refused', 'refused the check', 'Answer with 500'),
   buildFaultState('portal-page', 'sign-in page', 'Answer with a sign-in page'),
   buildState('unreachable', 'Couldn’t reach the source', async phone => {
-    await phone.simulate(({services}) =>
+    await phone.runOnPhone(({services}) =>
       services.settings.updateSettings({
         emailSourceUrl: 'https://typo.example/',
       }),
@@ -102,7 +102,7 @@ export default [
   }),
   buildState('email-found', 'Where it leaked', checkEmail),
   buildState('email-long-names', 'Where it leaked', async phone => {
-    await phone.simulate(
+    await phone.runOnPhone(
       ({platform}, email) =>
         platform.exposureSource.simulator.setBreaches(email, [
           {

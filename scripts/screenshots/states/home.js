@@ -13,7 +13,7 @@ export const runGradeAndReturn = async phone => {
 const runSeveralGrades = async phone => {
   await runGrade(phone);
   await phone.waitForText('How the score adds up');
-  await phone.simulate(async ({platform, services}) => {
+  await phone.runOnPhone(async ({platform, services}) => {
     for (const isDeviceSecure of [false, true]) {
       platform.deviceAudit.simulator.updateFacts({isDeviceSecure});
       await services.grades.runGrade();
@@ -38,7 +38,7 @@ export default [
     name: 'grading',
     query: CAFE,
     prepare: async phone => {
-      await phone.simulate(({services, latency}) => {
+      await phone.runOnPhone(({services, latency}) => {
         const {runSweep} = services.sweep;
         services.sweep.runSweep = options => {
           latency.pauseAfter(1200);

@@ -12,7 +12,7 @@ const openMonitors = chainSteps(openTools, pressButton(/^Monitors/));
 const openTimeline = chainSteps(openMonitors, pressButton(/^Timeline/));
 
 const withdrawBackgroundLocation = phone =>
-  phone.simulate(({platform}) =>
+  phone.runOnPhone(({platform}) =>
     platform.permissions.simulator.setStatus(
       'backgroundLocation',
       'requestable',
@@ -20,7 +20,7 @@ const withdrawBackgroundLocation = phone =>
   );
 
 const addMonitors = phone =>
-  phone.simulate(async ({services}) => {
+  phone.runOnPhone(async ({services}) => {
     for (const type of ['guardian', 'wifi', 'sweep', 'audit']) {
       await services.monitors.setMonitorEnabled({type, isEnabled: true});
     }
@@ -30,7 +30,7 @@ const addMonitors = phone =>
 const startWatching = chainSteps(trustNetwork, addMonitors);
 
 const startEndlessSweep = phone =>
-  phone.simulate(async ({services, latency}) => {
+  phone.runOnPhone(async ({services, latency}) => {
     const monitors = await services.monitors.getMonitors();
     latency.pauseAfter(0);
     services.monitors.runMonitor(
@@ -39,10 +39,10 @@ const startEndlessSweep = phone =>
   });
 
 const runSweep = phone =>
-  phone.simulate(({services}) => services.sweep.runSweep());
+  phone.runOnPhone(({services}) => services.sweep.runSweep());
 
 const addLongNamedDevice = phone =>
-  phone.simulate(
+  phone.runOnPhone(
     ({platform}, friendlyName) =>
       platform.probes.simulator.addDevice({
         ip: '192.168.4.201',
@@ -54,12 +54,12 @@ const addLongNamedDevice = phone =>
   );
 
 const changeDns = phone =>
-  phone.simulate(({platform}) =>
+  phone.runOnPhone(({platform}) =>
     platform.localNetwork.simulator.updateLink({dnsServers: ['203.0.113.53']}),
   );
 
 const joinOpenNetwork = phone =>
-  phone.simulate(({platform}) =>
+  phone.runOnPhone(({platform}) =>
     platform.localNetwork.simulator.updateLink({
       linkId: 'open-link',
       ssid: 'Airport Free Wi-Fi',
@@ -69,10 +69,12 @@ const joinOpenNetwork = phone =>
   );
 
 const closeApp = phone =>
-  phone.simulate(({platform}) => platform.appState.simulator.setActive(false));
+  phone.runOnPhone(({platform}) =>
+    platform.appState.simulator.setActive(false),
+  );
 
 const setClockOffset = offsetMs => phone =>
-  phone.simulate(({platform}, offset) => {
+  phone.runOnPhone(({platform}, offset) => {
     platform.clock.now = () => Date.now() + offset;
   }, offsetMs);
 

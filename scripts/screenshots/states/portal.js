@@ -28,7 +28,7 @@ const openHistory = async phone => {
     'Sign in to the portal',
   ]) {
     await phone.triggerEvent(eventLabel);
-    await phone.simulate(({services}) => services.portal.runCheck());
+    await phone.runOnPhone(({services}) => services.portal.runCheck());
   }
   await phone.pressButton('Past checks');
 };
@@ -77,7 +77,7 @@ export default [
     prepare: async phone => {
       await openPortal(phone);
       await phone.triggerEvent('Portal with https');
-      await phone.simulate(({latency}) => latency.pauseAfter(1000));
+      await phone.runOnPhone(({latency}) => latency.pauseAfter(1000));
       await phone.pressButton('Check this Wi-Fi');
     },
     expectedText: 'Portal found…',
@@ -101,7 +101,7 @@ export default [
   {
     name: 'preview-error',
     prepare: async phone => {
-      await phone.simulate(({platform}) =>
+      await phone.runOnPhone(({platform}) =>
         platform.portalProbe.simulator.setWebViewFailing(true),
       );
       await checkPortal('Portal with https', /^Preview the page/)(phone);
@@ -130,7 +130,7 @@ export default [
     name: 'not-connected',
     prepare: async phone => {
       await openPortal(phone);
-      await phone.simulate(({platform}) =>
+      await phone.runOnPhone(({platform}) =>
         platform.localNetwork.simulator.disconnect(),
       );
     },

@@ -50,7 +50,7 @@ export default [
     await phone.pressButton(/^Open$/);
   }),
   buildState('not-saved', 'Not saved to your history', async phone => {
-    await phone.simulate(({platform}) =>
+    await phone.runOnPhone(({platform}) =>
       platform.database.simulator.limitWrites(0),
     );
     await triggerRead(phone, 'Show an https link');

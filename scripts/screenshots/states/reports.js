@@ -10,7 +10,7 @@ const LONG_SSID = 'Example-Corp-Conference-Floor-12';
 
 // Ends on a second network that is also called CafeNet.
 const visitSites = phone =>
-  phone.simulate(
+  phone.runOnPhone(
     async ({platform: {localNetwork, wifi}, services}, longSsid) => {
       await services.system.requestPermission('location');
       await localNetwork.simulator.joinSite('home');
@@ -32,12 +32,12 @@ const visitSites = phone =>
   );
 
 const stallFileWrites = phone =>
-  phone.simulate(({platform}) => {
+  phone.runOnPhone(({platform}) => {
     platform.files.writeFile = () => new Promise(() => {});
   });
 
 const deleteReportFiles = phone =>
-  phone.simulate(({platform: {files}}) =>
+  phone.runOnPhone(({platform: {files}}) =>
     files.deletePath(files.dataDirectory),
   );
 

@@ -45,7 +45,7 @@ export default [
   {
     name: 'alerts-channel-blocked',
     prepare: async phone => {
-      await phone.simulate(({platform}) => {
+      await phone.runOnPhone(({platform}) => {
         platform.notifications.isCategoryBlocked = async category =>
           category === 'guardian';
       });
@@ -73,7 +73,7 @@ export default [
     prepare: async phone => {
       await phone.triggerEvent(SET_BREACH_SOURCE_LABEL);
       await phone.triggerEvent('Set the article source');
-      await phone.simulate(({services}) => services.library.updateArticles());
+      await phone.runOnPhone(({services}) => services.library.updateArticles());
       await openSources(phone);
     },
     expectedText: 'Delete downloaded articles',
@@ -129,7 +129,7 @@ export default [
   {
     name: 'erase-running',
     prepare: async phone => {
-      await phone.simulate(({platform}) => {
+      await phone.runOnPhone(({platform}) => {
         platform.files.deletePath = () => new Promise(() => {});
       });
       await eraseAllData(phone);
@@ -140,7 +140,7 @@ export default [
   {
     name: 'erase-failed',
     prepare: async phone => {
-      await phone.simulate(({platform}) => {
+      await phone.runOnPhone(({platform}) => {
         platform.files.deletePath = () => Promise.reject(new Error('EIO'));
       });
       await eraseAllData(phone);

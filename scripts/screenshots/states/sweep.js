@@ -21,7 +21,7 @@ const runFirstSweep = async phone => {
 };
 
 const sweepAgain = phone =>
-  phone.simulate(async ({services}) => {
+  phone.runOnPhone(async ({services}) => {
     await services.sweep.runSweep();
   });
 
@@ -30,7 +30,7 @@ const runSweepWithChanges = async phone => {
   await phone.triggerEvent('A device leaves');
   await phone.triggerEvent('A new device joins');
   await phone.triggerEvent('The printer opens Telnet');
-  await phone.simulate(async ({services}) => {
+  await phone.runOnPhone(async ({services}) => {
     const {networkId, link} = await services.connection.getConnection();
     const router = await services.hosts.findHostByIp({
       networkId,
@@ -43,14 +43,14 @@ const runSweepWithChanges = async phone => {
 
 const pauseAfter = durationMs => async phone => {
   await openNetworkTab(phone);
-  await phone.simulate(
+  await phone.runOnPhone(
     ({latency}, pauseMs) => latency.pauseAfter(pauseMs),
     durationMs,
   );
 };
 
 const addLongNamedDevice = phone =>
-  phone.simulate(({platform}) =>
+  phone.runOnPhone(({platform}) =>
     platform.probes.simulator.addDevice({
       ip: '192.168.1.200',
       openPorts: [21, 22, 23, 80, 139, 443, 445, 3306, 3389, 5900, 8080, 8443],
@@ -62,7 +62,7 @@ const addLongNamedDevice = phone =>
   );
 
 const joinSecondCafe = phone =>
-  phone.simulate(async ({platform: {wifi, localNetwork}}) => {
+  phone.runOnPhone(async ({platform: {wifi, localNetwork}}) => {
     const bssid = '02:11:22:33:44:55';
     const accessPoint = wifi.simulator
       .getAccessPoints()
@@ -169,13 +169,15 @@ export default [
   ]),
   buildState('no-replies', 'Nothing answered', [
     phone =>
-      phone.simulate(({platform}) => platform.probes.simulator.setDevices([])),
+      phone.runOnPhone(({platform}) =>
+        platform.probes.simulator.setDevices([]),
+      ),
     startFirstSweep,
   ]),
   buildState('network-changed', 'The network changed mid-sweep', [
     ...RUNNING_STEPS,
     phone =>
-      phone.simulate(({platform}) =>
+      phone.runOnPhone(({platform}) =>
         platform.localNetwork.simulator.joinSite('home'),
       ),
   ]),

@@ -49,7 +49,7 @@ const recordBaseline = async phone => {
 /** Leaves a second session running, backdated so that it has a history to chart. */
 const recordSession = async phone => {
   await recordBaseline(phone);
-  await phone.simulate(
+  await phone.runOnPhone(
     async (
       {platform: {clock, trafficVpn}, services: {traffic}},
       {requests, durationMs},
@@ -93,7 +93,7 @@ export default [
     'start-failed',
     'Couldn’t start monitoring',
     phone =>
-      phone.simulate(({platform}) =>
+      phone.runOnPhone(({platform}) =>
         platform.trafficVpn.simulator.setStartError(
           new Error('establish() returned null'),
         ),
@@ -220,7 +220,7 @@ export default [
     'interrupted',
     'Picket was closed or the phone restarted',
     recordSession,
-    phone => phone.simulate(({persistence}) => persistence.saveDisk()),
+    phone => phone.runOnPhone(({persistence}) => persistence.saveDisk()),
     phone => phone.page.reload(),
     openTraffic,
   ),

@@ -19,7 +19,7 @@ const searchFor = text => async phone => {
 };
 
 const storeEarlierScans = phone =>
-  phone.simulate(async ({platform: {clock, wifi}}) => {
+  phone.runOnPhone(async ({platform: {clock, wifi}}) => {
     const {now} = clock;
     for (let ageMinutes = 40; ageMinutes > 0; ageMinutes -= 4) {
       clock.now = () => now() - ageMinutes * 60000;
@@ -32,17 +32,19 @@ const waitForBannerToHide = phone =>
   phone.page.getByRole('button', {name: 'Scan again'}).click({trial: true});
 
 const failScans = phone =>
-  phone.simulate(({platform}) =>
+  phone.runOnPhone(({platform}) =>
     platform.wifi.simulator.setScanError(new Error('exception')),
   );
 const stallRadio = phone =>
-  phone.simulate(({platform}) => platform.wifi.simulator.setUnresponsive(true));
+  phone.runOnPhone(({platform}) =>
+    platform.wifi.simulator.setUnresponsive(true),
+  );
 const removeAccessPoints = phone =>
-  phone.simulate(({platform}) => platform.wifi.simulator.setAccessPoints([]));
+  phone.runOnPhone(({platform}) => platform.wifi.simulator.setAccessPoints([]));
 const pauseHardware = phone =>
-  phone.simulate(({latency}) => latency.pauseAfter(0));
+  phone.runOnPhone(({latency}) => latency.pauseAfter(0));
 const grantApproximateLocation = phone =>
-  phone.simulate(({platform}) =>
+  phone.runOnPhone(({platform}) =>
     platform.permissions.simulator.setStatus('location', 'approximate'),
   );
 

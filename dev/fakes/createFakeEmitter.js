@@ -1,4 +1,4 @@
-export const createListenerSet = () => {
+export const createFakeEmitter = () => {
   const listeners = new Set();
 
   return {
