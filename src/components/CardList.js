@@ -49,6 +49,8 @@ const CardList = ({
       ListEmptyComponent={emptyState}
       initialNumToRender={12}
       windowSize={7}
+      // Without it, each batch of new rows renders every mounted row again.
+      strictMode
       {...listProps}
     />
   );

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 
 import {describeFindingStatus} from '../domain/findings/findingStatus';
 import {SEVERITY_LABELS} from '../domain/findings/severity';
@@ -30,4 +31,4 @@ const FindingRow = ({finding}) => {
   );
 };
 
-export default FindingRow;
+export default memo(FindingRow);

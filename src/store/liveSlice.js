@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, freeze} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
 
 /** In-memory state by topic, as services report it through `onProgress`. */
@@ -7,7 +7,8 @@ export const liveSlice = createSlice({
   initialState: {},
   reducers: {
     setLiveState: (state, {payload}) => {
-      state[payload.topic] = payload.state;
+      // Immer traverses a value unless it is frozen, and a scan has thousands of rows.
+      state[payload.topic] = freeze(payload.state);
     },
   },
 });

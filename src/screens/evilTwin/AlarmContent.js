@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 
 import AppHeader from '../../components/AppHeader';
 import CardList from '../../components/CardList';
@@ -109,4 +110,4 @@ const AlarmContent = ({title, finding, suspectKey}) => {
   );
 };
 
-export default AlarmContent;
+export default memo(AlarmContent);

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -56,4 +57,4 @@ const EventRow = ({event, now}) => {
   );
 };
 
-export default EventRow;
+export default memo(EventRow);
