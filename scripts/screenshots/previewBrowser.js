@@ -7,16 +7,20 @@ const PREVIEW_DIRECTORY = 'build/preview';
 // Playwright answers every request from PREVIEW_DIRECTORY, so no socket is opened.
 export const PREVIEW_ORIGIN = 'http://localhost';
 
-/** Builds the preview with React's development checks, so that they reach the console. */
-export const buildPreview = () =>
+const runViteBuild = mode =>
   execFileSync(
     'npx',
-    ['vite', 'build', '--mode', 'development', '--logLevel', 'error'],
+    ['vite', 'build', '--mode', mode, '--logLevel', 'error'],
     {
-      env: {...process.env, NODE_ENV: 'development'},
+      env: {...process.env, NODE_ENV: mode},
       stdio: 'inherit',
     },
   );
+
+/** Builds the preview with React's development checks, so that they reach the console. */
+export const buildPreview = () => runViteBuild('development');
+
+export const buildProductionPreview = () => runViteBuild('production');
 
 export const findChromium = () =>
   process.env.CHROMIUM_PATH ??
