@@ -15,6 +15,20 @@ export const getNetworkIdsByBssids = async (database, bssids) => {
   return rows.map(row => row.networkId);
 };
 
+const rankNetworkIds = async (database, {ids, linkId}) => {
+  const rows = await database.query(
+    `SELECT id FROM joinedNetworks WHERE id IN (SELECT value FROM json_each(?))
+     ORDER BY
+       (SELECT COUNT(*) FROM hosts
+        WHERE networkId = joinedNetworks.id AND (known OR label IS NOT NULL OR notes IS NOT NULL)) DESC,
+       (SELECT COUNT(*) FROM scans WHERE kind = 'sweep' AND networkId = joinedNetworks.id) DESC,
+       lastLinkId = ? DESC,
+       firstSeenAt`,
+    [JSON.stringify(ids), linkId],
+  );
+  return rows.map(row => row.id);
+};
+
 /**
  * Returns the networks last joined as `linkId` or through one of `bssids`.
  * The one with the most hosts that the user edited is first. Ties go to the one
@@ -26,16 +40,12 @@ export const getMatchingNetworkIds = async (database, {linkId, bssids}) => {
      WHERE lastLinkId = ? OR id IN (
        SELECT networkId FROM joinedNetworkBssids
        WHERE bssid IN (SELECT value FROM json_each(?))
-     )
-     ORDER BY
-       (SELECT COUNT(*) FROM hosts
-        WHERE networkId = joinedNetworks.id AND (known OR label IS NOT NULL OR notes IS NOT NULL)) DESC,
-       (SELECT COUNT(*) FROM scans WHERE kind = 'sweep' AND networkId = joinedNetworks.id) DESC,
-       lastLinkId = ? DESC,
-       firstSeenAt`,
-    [linkId, JSON.stringify(bssids), linkId],
+     )`,
+    [linkId, JSON.stringify(bssids)],
   );
-  return rows.map(row => row.id);
+  const ids = rows.map(row => row.id);
+  // Ranking reads every past sweep, and Home waits for this function at launch.
+  return ids.length > 1 ? rankNetworkIds(database, {ids, linkId}) : ids;
 };
 
 /** Records that the network `id` was joined as `link`. A withheld SSID keeps the stored one. */

@@ -22,5 +22,5 @@ export const FINDING_SCHEMA = [
   )`,
   'CREATE INDEX findingsByPriority ON findings (status, penalty, statusChangedAt)',
   'CREATE INDEX findingsBySeverity ON findings (status, severity, statusChangedAt)',
-  'CREATE INDEX findingsByNetwork ON findings (networkId)',
+  'CREATE INDEX findingsByNetwork ON findings (networkId, resolutionReason, statusChangedAt)',
 ];
