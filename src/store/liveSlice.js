@@ -18,3 +18,7 @@ export const {setLiveState} = liveSlice.actions;
 /** Returns the latest state of `topic`, or null. */
 export const useLiveState = topic =>
   useSelector(state => state.live[topic] ?? null);
+
+/** True while `topic` has a state. Updates of that state cause no render. */
+export const useHasLiveState = topic =>
+  useSelector(state => Boolean(state.live[topic]));

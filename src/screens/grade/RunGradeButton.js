@@ -1,10 +1,10 @@
 import Button from '../../components/Button';
-import {useLiveState} from '../../store/liveSlice';
+import {useHasLiveState} from '../../store/liveSlice';
 import {useRunGrade} from './useRunGrade';
 
 /** Starts a grade. While one runs, `GradeProgress` offers to cancel it. */
 const RunGradeButton = ({label, onGraded}) => {
-  const isRunning = useLiveState('grade') !== null;
+  const isRunning = useHasLiveState('grade');
   const [dialogs, runGrade] = useRunGrade(onGraded);
 
   return (

@@ -4,9 +4,12 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ProgressBar from '../../components/ProgressBar';
 import ScrollContent from '../../components/ScrollContent';
+import {FINAL_PROGRESS} from '../../domain/reports/reportProgress';
+import {useLiveState} from '../../store/liveSlice';
 import {useCommand} from '../../store/useCommand';
 
-const GenerationProgress = ({progress}) => {
+const GenerationProgress = () => {
+  const progress = useLiveState('report') ?? FINAL_PROGRESS;
   const [cancelReport, isCancelling] = useCommand(({reports}) =>
     reports.cancelReport(),
   );

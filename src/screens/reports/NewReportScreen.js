@@ -4,13 +4,11 @@ import Button from '../../components/Button';
 import Footnote from '../../components/Footnote';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import {FINAL_PROGRESS} from '../../domain/reports/reportProgress';
 import {
   NETWORK_SECTION_IDS,
   PERSONAL_SECTION_IDS,
 } from '../../domain/reports/reportSections';
 import {useNow} from '../../hooks/useNow';
-import {useLiveState} from '../../store/liveSlice';
 import {useCommand} from '../../store/useCommand';
 import {PRINT_THEME} from '../../theme/printTheme';
 import GenerationProgress from './GenerationProgress';
@@ -21,7 +19,6 @@ import {useReportForm} from './useReportForm';
 
 const NewReportScreen = ({navigation}) => {
   const now = useNow();
-  const progress = useLiveState('report');
   const {options, ...form} = useReportForm(now);
 
   const [generateReport, isGenerating] = useCommand(async ({reports}) => {
@@ -37,7 +34,7 @@ const NewReportScreen = ({navigation}) => {
     <Screen>
       <AppHeader title="New report" />
       {isGenerating ? (
-        <GenerationProgress progress={progress ?? FINAL_PROGRESS} />
+        <GenerationProgress />
       ) : (
         <>
           <ScrollContent>

@@ -2,7 +2,7 @@ import AppHeader from '../../components/AppHeader';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {usePageLimit} from '../../hooks/usePageLimit';
-import {useLiveState} from '../../store/liveSlice';
+import {useHasLiveState} from '../../store/liveSlice';
 import {useGetReportsQuery} from '../../store/reportQueries';
 import GenerationProgress from './GenerationProgress';
 import ReportList from './ReportList';
@@ -10,13 +10,13 @@ import ReportList from './ReportList';
 const ReportsScreen = ({navigation}) => {
   const [limit, raiseLimit] = usePageLimit();
   const reportsQuery = useGetReportsQuery(limit);
-  const progress = useLiveState('report');
+  const isGenerating = useHasLiveState('report');
 
   return (
     <Screen>
       <AppHeader title="Reports" />
-      {progress ? (
-        <GenerationProgress progress={progress} />
+      {isGenerating ? (
+        <GenerationProgress />
       ) : (
         <QueryView query={reportsQuery}>
           {reports => (

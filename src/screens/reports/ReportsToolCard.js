@@ -3,13 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import ToolCard from '../../components/ToolCard';
 import {formatAge} from '../../domain/time/timeFormat';
 import {useNow} from '../../hooks/useNow';
-import {useLiveState} from '../../store/liveSlice';
+import {useHasLiveState} from '../../store/liveSlice';
 import {useGetReportsQuery} from '../../store/reportQueries';
 
 const ReportsToolCard = () => {
   const navigation = useNavigation();
   const now = useNow();
-  const progress = useLiveState('report');
+  const isGenerating = useHasLiveState('report');
   const latestReport = useGetReportsQuery(1).data?.[0];
   const idleStatus = latestReport
     ? `Made ${formatAge(latestReport.createdAt, now)}`
@@ -19,7 +19,7 @@ const ReportsToolCard = () => {
     <ToolCard
       icon="file-chart-outline"
       title="Reports"
-      status={progress ? 'Generating…' : idleStatus}
+      status={isGenerating ? 'Generating…' : idleStatus}
       onPress={() => navigation.navigate('Reports')}
     />
   );

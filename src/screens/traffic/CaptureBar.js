@@ -1,13 +1,13 @@
 import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
-import {useLiveState} from '../../store/liveSlice';
+import {useHasLiveState} from '../../store/liveSlice';
 import {useCommand} from '../../store/useCommand';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** The bottom bar of every traffic screen: Stop while a capture runs, else `children`. */
 const CaptureBar = ({children}) => {
-  const isRunning = useLiveState('traffic') !== null;
+  const isRunning = useHasLiveState('traffic');
   const [stopCapture, isStopping] = useCommand(async ({traffic}) => {
     await traffic.stopCapture();
     // Start takes this button's position, where a double tap would press it.
