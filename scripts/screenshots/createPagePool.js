@@ -1,12 +1,12 @@
-import {launchBrowser, openPreviewPage, PREVIEW_ORIGIN} from './previewBrowser';
+import {launchBrowser, openPreviewPage} from './previewBrowser';
 
 export const PHONE_VIEWPORT = {width: 390, height: 844};
 
-const resetPreview = async ({page, errors}) => {
+const resetPreview = async ({page, origin, errors}) => {
   await page.goto('about:blank');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Storage.clearDataForOrigin', {
-    origin: PREVIEW_ORIGIN,
+    origin,
     storageTypes: 'indexeddb',
   });
   await devTools.detach();

@@ -1,11 +1,13 @@
 import {execFileSync} from 'node:child_process';
-import path from 'node:path';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
 
 import {chromium} from 'playwright-core';
+import sirv from 'sirv';
 
 const PREVIEW_DIRECTORY = 'build/preview';
-// Playwright answers every request from PREVIEW_DIRECTORY, so no socket is opened.
-export const PREVIEW_ORIGIN = 'http://localhost';
+const LOOPBACK_ADDRESS = '127.0.0.1';
+const CACHE_DURATION_SECONDS = 3600;
 
 const runViteBuild = mode =>
   execFileSync(
@@ -29,18 +31,35 @@ export const findChromium = () =>
 export const launchBrowser = () =>
   chromium.launch({
     executablePath: findChromium(),
-    args: ['--font-render-hinting=none', '--disable-lcd-text'],
+    args: [
+      '--font-render-hinting=none',
+      '--disable-lcd-text',
+      // No host but the preview server is reachable.
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_ADDRESS}`,
+    ],
   });
 
+const startPreviewServer = async () => {
+  const server = createServer(
+    sirv(PREVIEW_DIRECTORY, {maxAge: CACHE_DURATION_SECONDS}),
+  );
+  await once(server.listen(0, LOOPBACK_ADDRESS), 'listening');
+  return server;
+};
+
 /**
- * Opens a page with empty storage. `errors` collects console errors, uncaught
- * exceptions and requests to any other origin.
+ * Opens a page with empty storage, whose relative URLs load the built preview.
+ * `errors` collects console errors, failed requests among them, and uncaught exceptions.
  */
 export const openPreviewPage = async (browser, contextOptions) => {
+  const server = await startPreviewServer();
+  const origin = `http://${LOOPBACK_ADDRESS}:${server.address().port}`;
   const page = await browser.newPage({
+    baseURL: origin,
     reducedMotion: 'reduce',
     ...contextOptions,
   });
+  page.on('close', () => server.close());
   const errors = [];
   page.on('pageerror', error => errors.push(error.stack));
   page.on('console', message => {
@@ -48,13 +67,5 @@ export const openPreviewPage = async (browser, contextOptions) => {
       errors.push(message.text());
     }
   });
-  await page.route('**/*', route => {
-    const url = new URL(route.request().url());
-    if (url.origin !== PREVIEW_ORIGIN) {
-      errors.push(`Unexpected request to ${url}`);
-      return route.abort();
-    }
-    return route.fulfill({path: path.join(PREVIEW_DIRECTORY, url.pathname)});
-  });
-  return {page, errors};
+  return {page, origin, errors};
 };

@@ -2,7 +2,6 @@ import {readdirSync} from 'node:fs';
 import path from 'node:path';
 
 import {createPhoneDriver} from './createPhoneDriver';
-import {PREVIEW_ORIGIN} from './previewBrowser';
 
 const STATES_DIRECTORY = path.resolve('scripts/screenshots/states');
 
@@ -30,7 +29,7 @@ export const openPhone = async (page, query) => {
     latency: 0,
     ...query,
   });
-  await page.goto(`${PREVIEW_ORIGIN}/phone.html?${parameters}`);
+  await page.goto(`/phone.html?${parameters}`);
   await page.getByRole('heading').first().waitFor();
   return createPhoneDriver(page);
 };

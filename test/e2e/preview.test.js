@@ -1,11 +1,8 @@
-import {PREVIEW_ORIGIN} from '../../scripts/screenshots/previewBrowser';
 import {runWithPage} from './runWithPage';
 
 const openCafePreview = async page => {
   await page.setViewportSize({width: 1200, height: 900});
-  await page.goto(
-    `${PREVIEW_ORIGIN}/index.html?scenario=cafe&permissions=answered&latency=0`,
-  );
+  await page.goto('/index.html?scenario=cafe&permissions=answered&latency=0');
   const phone = page.frameLocator('iframe');
   const pressOnPhone = name => phone.getByRole('button', {name}).last().click();
   return {phone, pressOnPhone};
