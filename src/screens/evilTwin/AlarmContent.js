@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {memo, useCallback} from 'react';
 
 import AppHeader from '../../components/AppHeader';
 import CardList from '../../components/CardList';
@@ -50,11 +50,14 @@ const AlarmContent = ({title, finding, suspectKey}) => {
   );
   useNotificationDismissal(finding);
 
-  const openSuspect = other =>
-    navigation.navigate('EvilTwinAlarm', {
-      findingId: finding.id,
-      suspectKey: getBeaconKey(other),
-    });
+  const openSuspect = useCallback(
+    other =>
+      navigation.navigate('EvilTwinAlarm', {
+        findingId: finding.id,
+        suspectKey: getBeaconKey(other),
+      }),
+    [navigation, finding.id],
+  );
   const color =
     status === 'open' && severity === 'high' ? 'alarmHeader' : 'header';
   const actions = [
@@ -76,9 +79,7 @@ const AlarmContent = ({title, finding, suspectKey}) => {
       <CardList
         items={otherSuspects}
         getKey={getBeaconKey}
-        renderRow={other => (
-          <SuspectRow suspect={other} onPress={() => openSuspect(other)} />
-        )}
+        renderRow={other => <SuspectRow suspect={other} onOpen={openSuspect} />}
         header={
           <>
             <AlarmVerdict

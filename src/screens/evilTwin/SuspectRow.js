@@ -1,10 +1,12 @@
+import {memo} from 'react';
+
 import ListRow from '../../components/ListRow';
 import Monospace from '../../components/Monospace';
 import {formatProfile} from '../../domain/evilTwin/accessPointLabels';
 import {listEvidenceLabels} from '../../domain/evilTwin/describeSuspect';
 import {getStrongestEvidence, isConflict} from '../../domain/evilTwin/suspects';
 
-const SuspectRow = ({suspect, onPress}) => (
+const SuspectRow = ({suspect, onOpen}) => (
   <ListRow
     icon={isConflict(suspect) ? 'wifi-strength-3-alert' : 'router-wireless'}
     tone={getStrongestEvidence(suspect).severity}
@@ -16,8 +18,8 @@ const SuspectRow = ({suspect, onPress}) => (
       </>
     }
     hasChevron
-    onPress={onPress}
+    onPress={() => onOpen(suspect)}
   />
 );
 
-export default SuspectRow;
+export default memo(SuspectRow);
