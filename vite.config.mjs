@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import {defineConfig, transformWithOxc} from 'vite';
 
 // Third-party packages ship their browser implementation as `.web.js`.
@@ -22,6 +24,8 @@ export default defineConfig(({mode}) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // jsxInJsPlugin adds this import after the dependency scan.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
       resolve: {extensions: EXTENSIONS},
@@ -32,6 +36,8 @@ export default defineConfig(({mode}) => ({
     emptyOutDir: true,
     minify: false,
     reportCompressedSize: false,
-    rolldownOptions: {input: ['dev/index.html', 'dev/phone.html']},
+    rolldownOptions: {
+      input: [path.resolve('dev/index.html'), path.resolve('dev/phone.html')],
+    },
   },
 }));
