@@ -101,7 +101,10 @@ const GradeDial = ({grade, size}) => {
           color="onHeaderMuted"
           isCentered
           allowFontScaling={false}
-          style={styles.score}>
+          style={[
+            styles.score,
+            {fontSize: size * 0.1, lineHeight: size * 0.14},
+          ]}>
           {`${grade.score} / ${MAX_SCORE}`}
         </AppText>
       )}
