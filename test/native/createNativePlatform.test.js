@@ -1,5 +1,6 @@
 import './support/mockAndroidModules';
 
+import {createFakeViews} from '../../dev/fakes/fakeViews';
 import {createNativePlatform} from '../../src/native/createNativePlatform';
 import {createTestPlatform} from '../support/createTestServices';
 
@@ -15,3 +16,17 @@ it.each(Object.keys(adapters))(
     );
   },
 );
+
+it('has an adapter for every fake', async () => {
+  const {simulator, ...fakes} = await createTestPlatform();
+
+  expect(Object.keys({os, ...adapters}).sort()).toEqual(
+    Object.keys(fakes).sort(),
+  );
+});
+
+it('has a native view for every fake view', async () => {
+  const fakeViews = createFakeViews(await createTestPlatform());
+
+  expect(Object.keys(views).sort()).toEqual(Object.keys(fakeViews).sort());
+});
