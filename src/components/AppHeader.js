@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
-  title: {flex: 1, marginHorizontal: SPACING.xs},
+  title: {flex: 1, marginHorizontal: SPACING.xs, marginVertical: SPACING.sm},
   leadingTitle: {marginLeft: SPACING.md},
   content: {
     gap: SPACING.md,
