@@ -14,7 +14,8 @@ const AccessPointChoice = ({accessPoint, badge, value, onChange}) => {
     formatVendor(bssid),
     formatProfile(profile),
     band && formatBand(band),
-    rssi && formatRssi(rssi),
+    // A no-break space keeps the unit on the same line as the number.
+    rssi && formatRssi(rssi).replace(' ', '\u00a0'),
   ];
 
   return (
