@@ -8,8 +8,9 @@ import Touchable from './Touchable';
 
 /**
  * One row of a `RowGroup` or `CardList`.
- * `titleBadge` follows the title, `children` follow the subtitle, and `trailing`
- * is at the right edge. `control` is a second touch target beside the row.
+ * `titleBadge` follows the title. `titleNote` is short text, such as a time, that
+ * ends the title line or wraps below it. `children` follow the subtitle, and
+ * `trailing` is at the right edge. `control` is a second touch target beside the row.
  * Other props, such as `onLongPress`, go to the pressable.
  */
 const ListRow = ({
@@ -17,6 +18,7 @@ const ListRow = ({
   tone,
   title,
   titleBadge,
+  titleNote,
   subtitle,
   trailing,
   control,
@@ -28,6 +30,7 @@ const ListRow = ({
     pressableProps.onPress ?? pressableProps.onLongPress,
   );
   const Container = isPressable ? Touchable : View;
+  const hasTitleNote = Boolean(titleNote);
 
   return (
     <View style={styles.row}>
@@ -38,10 +41,17 @@ const ListRow = ({
         {icon && <IconTile icon={icon} tone={tone} />}
         <View style={styles.text}>
           <View style={styles.titleLine}>
-            <AppText variant="bodyStrong" style={styles.title}>
+            <AppText
+              variant="bodyStrong"
+              style={[styles.title, hasTitleNote && styles.titleBesideNote]}>
               {title}
             </AppText>
             {titleBadge}
+            {hasTitleNote && (
+              <AppText variant="secondary" color="textMuted">
+                {titleNote}
+              </AppText>
+            )}
           </View>
           {Boolean(subtitle) && (
             <AppText variant="secondary" color="textMuted">
@@ -78,6 +88,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   title: {maxWidth: '100%'},
+  titleBesideNote: {flexGrow: 1},
   trailing: {maxWidth: '38%', alignItems: 'flex-end', gap: 2},
   control: {paddingHorizontal: SPACING.xs},
 });

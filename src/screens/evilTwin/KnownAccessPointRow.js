@@ -1,4 +1,3 @@
-import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import Monospace from '../../components/Monospace';
 import {formatAge} from '../../domain/time/timeFormat';
@@ -24,17 +23,12 @@ const KnownAccessPointRow = ({accessPoint, name, now, onPress}) => {
       subtitle={
         <>
           <Monospace>{bssid}</Monospace>
-          {bands.map(band => ` · ${formatBand(band)}`)}
+          {bands.map(band => ` · ${formatBand(band).replace(' ', '\u00a0')}`)}
         </>
       }
-      trailing={
-        reading && (
-          <AppText variant="secondary" color="textMuted">
-            {isInRange
-              ? formatRssi(reading.rssi)
-              : formatAge(reading.seenAt, now)}
-          </AppText>
-        )
+      titleNote={
+        reading &&
+        (isInRange ? formatRssi(reading.rssi) : formatAge(reading.seenAt, now))
       }
       onPress={onPress}
     />

@@ -11,7 +11,7 @@ import {
 } from '../../domain/honeypot/honeypotSources';
 import {formatPreviewText} from '../../domain/honeypot/preview';
 import {formatNumber} from '../../domain/text/numberFormat';
-import {formatDay, formatTimeWithSeconds} from '../../domain/time/timeFormat';
+import {formatDateTimeWithSeconds} from '../../domain/time/timeFormat';
 
 const EventRow = ({event, now}) => {
   const navigation = useNavigation();
@@ -30,19 +30,10 @@ const EventRow = ({event, now}) => {
           />
         )
       }
+      titleNote={formatDateTimeWithSeconds(event.at, now)}
       subtitle={
         <>
           <Monospace>{event.remoteIp}</Monospace> · port&nbsp;{event.port}
-        </>
-      }
-      trailing={
-        <>
-          <AppText variant="secondary" color="textMuted">
-            {formatTimeWithSeconds(event.at)}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatDay(event.at, now)}
-          </AppText>
         </>
       }
       onPress={() => navigation.navigate('HoneypotEvent', {eventId: event.id})}>

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 
-import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
@@ -47,12 +46,8 @@ const SourceSection = ({hasDecoys, isListening}) => {
       icon={getSourceIcon(source)}
       tone="medium"
       title={getSourceName(source)}
+      titleNote={formatAge(source.lastSeenAt, now)}
       subtitle={summarizeConnections(source)}
-      trailing={
-        <AppText variant="secondary" color="textMuted">
-          {formatAge(source.lastSeenAt, now)}
-        </AppText>
-      }
       onPress={() => openLog({sourceKey: getSourceKey(source)})}
     />
   );
