@@ -7,6 +7,9 @@ import AppText from './AppText';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
+const PADDING = 14;
+const OUTLINE_WIDTH = 1;
+
 /** One cell of the Tools grid. `unavailableReason` greys it and replaces `status`. */
 const ToolCard = ({icon, tone, title, status, unavailableReason, onPress}) => {
   const styles = useStyles();
@@ -35,11 +38,13 @@ const ToolCard = ({icon, tone, title, status, unavailableReason, onPress}) => {
 };
 
 const useStyles = createThemedStyles(palette => ({
-  card: {flexBasis: '40%', flexGrow: 1, gap: SPACING.sm, padding: 14},
+  card: {flexBasis: '40%', flexGrow: 1, gap: SPACING.sm, padding: PADDING},
   available: buildCardStyle(palette),
   unavailable: {
     borderRadius: RADIUS.card,
-    backgroundColor: palette.surfaceMuted,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: palette.border,
+    padding: PADDING - OUTLINE_WIDTH,
   },
 }));
 
