@@ -18,7 +18,8 @@ it.each(Object.keys(adapters))(
 );
 
 it('has an adapter for every fake', async () => {
-  const {simulator, ...fakes} = await createTestPlatform();
+  // On a phone, the camera is reached only through CameraView.
+  const {simulator, camera, ...fakes} = await createTestPlatform();
 
   expect(Object.keys({os, ...adapters}).sort()).toEqual(
     Object.keys(fakes).sort(),
