@@ -7,9 +7,6 @@ import AppText from './AppText';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
-const PADDING = 14;
-const OUTLINE_WIDTH = 1;
-
 /** One cell of the Tools grid. `unavailableReason` greys it and replaces `status`. */
 const ToolCard = ({icon, tone, title, status, unavailableReason, onPress}) => {
   const styles = useStyles();
@@ -38,13 +35,11 @@ const ToolCard = ({icon, tone, title, status, unavailableReason, onPress}) => {
 };
 
 const useStyles = createThemedStyles(palette => ({
-  card: {flexBasis: '40%', flexGrow: 1, gap: SPACING.sm, padding: PADDING},
+  card: {flexBasis: '40%', flexGrow: 1, gap: SPACING.sm, padding: 14},
   available: buildCardStyle(palette),
   unavailable: {
     borderRadius: RADIUS.card,
-    borderWidth: OUTLINE_WIDTH,
-    borderColor: palette.border,
-    padding: PADDING - OUTLINE_WIDTH,
+    backgroundColor: palette.surfaceDisabled,
   },
 }));
 
