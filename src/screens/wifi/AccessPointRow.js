@@ -16,6 +16,7 @@ import {
   getSignalLevel,
 } from '../../domain/wifi/wifiLabels';
 import {useCopyText} from '../../hooks/useCopyText';
+import {SPACING} from '../../theme/metrics';
 
 const MARK_BADGES = {
   trusted: {tone: 'pass', label: 'Trusted'},
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.xs,
   },
 });
 
