@@ -1,3 +1,5 @@
+import {View} from 'react-native';
+
 import AppHeader from '../../components/AppHeader';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -16,12 +18,14 @@ const LicenseScreen = ({route}) => {
       <AppHeader title="Licence" />
       <ScrollContent>
         <HeaderExtension>
-          <AppText role="heading" variant="headline" color="onHeader">
-            {name}
-          </AppText>
-          <AppText color="onHeaderMuted">
-            {version} · {license}
-          </AppText>
+          <View>
+            <AppText role="heading" variant="headline" color="onHeader">
+              {name}
+            </AppText>
+            <AppText color="onHeaderMuted">
+              {version} · {license}
+            </AppText>
+          </View>
         </HeaderExtension>
         <Card>
           {paragraphs.map((paragraph, index) => (
