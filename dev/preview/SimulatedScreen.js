@@ -16,7 +16,7 @@ const SimulatedScreen = ({children}) => {
     <SafeAreaFrameContext value={{x: 0, y: 0, width, height}}>
       <SafeAreaInsetsContext value={INSETS}>
         {children}
-        <View aria-hidden style={styles.statusBar}>
+        <View id="simulated-status-bar" aria-hidden style={styles.statusBar}>
           <Text style={styles.time}>9:41</Text>
           <Icon name="wifi" size={15} color="onHeader" />
           <Icon name="battery-80" size={15} color="onHeader" />

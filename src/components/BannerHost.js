@@ -4,6 +4,7 @@ import {Notifier, NotifierRoot} from 'react-native-notifier';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useReducedMotion} from '../hooks/useReducedMotion';
 import {useLiveState} from '../store/liveSlice';
 import {useShowBanner} from '../store/useShowBanner';
 import {createThemedStyles} from '../theme/createThemedStyles';
@@ -44,6 +45,7 @@ const Banner = ({title, description, category, hasRoute}) => {
 const BannerHost = ({onOpenRoute}) => {
   const showBanner = useShowBanner();
   const banner = useLiveState('banner');
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     if (banner === null) {
@@ -59,6 +61,10 @@ const BannerHost = ({onOpenRoute}) => {
       title,
       description: body,
       duration: CATEGORY_STYLES[category].durationMs,
+      ...(isMotionReduced && {
+        showAnimationDuration: 0,
+        hideAnimationDuration: 0,
+      }),
       Component: Banner,
       componentProps: {category, hasRoute: Boolean(route)},
       onPress: route && openRoute,
@@ -71,7 +77,7 @@ const BannerHost = ({onOpenRoute}) => {
     return () => {
       isReplaced = true;
     };
-  }, [banner, showBanner, onOpenRoute]);
+  }, [banner, isMotionReduced, showBanner, onOpenRoute]);
 
   // An idle NotifierRoot leaves an off-screen button that screen readers reach.
   return banner && <NotifierRoot />;
