@@ -1,33 +1,15 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildAppleDevice} from '../../../dev/fakes/probes/deviceTemplates';
 import {HOUR_MS, MINUTE_MS} from '../../../src/domain/time/units';
-import {trustCurrentNetwork} from '../../support/createWatchingPhone';
 import {
   advanceTime,
-  openTab,
   pressButton,
   pressByRole,
   renderApp,
   runInApp,
   typeText,
 } from '../../support/renderApp';
-
-const openMonitors = async () => {
-  await openTab('Tools');
-  await pressButton(/^Monitors/);
-};
-
-/** Renders Home on a trusted network, after one run of the monitor of `type`. */
-const renderWithMonitor = async type => {
-  const app = await renderApp();
-  await runInApp(async () => {
-    await trustCurrentNetwork(app.services);
-    await app.services.monitors.setMonitorEnabled({type, isEnabled: true});
-    await app.services.background.runDueMonitors();
-  });
-  return app;
-};
+import {openMonitors, renderWithMonitor} from './monitorSteps';
 
 const openAuditMonitor = async () => {
   const app = await renderWithMonitor('audit');
@@ -200,45 +182,6 @@ describe('the card on Home', () => {
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
-});
-
-describe('the Guardian timeline', () => {
-  const openTimelineWithNewDevice = async () => {
-    const {platform, services} = await renderWithMonitor('guardian');
-    platform.probes.simulator.addDevice(
-      buildAppleDevice('192.168.4.200', 'Guest phone', 'iPhone16,1'),
-    );
-    await runInApp(() => services.sweep.runSweep());
-    // The banner repeats the entry's title until it closes.
-    await advanceTime(MINUTE_MS / 2);
-    await openMonitors();
-    await pressButton(/^Timeline/);
-  };
-
-  it('opens the device of an entry', async () => {
-    await openTimelineWithNewDevice();
-
-    await pressButton(/^New device: Guest phone/);
-
-    expect(
-      screen.getByRole('heading', {name: 'Guest phone'}),
-    ).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['one entry', /^Delete entry/, 'Delete'],
-    ['all entries', 'Clear timeline', 'Clear'],
-  ])(
-    'deletes %s after confirmation',
-    async (name, buttonName, confirmLabel) => {
-      await openTimelineWithNewDevice();
-
-      await pressButton(buttonName);
-      await pressButton(confirmLabel);
-
-      expect(screen.getByText('No changes so far')).toBeOnTheScreen();
-    },
-  );
 });
 
 describe('an alarm with blocked notifications', () => {
